@@ -1,0 +1,1 @@
+"""Development tooling: the demo seed and the device simulator. Not part of the wheel."""

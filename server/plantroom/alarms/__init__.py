@@ -1,0 +1,1 @@
+"""Threshold evaluation, offline detection and the alarm lifecycle."""

@@ -1,0 +1,139 @@
+"""Runs the threshold state machine on stored state. The caller holds the equipment locks."""
+
+from collections.abc import AsyncIterator, Collection, Mapping, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from plantroom.alarms.equipment_status import refresh_equipment_status
+from plantroom.alarms.models import PointBreach
+from plantroom.alarms.point_configs import PointConfig, load_point_configs
+from plantroom.alarms.recording import record_transitions
+from plantroom.alarms.thresholds import IDLE_STATE, Sample, ThresholdEvaluator, ThresholdState
+from plantroom.alarms.transitions import ValueChange
+from plantroom.equipment.latest_readings import LATEST_READING
+from plantroom.equipment.models import Equipment, EquipmentStatus, Point
+from plantroom.equipment.service import lock_equipment
+from plantroom.filters import match_any
+
+
+@dataclass(frozen=True)
+class PointEvaluation:
+    point: PointConfig
+    stored_breach: PointBreach | None
+    stored_state: ThresholdState
+    evaluator: ThresholdEvaluator
+
+
+async def evaluate_samples(
+    session: AsyncSession, samples: Mapping[PointConfig, Sequence[Sample]], now: datetime
+) -> None:
+    """Evaluate readings received at `now`. Call it before they are stored."""
+    async with open_evaluations(session, samples, now) as evaluations:
+        for evaluation in evaluations:
+            evaluator = evaluation.evaluator
+            previous_sample = evaluator.latest_sample
+            evaluator.apply_samples(samples[evaluation.point], received_at=now)
+            sample = evaluator.latest_sample
+            if evaluator.state.severity and sample and sample is not previous_sample:
+                evaluator.transitions.append(ValueChange(sample.value))
+
+
+async def reevaluate_points(
+    session: AsyncSession, point_ids: Collection[UUID], now: datetime
+) -> None:
+    """Apply edited thresholds to the live values of `point_ids`."""
+    points = await load_point_configs(session, match_any(Point.id, point_ids))
+    async with open_evaluations(session, points, now) as evaluations:
+        for evaluation in evaluations:
+            evaluator = evaluation.evaluator
+            sample = evaluator.latest_sample
+            is_value_held = sample and now - sample.ts < evaluator.settings.offline_timeout
+            # A value that no longer holds can end a breach, but not start one.
+            if is_value_held or evaluation.stored_breach:
+                evaluator.evaluate_latest_sample(received_at=now)
+
+
+async def expire_delays(session: AsyncSession, now: datetime) -> None:
+    """Raise the alarms whose delay has passed without another reading."""
+    is_timer_due = func.least(PointBreach.warning_due_at, PointBreach.alarm_due_at) <= now
+    is_next_alarm_due = (PointBreach.next_alarm_at <= now) & (
+        Equipment.status != EquipmentStatus.OFFLINE
+    )
+    due_breaches = select(PointBreach.point_id).where(
+        PointBreach.equipment_id == Equipment.id, is_timer_due | is_next_alarm_due
+    )
+    equipment_ids = await lock_equipment(session, due_breaches.exists())
+    if not equipment_ids:
+        return
+
+    points = await load_point_configs(
+        session, match_any(Equipment.id, equipment_ids) & Point.id.in_(due_breaches)
+    )
+    async with open_evaluations(session, points, now) as evaluations:
+        for evaluation in evaluations:
+            evaluator, breach = evaluation.evaluator, evaluation.stored_breach
+            evaluator.expire_timers(now)
+            if breach and breach.next_alarm_at and breach.next_alarm_at <= now:
+                evaluator.report_breach(started_at=breach.next_alarm_at - evaluator.settings.delay)
+                breach.next_alarm_at = None
+
+
+@asynccontextmanager
+async def open_evaluations(
+    session: AsyncSession, points: Collection[PointConfig], now: datetime
+) -> AsyncIterator[list[PointEvaluation]]:
+    """Load the state of `points`; on exit, store it with the alarms and statuses that follow."""
+    evaluations = await load_evaluations(session, points)
+    yield evaluations
+
+    changed_equipment_ids = set()
+    for evaluation in evaluations:
+        await store_state(session, evaluation)
+        if evaluation.evaluator.state.severity is not evaluation.stored_state.severity:
+            changed_equipment_ids.add(evaluation.point.equipment_id)
+    transitions_by_source = {
+        evaluation.point.alarm_source: evaluation.evaluator.transitions
+        for evaluation in evaluations
+        if evaluation.evaluator.transitions
+    }
+    await record_transitions(session, transitions_by_source)
+    await refresh_equipment_status(session, changed_equipment_ids, now)
+
+
+async def load_evaluations(
+    session: AsyncSession, points: Collection[PointConfig]
+) -> list[PointEvaluation]:
+    if not points:
+        return []
+    points_by_id = {point.id: point for point in points}
+    rows = await session.execute(
+        select(Point.id, PointBreach, LATEST_READING.c.ts, LATEST_READING.c.value)
+        .outerjoin_from(Point, PointBreach)
+        .outerjoin(LATEST_READING, true())
+        .where(match_any(Point.id, points_by_id))
+    )
+    evaluations = []
+    for point_id, breach, ts, value in rows:
+        point = points_by_id[point_id]
+        state = ThresholdState(breach.warning, breach.alarm) if breach else IDLE_STATE
+        latest_sample = Sample(ts, value) if ts else None
+        evaluator = ThresholdEvaluator(point.thresholds, state, latest_sample, transitions=[])
+        evaluations.append(PointEvaluation(point, breach, state, evaluator))
+    return evaluations
+
+
+async def store_state(session: AsyncSession, evaluation: PointEvaluation) -> None:
+    point, state, breach = evaluation.point, evaluation.evaluator.state, evaluation.stored_breach
+    if state == evaluation.stored_state:
+        return
+    if state == IDLE_STATE:
+        await session.delete(breach)
+        return
+    breach = breach or PointBreach(point_id=point.id, equipment_id=point.equipment_id)
+    breach.warning, breach.alarm = state.warning, state.alarm
+    session.add(breach)

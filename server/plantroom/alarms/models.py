@@ -1,0 +1,130 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, desc, text
+from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
+
+from plantroom.alarms.thresholds import BandTimer
+from plantroom.alarms.transitions import AlarmCode, AlarmSource, Severity
+from plantroom.database import Base, ProjectRecord
+from plantroom.equipment.models import Equipment, Point
+from plantroom.staff.models import Staff
+
+IS_UNRESOLVED = text("resolved_at IS NULL")
+
+
+class AlarmState(StrEnum):
+    ACTIVE = "active"
+    ACKNOWLEDGED = "acknowledged"
+    RESOLVED = "resolved"
+
+
+class AlarmEventKind(StrEnum):
+    RAISED = "raised"
+    SEVERITY_RAISED = "severity_raised"
+    RECOVERED = "recovered"
+    REPEATED = "repeated"
+    ACKNOWLEDGED = "acknowledged"
+    RESOLVED = "resolved"
+
+
+class Alarm(ProjectRecord):
+    __tablename__ = "alarms"
+    __table_args__ = (
+        Index("uq_alarms_point", "point_id", unique=True, postgresql_where=IS_UNRESOLVED),
+        Index(
+            "uq_alarms_offline",
+            "equipment_id",
+            unique=True,
+            postgresql_where=text("resolved_at IS NULL AND point_id IS NULL"),
+        ),
+        Index(
+            "ix_alarms_unresolved",
+            "project_id",
+            "severity",
+            desc("last_breach_started_at"),
+            postgresql_where=IS_UNRESOLVED,
+        ),
+        Index(None, "project_id", "resolved_at"),
+        Index(None, "equipment_id", "resolved_at"),
+    )
+
+    equipment_id: Mapped[UUID] = mapped_column(ForeignKey("equipment.id", ondelete="CASCADE"))
+    point_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("points.id", ondelete="CASCADE"), index=True
+    )
+    # The peak severity. The code, limit and value are those of the latest breach.
+    severity: Mapped[Severity]
+    code: Mapped[AlarmCode]
+    limit: Mapped[float | None]
+    value: Mapped[float | None]
+    state: Mapped[AlarmState]
+
+    started_at: Mapped[datetime]
+    last_breach_started_at: Mapped[datetime]
+    occurrence_count: Mapped[int]
+    recovered_at: Mapped[datetime | None]
+    ack_by: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
+    ack_at: Mapped[datetime | None]
+    # None for an alarm that the system resolved, because its point or equipment was deleted.
+    resolved_by: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
+    resolved_at: Mapped[datetime | None] = mapped_column(index=True)
+    resolve_note: Mapped[str | None]
+
+    equipment: Mapped[Equipment] = relationship(lazy="raise", innerjoin=True)
+    point: Mapped[Point | None] = relationship(lazy="raise")
+    timeline: Mapped[list["AlarmEvent"]] = relationship(lazy="raise", passive_deletes=True)
+
+    @property
+    def source(self) -> AlarmSource:
+        return AlarmSource(self.project_id, self.equipment_id, self.point_id)
+
+
+class AlarmEvent(Base):
+    """An entry of an alarm's timeline."""
+
+    __tablename__ = "alarm_events"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    alarm_id: Mapped[UUID] = mapped_column(ForeignKey("alarms.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[AlarmEventKind]
+    occurred_at: Mapped[datetime]
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
+
+    actor: Mapped[Staff | None] = relationship(lazy="raise")
+
+
+class PointBreach(Base):
+    """The delay timers of a point. A point that is inside both of its bands has no row."""
+
+    __tablename__ = "point_breaches"
+
+    point_id: Mapped[UUID] = mapped_column(
+        ForeignKey("points.id", ondelete="CASCADE"), primary_key=True
+    )
+    equipment_id: Mapped[UUID] = mapped_column(index=True)
+
+    warning_started_at: Mapped[datetime | None]
+    warning_due_at: Mapped[datetime | None]
+    warning_has_expired: Mapped[bool]
+    alarm_started_at: Mapped[datetime | None]
+    alarm_due_at: Mapped[datetime | None]
+    alarm_has_expired: Mapped[bool]
+    # Set when the alarm is resolved during the breach. A new alarm follows one delay later.
+    next_alarm_at: Mapped[datetime | None]
+
+    warning: Mapped[BandTimer] = composite(
+        "warning_started_at", "warning_due_at", "warning_has_expired"
+    )
+    alarm: Mapped[BandTimer] = composite("alarm_started_at", "alarm_due_at", "alarm_has_expired")
+
+
+class ServerHeartbeat(Base):
+    """One row, which shows whether any server process has been running."""
+
+    __tablename__ = "server_heartbeat"
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    recorded_at: Mapped[datetime]
+    resumed_at: Mapped[datetime | None]

@@ -1,0 +1,1 @@
+"""Accounts, credentials, bearer tokens and project scope."""

@@ -1,0 +1,105 @@
+"""Sign-in and password changes.
+
+Attempts are counted in transactions of their own, because a refusal rolls the request's
+transaction back. They run before `session` takes a connection, so a request never holds two.
+"""
+
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from plantroom.auth.codes import consume_code, send_code
+from plantroom.auth.models import AuthSession, RateLimitWindow, SignInCode, User
+from plantroom.auth.passwords import hash_password, verify_password
+from plantroom.auth.rate_limits import RateLimit, count_attempt, refund_attempt
+from plantroom.auth.schemas import CodeSignIn, PasswordSignIn
+from plantroom.auth.tokens import issue_token, revoke_user_tokens
+from plantroom.clock import get_current_time
+from plantroom.database import SessionFactory
+from plantroom.errors import ForbiddenError, UnauthorizedError
+from plantroom.staff.models import Staff
+
+MAX_ATTEMPTS_PER_EMAIL = 10
+# The staff of one site often share a public address.
+MAX_ATTEMPTS_PER_ADDRESS = 200
+
+
+def build_limits(action: str, *, email: str, client_address: str) -> tuple[RateLimit, ...]:
+    return (
+        RateLimit(f"{action}:email:{email}", MAX_ATTEMPTS_PER_EMAIL),
+        RateLimit(f"{action}:address:{client_address}", MAX_ATTEMPTS_PER_ADDRESS),
+    )
+
+
+async def find_user(session: AsyncSession, *, email: str) -> User | None:
+    return (await session.scalars(select(User).where(User.email == email))).one_or_none()
+
+
+async def sign_in_with_password(
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    *,
+    credentials: PasswordSignIn,
+    client_address: str,
+    secret: SecretStr,
+) -> str:
+    limits = build_limits("password", email=credentials.email, client_address=client_address)
+    async with session_factory.begin() as attempt_session:
+        await count_attempt(attempt_session, *limits)
+        user = await find_user(attempt_session, email=credentials.email)
+    if not await verify_password(credentials.password, user.password_hash if user else None):
+        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
+    await refund_attempt(session, *limits)
+    return await complete_sign_in(session, email=credentials.email, secret=secret)
+
+
+async def request_code(
+    session: AsyncSession, *, email: str, client_address: str, secret: SecretStr
+) -> None:
+    limits = build_limits("code_request", email=email, client_address=client_address)
+    await count_attempt(session, *limits)
+    if user := await find_user(session, email=email):
+        await send_code(session, user=user, secret=secret)
+
+
+async def sign_in_with_code(
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    *,
+    credentials: CodeSignIn,
+    client_address: str,
+    secret: SecretStr,
+) -> str:
+    limits = build_limits("code", email=credentials.email, client_address=client_address)
+    async with session_factory.begin() as attempt_session:
+        await count_attempt(attempt_session, *limits)
+        is_valid = await consume_code(
+            attempt_session, email=credentials.email, code=credentials.code, secret=secret
+        )
+    if not is_valid:
+        raise UnauthorizedError("invalid_code", "code is incorrect, used or expired")
+    await refund_attempt(session, *limits)
+    return await complete_sign_in(session, email=credentials.email, secret=secret)
+
+
+async def complete_sign_in(session: AsyncSession, *, email: str, secret: SecretStr) -> str:
+    user = await session.scalar(select(User).join(Staff).where(User.email == email, Staff.active))
+    if user is None:
+        raise ForbiddenError("no_profile", "The account has no active staff profile")
+    user.last_signed_in_at = get_current_time()
+    return await issue_token(session, user_id=user.id, secret=secret)
+
+
+async def set_password(session: AsyncSession, *, user_id: UUID, password: str) -> None:
+    """Replace the password of `user_id` and revoke all of that user's tokens."""
+    user = await session.get_one(User, user_id)
+    user.password_hash = await hash_password(password)
+    await revoke_user_tokens(session, user_id=user_id)
+
+
+async def delete_expired_credentials(session: AsyncSession, now: datetime) -> None:
+    for model in (SignInCode, AuthSession, RateLimitWindow):
+        await session.execute(delete(model).where(model.expires_at <= now))

@@ -1,0 +1,109 @@
+"""The `plantroom` command."""
+
+import asyncio
+import json
+import sys
+from pathlib import Path
+from typing import Annotated, NoReturn
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+
+from plantroom.app import create_api
+from plantroom.auth.schemas import PasswordUpdate
+from plantroom.auth.service import set_password
+from plantroom.config import DatabaseSettings, Settings, SettingsError, load_settings
+from plantroom.database import open_database
+from plantroom.errors import ApiError
+from plantroom.migrations.runner import DatabaseNotReadyError, check_database, upgrade_database
+from plantroom.realtime.protocol import MAX_PACKET_BYTES
+from plantroom.staff.models import Role
+from plantroom.staff.schemas import StaffCreate
+from plantroom.staff.service import create_staff
+
+SHUTDOWN_TIMEOUT_SEC = 10
+
+commands = typer.Typer(
+    help="The Plantroom server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@commands.command()
+def migrate_database() -> None:
+    """Apply the database migrations."""
+    asyncio.run(upgrade_database(load_settings(DatabaseSettings).database_url))
+    typer.echo("The database is up to date.")
+
+
+@commands.command()
+def create_admin(
+    email: Annotated[str, typer.Option()],
+    name: Annotated[str, typer.Option()],
+    password_stdin: Annotated[
+        bool, typer.Option("--password-stdin", help="Read a password from standard input.")
+    ] = False,
+) -> None:
+    """Create an admin. Without a password, they sign in with a one-time code."""
+    database_url = load_settings(DatabaseSettings).database_url
+    values = StaffCreate(email=email, name=name, role=Role.ADMIN)
+    password = None
+    if password_stdin:
+        password = PasswordUpdate(password=sys.stdin.readline().rstrip("\r\n")).password
+    asyncio.run(store_admin(database_url, values, password))
+    typer.echo(f"Created admin {values.email}.")
+
+
+async def store_admin(database_url: str, values: StaffCreate, password: str | None) -> None:
+    await check_database(database_url)
+    async with open_database(database_url) as session_factory, session_factory.begin() as session:
+        staff = await create_staff(session, values=values)
+        if password:
+            await set_password(session, user_id=staff.user_id, password=password)
+
+
+@commands.command()
+def run_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1)] = 1,
+) -> None:
+    """Serve HTTP and Socket.IO, and run the scheduled jobs."""
+    asyncio.run(check_database(load_settings(Settings).database_url))
+    uvicorn.run(
+        "plantroom.app:create_worker_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+        ws_max_size=MAX_PACKET_BYTES,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
+    )
+
+
+@commands.command()
+def export_openapi(
+    output: Annotated[Path | None, typer.Option(help="Defaults to standard output.")] = None,
+) -> None:
+    """Write the OpenAPI description of the HTTP API."""
+    description = json.dumps(create_api().openapi(), indent=2) + "\n"
+    if output:
+        output.write_text(description)
+    else:
+        typer.echo(description, nl=False)
+
+
+def main() -> NoReturn:
+    """Run a command. An error that the operator can fix is reported in one line."""
+    try:
+        sys.exit(commands())
+    except (SettingsError, DatabaseNotReadyError, ApiError) as error:
+        sys.exit(f"error: {error}")
+    except ValidationError as error:
+        detail = error.errors()[0]
+        sys.exit(f"error: {detail['loc'][0]}: {detail['msg']}")

@@ -1,0 +1,95 @@
+"""The database engine and the base classes of the models."""
+
+import enum
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from functools import partial
+from typing import Any, ClassVar
+from uuid import UUID, uuid4
+
+import asyncpg
+from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+from plantroom.clock import get_current_time
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+POOL_SIZE = 10
+
+
+def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        float: Double,
+        datetime: DateTime(timezone=True),
+        # A PostgreSQL enum sorts in the order in which its members are declared.
+        enum.StrEnum: Enum(enum.StrEnum, values_callable=get_enum_values),
+    }
+
+
+class Record(Base):
+    """A row that the API addresses by id."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class ProjectRecord(Record):
+    """A record that belongs to one project, and is read through `auth.scope`."""
+
+    __abstract__ = True
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), sort_order=-1
+    )
+
+
+class SoftDeleted:
+    """A record that is kept after deletion, so that history can still show its name."""
+
+    deleted_at: Mapped[datetime | None]
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses database_url itself, so libpq options such as sslmode apply. JIT compilation
+    # takes longer than any query of this server runs.
+    connect = partial(asyncpg.connect, database_url, server_settings={"jit": "off"})
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=connect,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
+    engine = create_engine(database_url)
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()

@@ -1,0 +1,1 @@
+"""Equipment, its points and their thresholds."""

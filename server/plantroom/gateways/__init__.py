@@ -1,0 +1,1 @@
+"""Gateways: API keys, last contact and rejected readings."""

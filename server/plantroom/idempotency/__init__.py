@@ -1,0 +1,1 @@
+"""Replay protection for writes that carry an Idempotency-Key header."""

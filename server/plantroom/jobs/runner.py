@@ -1,0 +1,72 @@
+"""Runs jobs. Every process schedules every job, and an advisory lock admits one at a time."""
+
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from plantroom.clock import get_current_time
+from plantroom.database import SessionFactory
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class Job:
+    """`run_batch` finds its own work in the database, so repeating it changes nothing.
+
+    It runs in one transaction, and returns True to be called again at once in a new one.
+    """
+
+    name: str
+    interval_sec: int
+    run_batch: Callable[[AsyncSession, datetime], Awaitable[bool | None]]
+
+
+async def run_job(job: Job, session_factory: SessionFactory) -> None:
+    lock_statement = select(func.pg_try_advisory_xact_lock(func.hashtext(f"job:{job.name}")))
+    has_more_work: bool | None = True
+    while has_more_work:
+        async with session_factory.begin() as session:
+            if not await session.scalar(lock_statement):
+                return
+            has_more_work = await job.run_batch(session, get_current_time())
+
+
+async def run_job_with_logging(job: Job, session_factory: SessionFactory) -> None:
+    try:
+        await run_job(job, session_factory)
+    except Exception:
+        logger.exception("job_failed", job=job.name)
+
+
+@asynccontextmanager
+async def schedule_jobs(
+    jobs: Sequence[Job], session_factory: SessionFactory
+) -> AsyncIterator[None]:
+    # APScheduler cannot await its running jobs at shutdown, so their tasks are tracked here.
+    tasks: dict[str, asyncio.Task[None]] = {}
+
+    async def start_job(job: Job) -> None:
+        if job.name not in tasks or tasks[job.name].done():
+            tasks[job.name] = asyncio.create_task(run_job_with_logging(job, session_factory))
+
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in jobs:
+        scheduler.add_job(
+            start_job, "interval", [job], seconds=job.interval_sec, next_run_time=get_current_time()
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+        for task in tasks.values():
+            task.cancel()
+        await asyncio.gather(*tasks.values(), return_exceptions=True)

@@ -1,0 +1,21 @@
+"""Every scheduled job, with its interval."""
+
+from functools import partial
+
+from plantroom.alarms.breaches import expire_delays
+from plantroom.alarms.offline import detect_offline_equipment
+from plantroom.auth.service import delete_expired_credentials
+from plantroom.config import Settings
+from plantroom.idempotency.service import delete_expired_keys
+from plantroom.jobs.runner import Job
+from plantroom.mail.service import deliver_next_mail
+
+
+def build_jobs(settings: Settings) -> list[Job]:
+    return [
+        Job("delete_expired_credentials", 60, delete_expired_credentials),
+        Job("delete_expired_keys", 3600, delete_expired_keys),
+        Job("deliver_mail", 1, partial(deliver_next_mail, settings=settings)),
+        Job("detect_offline_equipment", 3, detect_offline_equipment),
+        Job("expire_delays", 1, expire_delays),
+    ]

@@ -1,0 +1,33 @@
+"""The script that Alembic runs for each of its commands."""
+
+import asyncio
+from importlib import import_module
+
+from alembic import context
+from sqlalchemy import Connection, func, select
+
+from plantroom.config import DatabaseSettings, load_settings
+from plantroom.database import Base
+from plantroom.migrations.runner import run_with_connection
+from plantroom.telemetry.partitions import PARTITION_PREFIX
+
+
+def is_managed_name(name: str | None, object_type: str, _parent_names: object) -> bool:
+    """Exclude the partitions of `readings`, which the server creates at run time."""
+    return not (object_type == "table" and name and name.startswith(PARTITION_PREFIX))
+
+
+def run_migrations(connection: Connection) -> None:
+    context.configure(connection, target_metadata=Base.metadata, include_name=is_managed_name)
+    # Several machines may migrate at once during a rollout.
+    connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrations"))))
+    context.run_migrations()
+
+
+# Importing the application registers every model with `Base.metadata`.
+import_module("plantroom.app")
+
+if "connection" in context.config.attributes:
+    run_migrations(context.config.attributes["connection"])
+else:
+    asyncio.run(run_with_connection(load_settings(DatabaseSettings).database_url, run_migrations))

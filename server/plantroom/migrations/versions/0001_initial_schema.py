@@ -1,0 +1,477 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "mail_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attachment_name", sa.Text(), nullable=True),
+        sa.Column("attachment_media_type", sa.Text(), nullable=True),
+        sa.Column("attachment_content", sa.LargeBinary(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_outbox")),
+    )
+    op.create_index(
+        op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("floor_area", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
+        "readings",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "ts", name=op.f("pk_readings")),
+        postgresql_partition_by="RANGE (ts)",
+    )
+    op.create_table(
+        "server_heartbeat",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resumed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_server_heartbeat")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("language", sa.Enum("en", "zh", name="language"), nullable=False),
+        sa.Column("last_signed_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "buildings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("floors", sa.Integer(), nullable=False),
+        sa.Column("basement_floor_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_buildings_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_buildings")),
+    )
+    op.create_index(op.f("ix_buildings_project_id"), "buildings", ["project_id"], unique=False)
+    op.create_table(
+        "gateways",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("api_key_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("last_contact_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_gateways_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gateways")),
+        sa.UniqueConstraint("api_key_digest", name=op.f("uq_gateways_api_key_digest")),
+    )
+    op.create_index(op.f("ix_gateways_project_id"), "gateways", ["project_id"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_in_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "staff",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("role", sa.Enum("admin", "manager", "technician", name="role"), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff")),
+    )
+    op.create_table(
+        "equipment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("building_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "system_type",
+            sa.Enum(
+                "hvac",
+                "power",
+                "water",
+                "lift",
+                "fire",
+                "lighting",
+                "security",
+                "other",
+                name="systemtype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("floor", sa.Integer(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("plan_x", sa.Double(), nullable=True),
+        sa.Column("plan_y", sa.Double(), nullable=True),
+        sa.Column("upstream_equipment_id", sa.Uuid(), nullable=True),
+        sa.Column("is_monitored", sa.Boolean(), nullable=False),
+        sa.Column("offline_timeout_sec", sa.Integer(), nullable=False),
+        sa.Column("points_version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("alarm", "offline", "warning", "normal", name="equipmentstatus"),
+            nullable=False,
+        ),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("offline_timer_reset_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["building_id"],
+            ["buildings.id"],
+            name=op.f("fk_equipment_building_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_equipment_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["upstream_equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_equipment_upstream_equipment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_equipment")),
+    )
+    op.create_index(op.f("ix_equipment_building_id"), "equipment", ["building_id"], unique=False)
+    op.create_index(
+        op.f("ix_equipment_project_id_status_code_id"),
+        "equipment",
+        ["project_id", "status", "code", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_equipment_upstream_equipment_id"),
+        "equipment",
+        ["upstream_equipment_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_equipment_code",
+        "equipment",
+        ["project_id", "code"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "gateway_rejections",
+        sa.Column("gateway_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_code", sa.Text(), nullable=False),
+        sa.Column("point_key", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "unknown_equipment",
+                "unknown_point",
+                "invalid_value",
+                "invalid_timestamp",
+                "timestamp_in_future",
+                "timestamp_too_old",
+                "hour_compacted",
+                "malformed_message",
+                name="rejectionreason",
+            ),
+            nullable=False,
+        ),
+        sa.Column("reading_count", sa.Integer(), nullable=False),
+        sa.Column("last_rejected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gateway_id"],
+            ["gateways.id"],
+            name=op.f("fk_gateway_rejections_gateway_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "gateway_id",
+            "equipment_code",
+            "point_key",
+            "reason",
+            name=op.f("pk_gateway_rejections"),
+        ),
+    )
+    op.create_table(
+        "staff_projects",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_staff_projects_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["staff.user_id"],
+            name=op.f("fk_staff_projects_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "project_id", name=op.f("pk_staff_projects")),
+    )
+    op.create_index(
+        op.f("ix_staff_projects_project_id"), "staff_projects", ["project_id"], unique=False
+    )
+    op.create_table(
+        "points",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Enum("analog", "binary", "meter", name="pointkind"), nullable=False),
+        sa.Column(
+            "energy_type", sa.Enum("electricity", "water", "gas", name="energytype"), nullable=True
+        ),
+        sa.Column("multiplier", sa.Double(), nullable=False),
+        sa.Column("parent_point_id", sa.Uuid(), nullable=True),
+        sa.Column("warn_low", sa.Double(), nullable=True),
+        sa.Column("warn_high", sa.Double(), nullable=True),
+        sa.Column("alarm_low", sa.Double(), nullable=True),
+        sa.Column("alarm_high", sa.Double(), nullable=True),
+        sa.Column("delay_sec", sa.Integer(), nullable=False),
+        sa.Column("hysteresis", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_points_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_point_id"],
+            ["points.id"],
+            name=op.f("fk_points_parent_point_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_points_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points")),
+        sa.UniqueConstraint("series_id", name=op.f("uq_points_series_id")),
+    )
+    op.create_index(op.f("ix_points_equipment_id"), "points", ["equipment_id"], unique=False)
+    op.create_index(op.f("ix_points_parent_point_id"), "points", ["parent_point_id"], unique=False)
+    op.create_index(
+        op.f("ix_points_project_id_kind"), "points", ["project_id", "kind"], unique=False
+    )
+    op.create_index(
+        "uq_points_key",
+        "points",
+        ["equipment_id", "key"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "alarms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("point_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "severity", sa.Enum("alarm", "offline", "warning", name="severity"), nullable=False
+        ),
+        sa.Column(
+            "code", sa.Enum("high", "low", "on", "off", "offline", name="alarmcode"), nullable=False
+        ),
+        sa.Column("limit", sa.Double(), nullable=True),
+        sa.Column("value", sa.Double(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("active", "acknowledged", "resolved", name="alarmstate"),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_breach_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("occurrence_count", sa.Integer(), nullable=False),
+        sa.Column("recovered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ack_by", sa.Uuid(), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolve_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["ack_by"], ["staff.user_id"], name=op.f("fk_alarms_ack_by")),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_alarms_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["point_id"], ["points.id"], name=op.f("fk_alarms_point_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_alarms_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["staff.user_id"], name=op.f("fk_alarms_resolved_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
+    )
+    op.create_index(
+        op.f("ix_alarms_equipment_id_resolved_at"),
+        "alarms",
+        ["equipment_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_alarms_point_id"), "alarms", ["point_id"], unique=False)
+    op.create_index(
+        op.f("ix_alarms_project_id_resolved_at"),
+        "alarms",
+        ["project_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_alarms_resolved_at"), "alarms", ["resolved_at"], unique=False)
+    op.create_index(
+        "ix_alarms_unresolved",
+        "alarms",
+        ["project_id", "severity", sa.literal_column("last_breach_started_at DESC")],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        "uq_alarms_offline",
+        "alarms",
+        ["equipment_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL AND point_id IS NULL"),
+    )
+    op.create_index(
+        "uq_alarms_point",
+        "alarms",
+        ["point_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "point_breaches",
+        sa.Column("point_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("warning_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("warning_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("warning_has_expired", sa.Boolean(), nullable=False),
+        sa.Column("alarm_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alarm_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alarm_has_expired", sa.Boolean(), nullable=False),
+        sa.Column("next_alarm_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["point_id"], ["points.id"], name=op.f("fk_point_breaches_point_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("point_id", name=op.f("pk_point_breaches")),
+    )
+    op.create_index(
+        op.f("ix_point_breaches_equipment_id"), "point_breaches", ["equipment_id"], unique=False
+    )
+    op.create_table(
+        "alarm_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "raised",
+                "severity_raised",
+                "recovered",
+                "repeated",
+                "acknowledged",
+                "resolved",
+                name="alarmeventkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["staff.user_id"], name=op.f("fk_alarm_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["alarm_id"], ["alarms.id"], name=op.f("fk_alarm_events_alarm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm_events")),
+    )
+    op.create_index(op.f("ix_alarm_events_alarm_id"), "alarm_events", ["alarm_id"], unique=False)

@@ -1,0 +1,1 @@
+"""Read-only summaries across domains: the portfolio and the project dashboard."""

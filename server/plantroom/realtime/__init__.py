@@ -1,0 +1,1 @@
+"""Socket.IO events, carried between server processes by LISTEN/NOTIFY."""

@@ -1,0 +1,62 @@
+"""Routers whose routes run in one transaction, committed before the response is sent."""
+
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi.requests import HTTPConnection
+from fastapi.routing import APIRoute
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from plantroom.config import Settings
+from plantroom.database import SessionFactory
+from plantroom.errors import ErrorResponse
+from plantroom.idempotency.service import ReplayedRequestError, store_response
+
+
+class TransactionRoute(APIRoute):
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_in_transaction(request: Request) -> Response:
+            session_factory = await get_session_factory(request)
+            try:
+                async with session_factory.begin() as session:
+                    request.state.session = session
+                    response = await handle_request(request)
+                    store_response(session, response)
+                    return response
+            except ReplayedRequestError as replay:
+                return replay.response
+
+        return handle_in_transaction
+
+
+def create_router(tag: str) -> APIRouter:
+    return APIRouter(
+        tags=[tag],
+        route_class=TransactionRoute,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+    )
+
+
+async def get_session(request: Request) -> AsyncSession:
+    session: AsyncSession = request.state.session
+    return session
+
+
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
+    return session_factory
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+RequestSession = Annotated[AsyncSession, Depends(get_session)]
+AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+AppSettings = Annotated[Settings, Depends(get_settings)]
+PathId = Annotated[UUID, Path(alias="id")]

@@ -1,0 +1,1 @@
+"""Staff profiles: role, project scope and invitations."""

@@ -1,0 +1,1 @@
+"""Reading ingest, storage and trends."""

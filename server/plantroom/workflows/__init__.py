@@ -1,0 +1,1 @@
+"""Operations that span domains. Routes call them; services do not."""
