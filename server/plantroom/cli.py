@@ -16,7 +16,9 @@ from plantroom.auth.service import set_password
 from plantroom.config import DatabaseSettings, Settings, SettingsError, load_settings
 from plantroom.database import open_database
 from plantroom.errors import ApiError
+from plantroom.imports.commands import commands as import_commands
 from plantroom.migrations.runner import DatabaseNotReadyError, check_database, upgrade_database
+from plantroom.mqtt.commands import commands as mqtt_commands
 from plantroom.realtime.protocol import MAX_PACKET_BYTES
 from plantroom.staff.models import Role
 from plantroom.staff.schemas import StaffCreate
@@ -30,6 +32,8 @@ commands = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+commands.add_typer(import_commands)
+commands.add_typer(mqtt_commands)
 
 
 @commands.command()

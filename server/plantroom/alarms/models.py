@@ -71,6 +71,9 @@ class Alarm(ProjectRecord):
     resolved_by: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
     resolved_at: Mapped[datetime | None] = mapped_column(index=True)
     resolve_note: Mapped[str | None]
+    # The latest work order raised for this alarm. The work order service sets both.
+    work_order_id: Mapped[UUID | None]
+    work_order_number: Mapped[str | None]
 
     equipment: Mapped[Equipment] = relationship(lazy="raise", innerjoin=True)
     point: Mapped[Point | None] = relationship(lazy="raise")

@@ -43,6 +43,8 @@ class AlarmRead(AlarmChange):
     resolved_by: UUID | None
     resolved_at: datetime | None
     resolve_note: str | None
+    work_order_id: UUID | None
+    work_order_number: str | None
 
     @computed_field
     def message(self) -> str:

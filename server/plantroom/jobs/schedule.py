@@ -7,7 +7,10 @@ from plantroom.alarms.offline import detect_offline_equipment
 from plantroom.auth.service import delete_expired_credentials
 from plantroom.config import Settings
 from plantroom.idempotency.service import delete_expired_keys
+from plantroom.jobs.alerting import build_alerting_jobs
+from plantroom.jobs.history import build_history_jobs
 from plantroom.jobs.runner import Job
+from plantroom.jobs.work import build_work_jobs
 from plantroom.mail.service import deliver_next_mail
 
 
@@ -18,4 +21,7 @@ def build_jobs(settings: Settings) -> list[Job]:
         Job("deliver_mail", 1, partial(deliver_next_mail, settings=settings)),
         Job("detect_offline_equipment", 3, detect_offline_equipment),
         Job("expire_delays", 1, expire_delays),
+        *build_alerting_jobs(settings),
+        *build_history_jobs(settings),
+        *build_work_jobs(settings),
     ]

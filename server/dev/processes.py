@@ -1,0 +1,87 @@
+"""Runs real server processes, for benchmarks, end-to-end tests and fault tests."""
+
+import asyncio
+import os
+import secrets
+import socket
+import sys
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
+from pathlib import Path
+from typing import IO
+
+import httpx
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+STARTUP_TIMEOUT_SEC = 60
+
+
+@dataclass(frozen=True)
+class ServerProcess:
+    url: str
+    port: int
+    process: asyncio.subprocess.Process
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        port: int = listener.getsockname()[1]
+        return port
+
+
+def build_environment(
+    *, database_url: str, upload_directory: Path, smtp_port: int
+) -> dict[str, str]:
+    return {
+        "DATABASE_URL": database_url,
+        "JWT_SECRET": secrets.token_urlsafe(32),
+        "SMTP_URL": f"smtp://127.0.0.1:{smtp_port}",
+        "MAIL_FROM": "Plantroom <plantroom@example.com>",
+        "UPLOAD_DIRECTORY": str(upload_directory),
+    }
+
+
+@asynccontextmanager
+async def start_module(
+    *arguments: str, environment: Mapping[str, str], log_file: IO[bytes] | None = None
+) -> AsyncIterator[asyncio.subprocess.Process]:
+    """Run `python -m` with `arguments`, and stop the process on exit."""
+    process = await asyncio.create_subprocess_exec(
+        *(sys.executable, "-m", *arguments),
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, **environment},
+        stderr=log_file,
+    )
+    try:
+        yield process
+    finally:
+        with suppress(ProcessLookupError):
+            process.terminate()
+        await process.wait()
+
+
+@asynccontextmanager
+async def start_server(
+    environment: Mapping[str, str],
+    *,
+    port: int | None = None,
+    worker_count: int = 1,
+    log_file: IO[bytes] | None = None,
+) -> AsyncIterator[ServerProcess]:
+    port = port or find_free_port()
+    arguments = ("plantroom", "run-server", f"--port={port}", f"--workers={worker_count}")
+    async with start_module(*arguments, environment=environment, log_file=log_file) as process:
+        server = ServerProcess(f"http://127.0.0.1:{port}", port, process)
+        await wait_until_healthy(server)
+        yield server
+
+
+async def wait_until_healthy(server: ServerProcess) -> None:
+    async with asyncio.timeout(STARTUP_TIMEOUT_SEC), httpx.AsyncClient(trust_env=False) as client:
+        while server.process.returncode is None:
+            with suppress(httpx.TransportError):
+                if (await client.get(f"{server.url}/health")).is_success:
+                    return
+            await asyncio.sleep(0.1)
+    raise RuntimeError(f"run-server exited with code {server.process.returncode}")

@@ -1,0 +1,1 @@
+"""Early warnings, found in the hourly history of points."""

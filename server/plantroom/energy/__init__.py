@@ -1,0 +1,1 @@
+"""Consumption from meter counters, with cost and emissions."""

@@ -1,0 +1,3 @@
+from plantroom.routing import create_router
+
+router = create_router("energy")

@@ -1,0 +1,1 @@
+"""Equipment import from, and export to, spreadsheets."""

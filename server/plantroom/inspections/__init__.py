@@ -1,0 +1,1 @@
+"""Inspection templates and their rounds."""

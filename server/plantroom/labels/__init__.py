@@ -1,0 +1,1 @@
+"""Printable QR labels for equipment."""

@@ -1,0 +1,1 @@
+"""Preventive maintenance: plans that raise work orders on a schedule."""

@@ -1,0 +1,1 @@
+"""Push tokens, preferences and the push outbox."""
