@@ -12,6 +12,7 @@ from plantroom.equipment.models import Equipment, Point, PointKind
 from plantroom.equipment.point_rules import validate_energy_type, validate_thresholds
 from plantroom.equipment.schemas import PointCreate, PointQuery, PointUpdate, Thresholds
 from plantroom.equipment.service import lock_for_setup
+from plantroom.equipment.threshold_changes import record_threshold_change
 from plantroom.errors import ConflictError, InvalidInputError, NotFoundError, flush_unique
 from plantroom.filters import match_values
 from plantroom.pagination import RowPage, SortKey, fetch_page
@@ -63,8 +64,12 @@ async def update_point(
     session: AsyncSession, principal: Principal, *, point_id: UUID, update: PointUpdate
 ) -> Point:
     point = await lock_point(session, principal, point_id=point_id)
+    old_thresholds = Thresholds.model_validate(point)
     apply_update(point, update)
     await save_point(session, principal, point)
+    record_threshold_change(
+        session, point, old_thresholds=old_thresholds, actor_id=principal.user_id
+    )
     return point
 
 

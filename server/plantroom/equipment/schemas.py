@@ -8,6 +8,7 @@ from plantroom.equipment.models import EnergyType, EquipmentStatus, PointKind, S
 from plantroom.pagination import ProjectPageQuery
 from plantroom.projects.schemas import Floor
 from plantroom.schemas import OMITTED, Name, Schema, ShortText, constrain_text
+from plantroom.staff.schemas import StaffReference
 from plantroom.versioning import VersionedUpdate
 
 MAX_VALUE_MAGNITUDE = 1e18
@@ -28,6 +29,24 @@ class Thresholds(Schema):
     alarm_high: Limit | None = None
     delay_sec: DelaySec = 60
     hysteresis: Hysteresis = 0
+
+
+class ThresholdChangeRead(Schema):
+    id: UUID
+    created_at: datetime
+    actor: StaffReference | None = Field(description="Null for the `import-equipment` command.")
+    old_thresholds: Thresholds
+    new_thresholds: Thresholds
+
+
+class ThresholdTargets(Schema):
+    point_ids: list[UUID] = Field(
+        min_length=1, max_length=1000, description="Points with the source's kind and unit."
+    )
+
+
+class AppliedThresholds(Schema):
+    updated_count: int = Field(description="Excludes points that had these thresholds already.")
 
 
 class PointCreate(Thresholds):
@@ -98,6 +117,11 @@ class EquipmentUpdate(VersionedUpdate):
     offline_timeout_sec: OfflineTimeoutSec = OMITTED
 
 
+class EquipmentDuplicate(Schema):
+    code: Name
+    name: Name
+
+
 class EquipmentReference(Schema):
     """Equipment as other records show it. Load the model with its building."""
 
@@ -135,6 +159,7 @@ class PointDetail(PointRead):
 
 class EquipmentQuery(ProjectPageQuery):
     building_id: UUID | None = None
+    code: Name | None = Field(default=None, description="Matches the whole code, in its case.")
     system_type: SystemType | None = None
     floor: Floor | None = None
     status: EquipmentStatus | None = None

@@ -1,8 +1,9 @@
 """Equipment. Set-up writes lock the project first, so that concurrent edits cannot form a cycle."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
+import sqlalchemy
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -21,7 +22,7 @@ from plantroom.equipment.schemas import (
     PointRead,
 )
 from plantroom.errors import ConflictError, InvalidInputError, flush_unique
-from plantroom.filters import match_search, match_values
+from plantroom.filters import match_any, match_search, match_values
 from plantroom.pagination import RowPage, SortKey, fetch_page
 from plantroom.projects.models import Building, Project
 from plantroom.projects.service import extend_floor_range
@@ -34,6 +35,7 @@ async def list_equipment(
     filters = match_values(
         {
             Equipment.building_id: query.building_id,
+            Equipment.code: query.code,
             Equipment.system_type: query.system_type,
             Equipment.floor: query.floor,
             Equipment.status: query.status,
@@ -86,6 +88,15 @@ async def lock_for_setup(
     equipment = await get_scoped(session, principal, Equipment, equipment_id, lock=True)
     equipment.points_version += 1
     return equipment
+
+
+async def invalidate_point_caches(session: AsyncSession, equipment_ids: Collection[UUID]) -> None:
+    """Make ingest reload the points of `equipment_ids`, which the caller has locked."""
+    await session.execute(
+        sqlalchemy.update(Equipment)
+        .where(match_any(Equipment.id, equipment_ids))
+        .values(points_version=Equipment.points_version + 1)
+    )
 
 
 async def create_equipment(

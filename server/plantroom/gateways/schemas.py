@@ -32,6 +32,7 @@ class RejectedReading(Schema):
 
 
 class GatewayRejectionRead(RejectedReading):
+    equipment_id: UUID | None = Field(description="The equipment that has `equipmentCode` now.")
     reading_count: int
     last_rejected_at: datetime
 

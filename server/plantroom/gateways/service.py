@@ -1,15 +1,17 @@
 import hashlib
 import secrets
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped, select_scoped
 from plantroom.clock import get_current_time
+from plantroom.equipment.models import Equipment, Point
 from plantroom.errors import UnauthorizedError
-from plantroom.gateways.models import Gateway, GatewayRejection
+from plantroom.gateways.models import Gateway, GatewayRejection, RejectionReason
 from plantroom.gateways.schemas import (
     GatewayCreate,
     GatewayDetail,
@@ -38,14 +40,35 @@ async def list_gateways(
 async def get_gateway_detail(
     session: AsyncSession, principal: Principal, *, gateway_id: UUID
 ) -> GatewayDetail:
-    detail = GatewayDetail.model_validate(await get_scoped(session, principal, Gateway, gateway_id))
-    rejections = await session.scalars(
-        select(GatewayRejection)
-        .where(GatewayRejection.gateway_id == gateway_id)
-        .order_by(GatewayRejection.equipment_code, GatewayRejection.point_key)
-    )
+    gateway = await get_scoped(session, principal, Gateway, gateway_id)
+    detail = GatewayDetail.model_validate(gateway)
+    rejections = await session.execute(select_rejections(gateway))
     detail.rejections = [GatewayRejectionRead.model_validate(row) for row in rejections]
     return detail
+
+
+def select_rejections(gateway: Gateway) -> Select[Any]:
+    """Select the rejections of `gateway`, without the unknown codes and keys that exist by now."""
+    has_code = (
+        (Equipment.project_id == gateway.project_id)
+        & (Equipment.code == GatewayRejection.equipment_code)
+        & Equipment.deleted_at.is_(None)
+    )
+    has_point = exists().where(
+        Point.equipment_id == Equipment.id,
+        Point.key == GatewayRejection.point_key,
+        Point.deleted_at.is_(None),
+    )
+    return (
+        select(*GatewayRejection.__table__.columns, Equipment.id.label("equipment_id"))
+        .outerjoin_from(GatewayRejection, Equipment, has_code)
+        .where(
+            GatewayRejection.gateway_id == gateway.id,
+            (GatewayRejection.reason != RejectionReason.UNKNOWN_EQUIPMENT) | Equipment.id.is_(None),
+            (GatewayRejection.reason != RejectionReason.UNKNOWN_POINT) | ~has_point,
+        )
+        .order_by(GatewayRejection.equipment_code, GatewayRejection.point_key)
+    )
 
 
 async def create_gateway(

@@ -73,3 +73,9 @@ async def test_deletion_resolves_the_alarms_with_a_system_note(admin, equipment,
     resolved_alarm = await admin.get_json(f"/alarms/{alarm['id']}")
     assert (resolved_alarm["state"], resolved_alarm["resolvedBy"]) == ("resolved", None)
     assert "deleted" in resolved_alarm["resolveNote"]
+
+
+async def test_code_filter_matches_the_whole_code(admin, building, equipment):
+    await create_equipment(admin, building, code="CH-011")
+    items = await admin.list_items("/equipment", code="CH-01")
+    assert [item["id"] for item in items] == [equipment["id"]]

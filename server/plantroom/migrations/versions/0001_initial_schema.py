@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -465,6 +466,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_point_breaches_equipment_id"), "point_breaches", ["equipment_id"], unique=False
+    )
+    op.create_table(
+        "threshold_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("point_id", sa.Uuid(), nullable=False),
+        sa.Column("point_version", sa.Integer(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("old_thresholds", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("new_thresholds", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["staff.user_id"], name=op.f("fk_threshold_changes_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["point_id"],
+            ["points.id"],
+            name=op.f("fk_threshold_changes_point_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threshold_changes")),
+        sa.UniqueConstraint(
+            "point_id", "point_version", name=op.f("uq_threshold_changes_point_id_point_version")
+        ),
     )
     op.create_table(
         "alarm_events",
