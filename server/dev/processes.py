@@ -1,8 +1,9 @@
-"""Runs real server processes, for benchmarks, end-to-end tests and fault tests."""
+"""Runs real server, bridge and broker processes, for benchmarks and tests."""
 
 import asyncio
 import os
 import secrets
+import shutil
 import socket
 import sys
 from collections.abc import AsyncIterator, Mapping
@@ -15,6 +16,7 @@ import httpx
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 STARTUP_TIMEOUT_SEC = 60
+MOSQUITTO_PATH = shutil.which("mosquitto") or shutil.which("mosquitto", path="/usr/sbin")
 
 
 @dataclass(frozen=True)
@@ -56,9 +58,13 @@ async def start_module(
     try:
         yield process
     finally:
-        with suppress(ProcessLookupError):
-            process.terminate()
-        await process.wait()
+        await stop_process(process)
+
+
+async def stop_process(process: asyncio.subprocess.Process) -> None:
+    with suppress(ProcessLookupError):
+        process.terminate()
+    await process.wait()
 
 
 @asynccontextmanager
@@ -85,3 +91,38 @@ async def wait_until_healthy(server: ServerProcess) -> None:
                     return
             await asyncio.sleep(0.1)
     raise RuntimeError(f"run-server exited with code {server.process.returncode}")
+
+
+@asynccontextmanager
+async def start_bridge(
+    environment: Mapping[str, str], *, log_path: Path
+) -> AsyncIterator[asyncio.subprocess.Process]:
+    """Run `run-mqtt-bridge`, and yield once it has subscribed."""
+    with log_path.open("wb") as log_file:
+        arguments = ("plantroom", "run-mqtt-bridge")
+        async with start_module(*arguments, environment=environment, log_file=log_file) as process:
+            await wait_until_logged(process, log_path, "mqtt_bridge_subscribed")
+            yield process
+
+
+@asynccontextmanager
+async def start_mosquitto(directory: Path) -> AsyncIterator[asyncio.subprocess.Process]:
+    """Run Mosquitto on the `mosquitto.conf` of `directory`, and yield once it listens."""
+    log_path = directory / "mosquitto.log"
+    with log_path.open("wb") as log_file:
+        process = await asyncio.create_subprocess_exec(
+            MOSQUITTO_PATH or "mosquitto", "-c", "mosquitto.conf", cwd=directory, stderr=log_file
+        )
+    try:
+        await wait_until_logged(process, log_path, " running\n")
+        yield process
+    finally:
+        await stop_process(process)
+
+
+async def wait_until_logged(process: asyncio.subprocess.Process, log_path: Path, text: str) -> None:
+    async with asyncio.timeout(STARTUP_TIMEOUT_SEC):
+        while text not in (log := await asyncio.to_thread(log_path.read_text)):
+            if process.returncode is not None:
+                raise RuntimeError(f"the process exited with code {process.returncode}: {log}")
+            await asyncio.sleep(0.02)

@@ -1,7 +1,6 @@
 """Assembly of the ASGI application."""
 
 import asyncio
-import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 
@@ -11,15 +10,15 @@ from plantroom.body_limit import BodyLimitMiddleware
 from plantroom.config import Settings, load_settings
 from plantroom.database import open_database
 from plantroom.error_handlers import add_error_handlers
+from plantroom.garbage_collection import tune_garbage_collector
 from plantroom.jobs.runner import Job, schedule_jobs
 from plantroom.jobs.schedule import build_jobs
 from plantroom.logs import configure_logging
 from plantroom.realtime.hub import Hub
 from plantroom.realtime.listener import listen_for_events
+from plantroom.request_tracking import RequestTrackingMiddleware
 from plantroom.routers import ROUTERS
 from plantroom.telemetry.live_values import stream_live_values
-
-GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_api() -> FastAPI:
@@ -33,6 +32,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestTrackingMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -51,9 +51,7 @@ def create_worker_app() -> FastAPI:
     configure_logging()
     settings = load_settings(Settings)
     app = create_app(settings, jobs=build_jobs(settings))
-    # Ingest allocates many short-lived objects. Collect less often, and skip what is loaded by now.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    tune_garbage_collector()
     return app
 
 

@@ -8,23 +8,33 @@ from typing import Annotated, NoReturn
 
 import typer
 import uvicorn
+from alembic.util import CommandError
+from asyncpg import PostgresError
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from plantroom.app import create_api
 from plantroom.auth.schemas import PasswordUpdate
 from plantroom.auth.service import set_password
 from plantroom.config import DatabaseSettings, Settings, SettingsError, load_settings
 from plantroom.database import open_database
+from plantroom.database_errors import DatabaseConnectError, summarize_error
 from plantroom.errors import ApiError
 from plantroom.imports.commands import commands as import_commands
-from plantroom.migrations.runner import DatabaseNotReadyError, check_database, upgrade_database
+from plantroom.logs import configure_logging
+from plantroom.metrics import serve_metrics
+from plantroom.migrations.runner import upgrade_database
 from plantroom.mqtt.commands import commands as mqtt_commands
+from plantroom.mqtt.connection import BrokerError
+from plantroom.preflight import check_database, check_upload_directory
 from plantroom.realtime.protocol import MAX_PACKET_BYTES
 from plantroom.staff.models import Role
 from plantroom.staff.schemas import StaffCreate
 from plantroom.staff.service import create_staff
 
 SHUTDOWN_TIMEOUT_SEC = 10
+# uvicorn kills a worker that is silent for this long. On a busy machine, imports outlast its 5 s.
+WORKER_HEALTH_CHECK_TIMEOUT_SEC = 60
 
 commands = typer.Typer(
     help="The Plantroom server.",
@@ -76,18 +86,23 @@ def run_server(
     workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
     """Serve HTTP and Socket.IO, and run the scheduled jobs."""
-    asyncio.run(check_database(load_settings(Settings).database_url))
-    uvicorn.run(
-        "plantroom.app:create_worker_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        log_config=None,
-        access_log=False,
-        ws_max_size=MAX_PACKET_BYTES,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
-    )
+    settings = load_settings(Settings)
+    check_upload_directory(settings.upload_directory)
+    asyncio.run(check_database(settings.database_url))
+    configure_logging()
+    with serve_metrics(settings, worker_count=workers):
+        uvicorn.run(
+            "plantroom.app:create_worker_app",
+            factory=True,
+            host=host,
+            port=port,
+            workers=workers,
+            log_config=None,
+            access_log=False,
+            ws_max_size=MAX_PACKET_BYTES,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
+            timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SEC,
+        )
 
 
 @commands.command()
@@ -106,8 +121,10 @@ def main() -> NoReturn:
     """Run a command. An error that the operator can fix is reported in one line."""
     try:
         sys.exit(commands())
-    except (SettingsError, DatabaseNotReadyError, ApiError) as error:
+    except (SettingsError, DatabaseConnectError, BrokerError, ApiError) as error:
         sys.exit(f"error: {error}")
     except ValidationError as error:
         detail = error.errors()[0]
         sys.exit(f"error: {detail['loc'][0]}: {detail['msg']}")
+    except (DBAPIError, PostgresError, CommandError) as error:
+        sys.exit(f"error: the database operation failed: {summarize_error(error)}")

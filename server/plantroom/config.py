@@ -3,10 +3,22 @@
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, ValidationError
+from pydantic import (
+    AnyUrl,
+    Field,
+    HttpUrl,
+    SecretStr,
+    UrlConstraints,
+    ValidationError,
+    field_validator,
+)
+from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+MqttUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["mqtt", "mqtts"], host_required=True)]
+
+MIN_JWT_SECRET_LENGTH = 32
 
 
 class DatabaseSettings(BaseSettings):
@@ -17,16 +29,38 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
 
-class Settings(DatabaseSettings):
-    jwt_secret: SecretStr = Field(min_length=32)
+class ServiceSettings(DatabaseSettings):
+    """The settings that the server and the MQTT bridge share."""
+
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = Field(default=None, ge=1, le=65535)
+
+
+class BridgeSettings(ServiceSettings):
+    mqtt_url: MqttUrl = Field(repr=False)
+
+
+class Settings(ServiceSettings):
+    jwt_secret: SecretStr
     smtp_url: SmtpUrl = Field(repr=False)
     mail_from: str
     upload_directory: Path
     push_relay_url: HttpUrl | None = Field(default=None, repr=False)
 
+    @field_validator("jwt_secret")
+    @classmethod
+    def validate_secret_length(cls, secret: SecretStr) -> SecretStr:
+        if len(secret) < MIN_JWT_SECRET_LENGTH:
+            raise PydanticCustomError(
+                "too_short",
+                "it must have at least {min_length} characters; try `openssl rand -hex 32`",
+                {"min_length": MIN_JWT_SECRET_LENGTH},
+            )
+        return secret
+
 
 class SettingsError(Exception):
-    """A setting is missing or invalid. The message is one line and contains no value."""
+    """A setting is missing or unusable. The message is one line and contains no value."""
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)

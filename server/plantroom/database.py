@@ -1,15 +1,15 @@
 """The database engine and the base classes of the models."""
 
 import enum
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from datetime import datetime
 from functools import partial
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import Connection, DateTime, Double, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -19,10 +19,24 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from plantroom.clock import get_current_time
+from plantroom.database_errors import DatabaseConnectError, summarize_error
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
 POOL_SIZE = 10
+# Both are shorter than the app's request timeout of 15 s, so that it receives the 503.
+POOL_TIMEOUT_SEC = 10
+CONNECT_TIMEOUT_SEC = 10
+SERVER_SETTINGS = {
+    # JIT compilation takes longer than any query of this server runs.
+    "jit": "off",
+    # Release the locks of a machine that lost power after a minute. The default is two hours.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
+}
+
+ResultT = TypeVar("ResultT")
 
 
 def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -72,14 +86,37 @@ class SoftDeleted:
     deleted_at: Mapped[datetime | None]
 
 
+async def connect_database(
+    database_url: str,
+    *,
+    application_name: str = "plantroom",
+    command_timeout_sec: float | None = None,
+) -> asyncpg.Connection:
+    try:
+        # asyncpg parses database_url itself, so libpq options such as sslmode apply.
+        return await asyncpg.connect(
+            database_url,
+            timeout=CONNECT_TIMEOUT_SEC,
+            command_timeout=command_timeout_sec,
+            server_settings=SERVER_SETTINGS | {"application_name": application_name},
+        )
+    except ValueError:
+        # The parser's message can quote a part of the password.
+        raise DatabaseConnectError(
+            "DATABASE_URL is malformed; check its options, and percent-encode its password"
+        ) from None
+    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+        raise DatabaseConnectError(
+            f"cannot connect to DATABASE_URL: {summarize_error(error)}"
+        ) from None
+
+
 def create_engine(database_url: str) -> AsyncEngine:
-    # asyncpg parses database_url itself, so libpq options such as sslmode apply. JIT compilation
-    # takes longer than any query of this server runs.
-    connect = partial(asyncpg.connect, database_url, server_settings={"jit": "off"})
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=connect,
+        async_creator=partial(connect_database, database_url),
         pool_size=POOL_SIZE,
+        pool_timeout=POOL_TIMEOUT_SEC,
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
@@ -91,5 +128,17 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
     engine = create_engine(database_url)
     try:
         yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def run_with_connection(
+    database_url: str, operation: Callable[[Connection], ResultT]
+) -> ResultT:
+    """Run the synchronous `operation` in one transaction."""
+    engine = create_engine(database_url)
+    try:
+        async with engine.begin() as connection:
+            return await connection.run_sync(operation)
     finally:
         await engine.dispose()

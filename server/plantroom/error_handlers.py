@@ -6,19 +6,29 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from plantroom.errors import ApiError, FieldError, InvalidInputError, NotFoundError
+from plantroom.request_tracking import REQUEST_ID_HEADER
 
 MAX_FIELD_ERROR_COUNT = 50
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for exception_class in (ApiError, RequestValidationError, HTTPException, Exception):
+    for exception_class in (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        ClientDisconnect,
+        Exception,
+    ):
         app.add_exception_handler(exception_class, handle_exception)
 
 
-async def handle_exception(_request: Request, exception: Exception) -> JSONResponse:
+async def handle_exception(request: Request, exception: Exception) -> JSONResponse:
     error = convert_exception(exception)
+    # Starlette sends a 500 from outside all middleware, so the middleware cannot add this header.
+    error.headers[REQUEST_ID_HEADER] = request.get("request_id", "")
     return JSONResponse(
         error.response.model_dump(mode="json", by_alias=True), error.status_code, error.headers
     )
@@ -35,6 +45,8 @@ def convert_exception(exception: Exception) -> ApiError:
             error.status_code = exception.status_code
             error.headers.update(exception.headers or {})
             return error
+        case ClientDisconnect():
+            return InvalidInputError("incomplete_body", "The connection closed during the body")
         case _:
             return ApiError("internal_error", "The server failed to handle the request")
 

@@ -71,6 +71,14 @@ class RateLimitError(ApiError):
         self.headers["Retry-After"] = str(retry_after_sec)
 
 
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+
+    def __init__(self, code: str, message: str) -> None:
+        super().__init__(code, message)
+        self.headers["Retry-After"] = "1"
+
+
 async def flush_unique(session: AsyncSession, *, index_name: str, error: ConflictError) -> None:
     """Flush `session`, and raise `error` if that violates the unique index `index_name`."""
     try:

@@ -5,6 +5,10 @@ import logging
 import structlog
 from structlog.typing import Processor
 
+from plantroom.database_errors import is_database_outage, summarize_error
+
+logger = structlog.get_logger()
+
 
 def configure_logging() -> None:
     shared_processors: list[Processor] = [
@@ -25,4 +29,14 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
-    logging.getLogger("apscheduler").setLevel(logging.WARNING)
+    # At INFO, httpx logs the URL of each request, and PUSH_RELAY_URL can hold a secret.
+    for logger_name in ("apscheduler", "httpx"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
+
+
+def log_failure(event: str, error: Exception, **fields: object) -> None:
+    """Log a database outage as a one-line warning, and any other error with its traceback."""
+    if is_database_outage(error):
+        logger.warning(event, error=summarize_error(error), **fields)
+    else:
+        logger.error(event, exc_info=error, **fields)

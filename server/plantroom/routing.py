@@ -1,9 +1,12 @@
 """Routers whose routes run in one transaction, committed before the response is sent."""
 
-from collections.abc import Callable, Coroutine
+from collections.abc import Callable, Coroutine, Iterator
+from contextlib import contextmanager
+from functools import partial
 from typing import Annotated, Any
 from uuid import UUID
 
+import structlog
 from fastapi import APIRouter, Depends, Path, Request, Response
 from fastapi.requests import HTTPConnection
 from fastapi.routing import APIRoute
@@ -11,8 +14,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.config import Settings
 from plantroom.database import SessionFactory
-from plantroom.errors import ErrorResponse
+from plantroom.database_errors import (
+    is_database_outage,
+    is_transaction_conflict,
+    retry_on_conflict,
+    summarize_error,
+)
+from plantroom.errors import ErrorResponse, ServiceUnavailableError
 from plantroom.idempotency.service import ReplayedRequestError, store_response
+
+logger = structlog.get_logger()
 
 
 class TransactionRoute(APIRoute):
@@ -30,7 +41,29 @@ class TransactionRoute(APIRoute):
             except ReplayedRequestError as replay:
                 return replay.response
 
-        return handle_in_transaction
+        async def handle_with_retry(request: Request) -> Response:
+            with convert_database_errors():
+                # The first attempt consumes the uploaded files, so only the client can retry.
+                if request.headers.get("content-type", "").lower().startswith("multipart/"):
+                    return await handle_in_transaction(request)
+                return await retry_on_conflict(partial(handle_in_transaction, request))
+
+        return handle_with_retry
+
+
+@contextmanager
+def convert_database_errors() -> Iterator[None]:
+    try:
+        yield
+    except Exception as error:
+        if is_database_outage(error):
+            code, message = "database_unavailable", "The database is unreachable or overloaded"
+        elif is_transaction_conflict(error):
+            code, message = "transaction_conflict", "The request conflicted with another; retry it"
+        else:
+            raise
+        logger.warning(code, error=summarize_error(error))
+        raise ServiceUnavailableError(code, message) from error
 
 
 def create_router(tag: str) -> APIRouter:

@@ -2,6 +2,13 @@ import asyncio
 import subprocess
 import sys
 
+import pytest
+
+from dev.processes import build_environment, find_free_port
+from plantroom.config import Settings, SettingsError, load_settings
+from plantroom.database import connect_database
+from plantroom.database_errors import DatabaseConnectError
+
 
 async def run_command(*arguments, environment, stdin=""):
     return await asyncio.to_thread(
@@ -14,16 +21,74 @@ async def run_command(*arguments, environment, stdin=""):
     )
 
 
-async def test_missing_setting_is_named_in_one_line():
-    result = await run_command("migrate-database", environment={})
-    assert (result.returncode, result.stderr) == (1, "error: DATABASE_URL is not set\n")
+@pytest.fixture
+def environment(settings, tmp_path):
+    """Valid settings, although nothing listens at SMTP_URL and MQTT_URL."""
+    port = find_free_port()
+    return build_environment(
+        database_url=settings.database_url, upload_directory=tmp_path, smtp_port=port
+    ) | {"MQTT_URL": f"mqtt://user:password@127.0.0.1:{port}"}
 
 
-async def test_unreachable_database_is_reported_in_one_line(tmp_path):
-    environment = {"DATABASE_URL": f"postgresql:///plantroom?host={tmp_path}"}
-    result = await run_command("migrate-database", environment=environment)
+async def read_error_line(command, environment):
+    result = await run_command(*command.split(), environment=environment)
+    assert result.returncode == 1
     [line] = result.stderr.splitlines()
+    return line
+
+
+@pytest.mark.parametrize(
+    ("command", "name"),
+    [
+        ("migrate-database", "DATABASE_URL"),
+        ("run-server", "JWT_SECRET"),
+        ("run-mqtt-bridge", "MQTT_URL"),
+    ],
+)
+async def test_missing_setting_is_named_in_one_line(environment, command, name):
+    del environment[name]
+    assert await read_error_line(command, environment) == f"error: {name} is not set"
+
+
+@pytest.mark.parametrize(
+    "command",
+    [
+        "migrate-database",
+        "run-server",
+        "run-mqtt-bridge",
+        "create-admin --email a@example.com --name A",
+    ],
+)
+async def test_unreachable_database_is_reported_in_one_line(environment, tmp_path, command):
+    environment["DATABASE_URL"] = f"postgresql:///plantroom?host={tmp_path}"
+    line = await read_error_line(command, environment)
     assert line.startswith("error: cannot connect to DATABASE_URL")
+
+
+async def test_unreachable_broker_is_reported_in_one_line(environment):
+    line = await read_error_line("run-mqtt-bridge", environment)
+    assert line.startswith("error: cannot connect to MQTT_URL")
+
+
+async def test_unwritable_upload_directory_is_reported_in_one_line(environment, tmp_path):
+    (tmp_path / "file").touch()
+    environment["UPLOAD_DIRECTORY"] = str(tmp_path / "file/uploads")
+    line = await read_error_line("run-server", environment)
+    assert line == "error: UPLOAD_DIRECTORY is not writable: Not a directory"
+
+
+def test_short_jwt_secret_is_refused_with_the_minimum(monkeypatch):
+    monkeypatch.setenv("JWT_SECRET", "x" * 31)
+    with pytest.raises(
+        SettingsError, match=r"JWT_SECRET is invalid \(it must have at least 32 char"
+    ):
+        load_settings(Settings)
+
+
+async def test_malformed_database_url_is_not_quoted():
+    with pytest.raises(DatabaseConnectError, match="DATABASE_URL is malformed") as raised:
+        await connect_database("postgresql://user:secret/word@127.0.0.1/plantroom")
+    assert "secret" not in str(raised.value)
 
 
 async def test_created_admin_can_sign_in(settings, anonymous):

@@ -6,6 +6,7 @@ import pytest
 from pydantic import AnyUrl
 
 from plantroom.mail.models import OutgoingMail
+from plantroom.mail.service import MailContent, enqueue_mail
 from plantroom.mail.smtp import build_message, send_mail
 
 
@@ -37,3 +38,11 @@ async def test_credentials_are_not_sent_without_tls(settings, smtp_server):
 def test_line_break_in_a_subject_adds_no_header():
     message = build_message(build_mail("Pump\r\nBcc: x@example.com"), sender="a@example.com")
     assert (message["Subject"], message["Bcc"]) == ("Pump Bcc: x@example.com", None)
+
+
+async def test_mail_that_cannot_be_encoded_blocks_no_other(clock, app, deliver_mail):
+    for recipient in ("line\nbreak@example.com", "valid@example.com"):
+        async with app.state.session_factory.begin() as session:
+            enqueue_mail(session, recipient=recipient, content=MailContent("Subject", "Body"))
+        messages = await deliver_mail()
+    assert [message["To"] for message in messages] == ["valid@example.com"]

@@ -1,6 +1,7 @@
 """Behaviour that all routes share: errors, limits, pagination and idempotency."""
 
 import asyncio
+import re
 
 import pytest
 
@@ -70,3 +71,19 @@ async def test_idempotency_record_holds_no_api_key(admin, project, execute_sql):
     response = await admin.post("/gateways", json=body, headers=KEY_HEADER)
     [[stored_body]] = await execute_sql("SELECT response_body FROM idempotency_records")
     assert response.json()["apiKey"].encode() not in stored_body
+
+
+@pytest.mark.parametrize("path", ["/health", "/alarms", "/unknown"])
+async def test_safe_request_id_is_returned(anonymous, path):
+    response = await anonymous.get(path, headers={"X-Request-ID": "proxy-1.a"})
+    assert response.headers["X-Request-ID"] == "proxy-1.a"
+
+
+@pytest.mark.parametrize("request_id", [b"", b'a"b c', b"x" * 129, b"\xff"])
+async def test_unsafe_request_id_is_replaced(anonymous, request_id):
+    response = await anonymous.get("/health", headers={b"X-Request-ID": request_id})
+    assert re.fullmatch("[0-9a-f]{32}", response.headers["X-Request-ID"])
+
+
+async def test_metrics_are_not_served_on_the_api_port(admin):
+    assert get_refusal(await admin.get("/metrics")) == (404, "not_found")

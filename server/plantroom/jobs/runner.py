@@ -6,15 +6,14 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
-import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.clock import get_current_time
 from plantroom.database import SessionFactory
-
-logger = structlog.get_logger()
+from plantroom.logs import log_failure
+from plantroom.metrics import JOB_DURATION, JOB_FAILURES
 
 
 @dataclass(frozen=True)
@@ -36,14 +35,16 @@ async def run_job(job: Job, session_factory: SessionFactory) -> None:
         async with session_factory.begin() as session:
             if not await session.scalar(lock_statement):
                 return
-            has_more_work = await job.run_batch(session, get_current_time())
+            with JOB_DURATION.labels(job.name).time():
+                has_more_work = await job.run_batch(session, get_current_time())
 
 
 async def run_job_with_logging(job: Job, session_factory: SessionFactory) -> None:
     try:
         await run_job(job, session_factory)
-    except Exception:
-        logger.exception("job_failed", job=job.name)
+    except Exception as error:
+        JOB_FAILURES.labels(job.name).inc()
+        log_failure("job_failed", error, job=job.name)
 
 
 @asynccontextmanager

@@ -13,6 +13,7 @@ from plantroom.clock import get_current_time
 from plantroom.config import Settings
 from plantroom.mail.models import OutgoingMail
 from plantroom.mail.smtp import send_mail
+from plantroom.metrics import MAIL_DELIVERIES
 
 DEFAULT_LIFETIME = timedelta(days=7)
 MAX_RETRY_DELAY_SEC = 60
@@ -68,18 +69,21 @@ async def deliver_next_mail(session: AsyncSession, now: datetime, *, settings: S
 
     try:
         await asyncio.to_thread(send_mail, mail, settings)
-    except OSError as error:  # SMTPException is a subclass.
+    except Exception as error:  # A mail that cannot be encoded must not block the outbox either.
+        MAIL_DELIVERIES.labels("failed").inc()
         logger.warning("mail_delivery_failed", mail_id=str(mail.id), error=repr(error))
         if not is_recipient_unknown(error):
             retry_delay_sec = min(2**mail.attempt_count, MAX_RETRY_DELAY_SEC)
             mail.attempt_count += 1
             mail.next_attempt_at = now + timedelta(seconds=retry_delay_sec)
             return False
+    else:
+        MAIL_DELIVERIES.labels("sent").inc()
     await session.delete(mail)
     return True
 
 
-def is_recipient_unknown(error: OSError) -> bool:
+def is_recipient_unknown(error: Exception) -> bool:
     """Return whether `error` is SMTP reply 550 to the recipient, which no retry can fix."""
     return isinstance(error, smtplib.SMTPRecipientsRefused) and all(
         reply_code == 550 for reply_code, _ in error.recipients.values()

@@ -7,8 +7,7 @@ from alembic import context
 from sqlalchemy import Connection, func, select
 
 from plantroom.config import DatabaseSettings, load_settings
-from plantroom.database import Base
-from plantroom.migrations.runner import run_with_connection
+from plantroom.database import Base, run_with_connection
 from plantroom.telemetry.partitions import PARTITION_PREFIX
 
 
@@ -24,8 +23,8 @@ def run_migrations(connection: Connection) -> None:
     context.run_migrations()
 
 
-# Importing the application registers every model with `Base.metadata`.
-import_module("plantroom.app")
+# Importing the commands registers every model with `Base.metadata`.
+import_module("plantroom.cli")
 
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])

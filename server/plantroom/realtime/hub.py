@@ -5,6 +5,8 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
+import structlog
+
 from plantroom.auth.principal import Principal, load_principal
 from plantroom.auth.tokens import InvalidTokenError
 from plantroom.database import SessionFactory
@@ -12,6 +14,8 @@ from plantroom.realtime.events import ACCESS_UPDATE_EVENT, Event
 from plantroom.realtime.protocol import encode_event
 
 MAX_QUEUED_PACKET_COUNT = 5000
+
+logger = structlog.get_logger()
 
 
 @dataclass(eq=False)
@@ -25,10 +29,13 @@ class Client:
 
     def send_packet(self, packet: str) -> None:
         """Queue `packet`. A client that is too far behind is closed; it refetches on reconnect."""
-        if self.packets.qsize() >= MAX_QUEUED_PACKET_COUNT:
-            self.closed.set()
-        if not self.closed.is_set():
+        if self.closed.is_set():
+            return
+        if self.packets.qsize() < MAX_QUEUED_PACKET_COUNT:
             self.packets.put_nowait(packet)
+        else:
+            logger.warning("slow_socket_closed", user_id=str(self.principal.user_id))
+            self.closed.set()
 
     def is_recipient(self, event: Event) -> bool:
         if event.project_id:

@@ -2,14 +2,14 @@
 
 import asyncio
 
-import asyncpg
 import structlog
 
+from plantroom.database import connect_database
 from plantroom.realtime.events import CHANNEL, EVENT_LIST_ADAPTER
 from plantroom.realtime.hub import Hub
 
 HEALTH_CHECK_INTERVAL_SEC = 2
-CONNECTION_TIMEOUT_SEC = 10
+COMMAND_TIMEOUT_SEC = 10
 RECONNECT_DELAY_SEC = 1
 
 logger = structlog.get_logger()
@@ -28,11 +28,10 @@ async def listen_for_events(database_url: str, hub: Hub, *, ready: asyncio.Event
 
 async def dispatch_notifications(database_url: str, hub: Hub, ready: asyncio.Event) -> None:
     payloads: asyncio.Queue[str] = asyncio.Queue()
-    connection = await asyncpg.connect(
+    connection = await connect_database(
         database_url,
-        timeout=CONNECTION_TIMEOUT_SEC,
-        command_timeout=CONNECTION_TIMEOUT_SEC,
-        server_settings={"application_name": "plantroom_listener"},
+        application_name="plantroom_listener",
+        command_timeout_sec=COMMAND_TIMEOUT_SEC,
     )
     try:
         await connection.add_listener(
@@ -41,6 +40,7 @@ async def dispatch_notifications(database_url: str, hub: Hub, ready: asyncio.Eve
         # Clients that connected without a listener missed events. Reconnecting makes them refetch.
         hub.close_clients()
         ready.set()
+        logger.info("event_listener_connected")
         while True:
             try:
                 async with asyncio.timeout(HEALTH_CHECK_INTERVAL_SEC):

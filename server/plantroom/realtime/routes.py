@@ -2,14 +2,16 @@
 
 import asyncio
 import secrets
-from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
 from plantroom.auth.tokens import InvalidTokenError, decode_token
+from plantroom.config import Settings
+from plantroom.logs import log_failure
 from plantroom.realtime import protocol
 from plantroom.realtime.hub import Client, Hub
 from plantroom.routing import AppSettings
+from plantroom.tasks import run_until_first_exit
 
 router = APIRouter()
 
@@ -18,37 +20,43 @@ router = APIRouter()
 async def connect_socket(websocket: WebSocket, settings: AppSettings) -> None:
     """Serve one client. The ASGI server closes the connection when this returns."""
     hub: Hub = websocket.app.state.hub
-    socket_id = secrets.token_urlsafe(15)
-    with suppress(WebSocketDisconnect):
+    try:
         await websocket.accept()
-        await websocket.send_text(protocol.encode_open(socket_id))
-        token = protocol.decode_handshake_token(await receive_packet(websocket))
-        try:
-            principal = await hub.fetch_principal(decode_token(token or "", settings.jwt_secret))
-        except InvalidTokenError as error:
-            refusal = {"message": error.response.code}
-            await websocket.send_text(protocol.encode_packet(protocol.CONNECT_ERROR, refusal))
-            return
-        client = Client(principal)
-        client.send_packet(protocol.encode_packet(protocol.CONNECT, {"sid": socket_id}))
-        await serve_client(websocket, hub, client)
+        if client := await perform_handshake(websocket, hub, settings):
+            await serve_client(websocket, hub, client)
+    except WebSocketDisconnect:
+        pass
+    except Exception as error:
+        # A client reconnects by itself after a close, but not after a CONNECT_ERROR packet.
+        log_failure("socket_failed", error)
+
+
+async def perform_handshake(websocket: WebSocket, hub: Hub, settings: Settings) -> Client | None:
+    socket_id = secrets.token_urlsafe(15)
+    await websocket.send_text(protocol.encode_open(socket_id))
+    token = protocol.decode_handshake_token(await receive_packet(websocket))
+    try:
+        principal = await hub.fetch_principal(decode_token(token or "", settings.jwt_secret))
+    except InvalidTokenError as error:
+        refusal = {"message": error.response.code}
+        await websocket.send_text(protocol.encode_packet(protocol.CONNECT_ERROR, refusal))
+        return None
+    client = Client(principal)
+    client.send_packet(protocol.encode_packet(protocol.CONNECT, {"sid": socket_id}))
+    return client
 
 
 async def serve_client(websocket: WebSocket, hub: Hub, client: Client) -> None:
     hub.clients.add(client)
-    tasks = [
-        asyncio.create_task(read_packets(websocket, client)),
-        asyncio.create_task(write_packets(websocket, client)),
-        asyncio.create_task(send_pings(hub, client)),
-        asyncio.create_task(client.closed.wait()),
-    ]
     try:
-        finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
-        await asyncio.gather(*finished_tasks)
+        await run_until_first_exit(
+            read_packets(websocket, client),
+            write_packets(websocket, client),
+            send_pings(hub, client),
+            client.closed.wait(),
+        )
     finally:
         hub.clients.remove(client)
-        for task in tasks:
-            task.cancel()
 
 
 async def receive_packet(websocket: WebSocket) -> str:

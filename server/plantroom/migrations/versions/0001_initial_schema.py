@@ -28,6 +28,12 @@ def upgrade() -> None:
         op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "mqtt_sessions",
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("share_group", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("client_id", name=op.f("pk_mqtt_sessions")),
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
