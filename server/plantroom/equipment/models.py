@@ -77,6 +77,8 @@ class Equipment(ProjectRecord, Versioned, SoftDeleted):
     status: Mapped[EquipmentStatus]
     # Not indexed, so that ingest updates it without touching an index (a HOT update).
     last_seen_at: Mapped[datetime | None]
+    # Recent readings from this time on are not rolled up. Not indexed, for the same reason.
+    rollup_pending_from: Mapped[datetime | None]
     # Silence before this time does not count towards an offline alarm.
     offline_timer_reset_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

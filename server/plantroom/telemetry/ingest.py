@@ -23,10 +23,17 @@ from plantroom.gateways.models import Gateway
 from plantroom.telemetry.partitions import create_partitions
 from plantroom.telemetry.payload import Entry, ReadingBatch, collect_readings
 from plantroom.telemetry.point_cache import PointCache, lock_equipment_by_code
+from plantroom.telemetry.retention import COMPACTION_CHECK_AGE, reject_compacted_hours
+from plantroom.telemetry.rollups import LATE_READING_AGE, queue_late_readings
 from plantroom.telemetry.schemas import IngestResult
 
 MARK_SEEN_STATEMENT = text(
-    "UPDATE equipment SET last_seen_at = :now WHERE id = ANY(:equipment_ids)"
+    """
+    UPDATE equipment
+    SET last_seen_at = :now,
+        rollup_pending_from = least(rollup_pending_from, to_timestamp(:pending_from))
+    WHERE id = ANY(:equipment_ids)
+    """
 )
 INSERT_READINGS_STATEMENT = text(
     """
@@ -72,15 +79,24 @@ async def commit_batch(
         # Read under the locks, so that receive times follow the order of commits.
         now = get_current_time()
         batch = collect_readings(entries, points_by_code, now)
+        oldest_timestamp = min(batch.timestamps, default=now.timestamp())
+        if oldest_timestamp < (now - COMPACTION_CHECK_AGE).timestamp():
+            codes_by_id = {item.id: item.code for item in equipment}
+            batch = await reject_compacted_hours(session, batch, codes_by_id)
 
         if batch.points:
             equipment_ids = {point.equipment_id for point in batch.points}
+            late_before = (now - LATE_READING_AGE).timestamp()
             samples = await select_samples_to_evaluate(session, batch, equipment_ids)
             # The order matters: evaluation compares the batch with the readings stored before it,
             # and derives each status from `last_seen_at`.
-            await mark_equipment_seen(session, equipment_ids, now)
+            await mark_equipment_seen(
+                session, equipment_ids, now, pending_from=max(oldest_timestamp, late_before)
+            )
             await evaluate_samples(session, samples, now)
             await insert_readings(session, batch)
+            if oldest_timestamp < late_before:
+                await queue_late_readings(session, batch, now)
             offline_ids = {item.id for item in equipment if item.is_offline}
             await recover_offline_equipment(session, offline_ids & equipment_ids, now)
         await record_contact(session, gateway, rejections=batch.rejections, now=now)
@@ -109,9 +125,10 @@ async def select_samples_to_evaluate(
 
 
 async def mark_equipment_seen(
-    session: AsyncSession, equipment_ids: Collection[UUID], now: datetime
+    session: AsyncSession, equipment_ids: Collection[UUID], now: datetime, *, pending_from: float
 ) -> None:
-    await session.execute(MARK_SEEN_STATEMENT, {"equipment_ids": list(equipment_ids), "now": now})
+    parameters = {"equipment_ids": list(equipment_ids), "now": now, "pending_from": pending_from}
+    await session.execute(MARK_SEEN_STATEMENT, parameters)
 
 
 async def insert_readings(session: AsyncSession, batch: ReadingBatch) -> None:

@@ -4,7 +4,11 @@ from collections.abc import Iterable
 from datetime import UTC, date, datetime, timedelta
 
 from sqlalchemy import text
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from plantroom.clock import get_current_time
+from plantroom.telemetry.models import PartitionWrite
 
 PARTITION_PREFIX = "readings_week_"
 PARTITION_SPAN = timedelta(weeks=1)
@@ -44,3 +48,17 @@ async def create_partitions(session: AsyncSession, timestamps: Iterable[float]) 
                 f" FOR VALUES FROM ('{week_start} UTC') TO ('{week_start + PARTITION_SPAN} UTC')"
             )
         )
+    # Otherwise retention could drop an expired partition before the caller has written to it.
+    await record_partition_writes(session, week_starts, get_current_time())
+
+
+async def record_partition_writes(
+    session: AsyncSession, week_starts: set[date], now: datetime
+) -> None:
+    rows = [{"week_start": week_start, "written_at": now} for week_start in sorted(week_starts)]
+    await session.execute(
+        insert(PartitionWrite).on_conflict_do_update(
+            constraint="pk_partition_writes", set_={"written_at": now}
+        ),
+        rows,
+    )

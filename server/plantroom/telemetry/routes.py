@@ -11,7 +11,7 @@ from plantroom.routing import AppSessionFactory, PathId, RequestSession, create_
 from plantroom.telemetry import service
 from plantroom.telemetry.ingest import ingest_readings
 from plantroom.telemetry.payload import PAYLOAD_ADAPTER, parse_payload
-from plantroom.telemetry.schemas import IngestResult, ReadingQuery, ReadingRead, Trend
+from plantroom.telemetry.schemas import IngestResult, ReadingQuery, ReadingRead, Trend, TrendRange
 
 # The route parses its raw body, which is faster than FastAPI's parsing, so it declares it here.
 PAYLOAD_DECLARATION = {
@@ -54,5 +54,10 @@ async def list_readings(
 
 
 @router.get("/points/{id}/trend")
-async def get_trend(point_id: PathId, principal: AnyStaff, session: RequestSession) -> Trend:
-    return await service.get_trend(session, principal, point_id=point_id)
+async def get_trend(
+    point_id: PathId,
+    principal: AnyStaff,
+    session: RequestSession,
+    trend_range: Annotated[TrendRange, Query(alias="range")] = TrendRange.DAY,
+) -> Trend:
+    return await service.get_trend(session, principal, point_id=point_id, trend_range=trend_range)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
@@ -26,6 +27,13 @@ class PointValueChange(ReadingRead):
 
 class ReadingQuery(PageQuery):
     point_id: UUID
+
+
+class TrendRange(StrEnum):
+    DAY = "24h"
+    WEEK = "7d"
+    QUARTER = "90d"
+    YEAR = "1y"
 
 
 class TrendBucket(Schema):

@@ -1,9 +1,11 @@
 """Queries of stored readings."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
+from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import Numeric, Select, Subquery, cast, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,12 +14,18 @@ from plantroom.auth.scope import get_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Point
 from plantroom.pagination import RowPage, SortKey, fetch_page
+from plantroom.projects.models import Project
+from plantroom.telemetry.hourly_series import HOUR, select_hourly_series
 from plantroom.telemetry.models import Reading
-from plantroom.telemetry.schemas import ReadingQuery, Trend, TrendBucket
+from plantroom.telemetry.schemas import ReadingQuery, Trend, TrendBucket, TrendRange
 
-TREND_SPAN = timedelta(hours=24)
-BUCKET_SPAN = timedelta(minutes=5)
-BUCKET_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
+# The span of each range, and that of its buckets.
+TREND_SPANS = {
+    TrendRange.DAY: (timedelta(hours=24), timedelta(minutes=5)),
+    TrendRange.WEEK: (timedelta(days=7), timedelta(hours=1)),
+    TrendRange.QUARTER: (timedelta(days=90), timedelta(hours=6)),
+    TrendRange.YEAR: (timedelta(days=365), timedelta(days=1)),
+}
 
 
 async def list_readings(
@@ -29,28 +37,63 @@ async def list_readings(
     return await fetch_page(session, statement, order=order, page=query)
 
 
-async def get_trend(session: AsyncSession, principal: Principal, *, point_id: UUID) -> Trend:
+async def get_trend(
+    session: AsyncSession, principal: Principal, *, point_id: UUID, trend_range: TrendRange
+) -> Trend:
     point = await get_scoped(
         session, principal, Point, point_id, options=[joinedload(Point.equipment)]
     )
+    project = await get_scoped(session, principal, Project, point.project_id)
     now = get_current_time()
-    bucket_start = func.date_bin(BUCKET_SPAN, Reading.ts, BUCKET_ORIGIN).label("starts_at")
-    rows = await session.execute(
-        select(
-            bucket_start,
-            func.avg(Reading.value).label("average"),
-            func.min(Reading.value).label("minimum"),
-            func.max(Reading.value).label("maximum"),
-        )
-        .where(Reading.series_id == point.series_id, Reading.ts >= now - TREND_SPAN)
-        .group_by(bucket_start)
-        .order_by(bucket_start)
+    trend_span, bucket_span = TREND_SPANS[trend_range]
+    starts_at = now - trend_span
+    source = (
+        select_readings(point, starts_at=starts_at)
+        if bucket_span < HOUR
+        else select_hourly_series(point, starts_at=starts_at)
     )
-    bucket_sec = int(BUCKET_SPAN.total_seconds())
+    origin = get_bucket_origin(now, ZoneInfo(project.time_zone))
+    rows = await session.execute(select_buckets(source, bucket_span, origin))
+    bucket_sec = int(bucket_span.total_seconds())
     return Trend(
-        starts_at=now - TREND_SPAN,
+        starts_at=starts_at,
         ends_at=now,
         bucket_sec=bucket_sec,
         max_gap_sec=bucket_sec + point.equipment.offline_timeout_sec,
         buckets=[TrendBucket.model_validate(row) for row in rows],
+    )
+
+
+def get_bucket_origin(now: datetime, zone: ZoneInfo) -> datetime:
+    """Return the first whole UTC hour of the local day, so that daily buckets match local dates."""
+    midnight = datetime.combine(now.astimezone(zone).date(), time(), zone).astimezone(UTC)
+    return midnight + timedelta(minutes=-midnight.minute % 60)
+
+
+def select_readings(point: Point, *, starts_at: datetime) -> Subquery:
+    """Select each reading in the shape of a rollup."""
+    return (
+        select(
+            Reading.ts.label("starts_at"),
+            *(Reading.value.label(name) for name in ("average", "minimum", "maximum")),
+            literal(1).label("reading_count"),
+        )
+        .where(Reading.series_id == point.series_id, Reading.ts >= starts_at)
+        .subquery()
+    )
+
+
+def select_buckets(source: Subquery, bucket_span: timedelta, origin: datetime) -> Select[Any]:
+    bucket_start = func.date_bin(bucket_span, source.c.starts_at, origin)
+    # PostgreSQL raises an error when a floating-point division underflows.
+    value_sum = cast(func.sum(source.c.average * source.c.reading_count), Numeric)
+    return (
+        select(
+            bucket_start.label("starts_at"),
+            (value_sum / func.sum(source.c.reading_count)).label("average"),
+            func.min(source.c.minimum).label("minimum"),
+            func.max(source.c.maximum).label("maximum"),
+        )
+        .group_by(bucket_start)
+        .order_by(bucket_start)
     )

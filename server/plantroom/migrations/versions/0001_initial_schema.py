@@ -10,6 +10,18 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "hourly_rollups",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("average", sa.Double(), nullable=False),
+        sa.Column("minimum", sa.Double(), nullable=False),
+        sa.Column("maximum", sa.Double(), nullable=False),
+        sa.Column("last_value", sa.Double(), nullable=False),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reading_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "starts_at", name=op.f("pk_hourly_rollups")),
+    )
+    op.create_table(
         "mail_outbox",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -32,6 +44,24 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("share_group", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("client_id", name=op.f("pk_mqtt_sessions")),
+    )
+    op.create_table(
+        "partition_writes",
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("written_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("week_start", name=op.f("pk_partition_writes")),
+    )
+    op.create_table(
+        "pending_rollups",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "week_start", name=op.f("pk_pending_rollups")),
+    )
+    op.create_index(
+        op.f("ix_pending_rollups_queued_at"), "pending_rollups", ["queued_at"], unique=False
     )
     op.create_table(
         "projects",
@@ -198,6 +228,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rollup_pending_from", sa.DateTime(timezone=True), nullable=True),
         sa.Column("offline_timer_reset_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),

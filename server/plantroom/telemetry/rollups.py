@@ -1,0 +1,148 @@
+"""Keeps `hourly_rollups` up to date.
+
+Ingest records what is pending. For recent readings it sets `Equipment.rollup_pending_from` in an
+update that it makes anyway. Late readings are queued by point and week, so that an old reading
+does not cause every hour since then to be rolled up again.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import BigInteger, Date, case, delete, func, literal, select, true, tuple_, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from plantroom.bulk import TIMESTAMP, unnest_rows
+from plantroom.equipment.models import Equipment, Point
+from plantroom.filters import match_any
+from plantroom.telemetry.hourly_series import (
+    HOUR,
+    HOUR_SEC,
+    HourlyValue,
+    floor_to_hour,
+    select_hourly_aggregates,
+)
+from plantroom.telemetry.models import HourlyRollup, PendingRollup, Reading
+from plantroom.telemetry.partitions import get_week_start, record_partition_writes
+from plantroom.telemetry.payload import MAX_CLOCK_LEAD_SEC, ReadingBatch
+
+LATE_READING_AGE = timedelta(hours=3)
+# Ingest waits for the rows that a batch has locked, so batches are small.
+EQUIPMENT_BATCH_SIZE = 100
+QUEUE_BATCH_SIZE = 100
+
+
+async def queue_late_readings(session: AsyncSession, batch: ReadingBatch, now: datetime) -> None:
+    late_before = (now - LATE_READING_AGE).timestamp()
+    late_hours = {
+        (point.series_id, timestamp - timestamp % HOUR_SEC)
+        for point, timestamp in zip(batch.points, batch.timestamps, strict=True)
+        if timestamp < late_before
+    }
+    if not late_hours:
+        return
+    hours_by_key = defaultdict(list)
+    for series_id, hour in late_hours:
+        hours_by_key[series_id, get_week_start(hour)].append(datetime.fromtimestamp(hour, UTC))
+    ranges = unnest_rows(
+        [(*key, min(hours), max(hours) + HOUR) for key, hours in hours_by_key.items()],
+        series_id=BigInteger(),
+        week_start=Date(),
+        starts_at=TIMESTAMP,
+        ends_at=TIMESTAMP,
+    )
+    statement = insert(PendingRollup).from_select(
+        [*ranges.c.keys(), "queued_at"], select(ranges, literal(now, TIMESTAMP))
+    )
+    merged_range = {
+        "starts_at": func.least(PendingRollup.starts_at, statement.excluded.starts_at),
+        "ends_at": func.greatest(PendingRollup.ends_at, statement.excluded.ends_at),
+    }
+    await session.execute(
+        statement.on_conflict_do_update(constraint="pk_pending_rollups", set_=merged_range)
+    )
+    await record_partition_writes(session, {week_start for _, week_start in hours_by_key}, now)
+
+
+async def roll_up_readings(session: AsyncSession, now: datetime) -> bool:
+    """Roll up one batch of finished hours, and return whether more may be pending."""
+    equipment_count = await roll_up_recent_readings(session, floor_to_hour(now))
+    range_count = await roll_up_late_readings(session)
+    return equipment_count == EQUIPMENT_BATCH_SIZE or range_count == QUEUE_BATCH_SIZE
+
+
+async def roll_up_recent_readings(session: AsyncSession, current_hour: datetime) -> int:
+    rows = await session.execute(
+        select(Equipment.id, Equipment.rollup_pending_from)
+        .where(Equipment.rollup_pending_from < current_hour)
+        .order_by(Equipment.rollup_pending_from)
+        .limit(EQUIPMENT_BATCH_SIZE)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    first_hours = {row.id: floor_to_hour(row.rollup_pending_from) for row in rows}
+    if not first_hours:
+        return 0
+
+    points = await session.execute(
+        select(Point.series_id, Point.equipment_id).where(
+            match_any(Point.equipment_id, first_hours)
+        )
+    )
+    await store_rollups(
+        session, [(row.series_id, first_hours[row.equipment_id], current_hour) for row in points]
+    )
+    clock_lead = timedelta(seconds=MAX_CLOCK_LEAD_SEC)
+    may_have_newer_readings = Equipment.last_seen_at >= current_hour - clock_lead
+    await session.execute(
+        update(Equipment)
+        .where(match_any(Equipment.id, first_hours))
+        .values(rollup_pending_from=case((may_have_newer_readings, current_hour)))
+    )
+    return len(first_hours)
+
+
+async def roll_up_late_readings(session: AsyncSession) -> int:
+    key_columns = list(PendingRollup.__table__.primary_key)
+    oldest_keys = (
+        select(*key_columns)
+        .order_by(PendingRollup.queued_at)
+        .limit(QUEUE_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+        .cte()
+    )
+    result = await session.execute(
+        delete(PendingRollup)
+        .where(tuple_(*key_columns).in_(select(oldest_keys)))
+        .returning(PendingRollup.series_id, PendingRollup.starts_at, PendingRollup.ends_at)
+        .execution_options(synchronize_session=False)
+    )
+    if ranges := result.all():
+        await store_rollups(session, ranges)
+    return len(ranges)
+
+
+async def store_rollups(session: AsyncSession, hour_ranges: Collection[Sequence[object]]) -> None:
+    """Roll up each (series_id, starts_at, ends_at). A compacted hour keeps its rollup."""
+    ranges = unnest_rows(
+        hour_ranges, series_id=BigInteger(), starts_at=TIMESTAMP, ends_at=TIMESTAMP
+    )
+    hours = (
+        select_hourly_aggregates()
+        .where(
+            Reading.series_id == ranges.c.series_id,
+            Reading.ts >= ranges.c.starts_at,
+            Reading.ts < ranges.c.ends_at,
+        )
+        .lateral()
+    )
+    statement = insert(HourlyRollup).from_select(
+        ["series_id", *HourlyValue._fields],
+        select(ranges.c.series_id, hours).join_from(ranges, hours, true()),
+    )
+    await session.execute(
+        statement.on_conflict_do_update(
+            constraint="pk_hourly_rollups",
+            set_={name: statement.excluded[name] for name in HourlyValue._fields},
+        )
+    )
