@@ -101,7 +101,7 @@ async def open_evaluations(
         for evaluation in evaluations
         if evaluation.evaluator.transitions
     }
-    await record_transitions(session, transitions_by_source)
+    await record_transitions(session, transitions_by_source, now)
     await refresh_equipment_status(session, changed_equipment_ids, now)
 
 

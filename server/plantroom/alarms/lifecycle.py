@@ -1,9 +1,10 @@
-"""The alarm state machine. Each function changes an alarm and returns its timeline entry."""
+"""The alarm state machine. A transition changes an alarm and returns its timeline entry."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from plantroom.alarms.models import Alarm, AlarmEvent, AlarmEventKind, AlarmState
+from plantroom.alarms.models import Alarm, AlarmEvent, AlarmEventKind, AlarmState, EscalationLevel
 from plantroom.alarms.transitions import (
     AlarmSource,
     Breach,
@@ -13,6 +14,7 @@ from plantroom.alarms.transitions import (
     ValueChange,
 )
 from plantroom.errors import ConflictError
+from plantroom.staff.models import Staff
 
 NEXT_STATES: dict[AlarmState, set[AlarmState]] = {
     AlarmState.ACTIVE: {AlarmState.ACKNOWLEDGED, AlarmState.RESOLVED},
@@ -21,7 +23,7 @@ NEXT_STATES: dict[AlarmState, set[AlarmState]] = {
 }
 
 
-def raise_alarm(source: AlarmSource, breach: Breach) -> tuple[Alarm, AlarmEvent]:
+def raise_alarm(source: AlarmSource, breach: Breach, now: datetime) -> tuple[Alarm, AlarmEvent]:
     alarm = Alarm(
         id=uuid4(),
         **source._asdict(),
@@ -33,15 +35,16 @@ def raise_alarm(source: AlarmSource, breach: Breach) -> tuple[Alarm, AlarmEvent]
         started_at=breach.started_at,
         last_breach_started_at=breach.started_at,
         occurrence_count=1,
+        alerted_at=get_alert_time(breach, now),
     )
     return alarm, build_event(alarm, AlarmEventKind.RAISED, breach.started_at)
 
 
-def apply_transition(alarm: Alarm, transition: Transition) -> AlarmEvent | None:
+def apply_transition(alarm: Alarm, transition: Transition, now: datetime) -> AlarmEvent | None:
     """Update the unresolved `alarm` with what detection reported about its source."""
     match transition:
         case Breach():
-            return apply_breach(alarm, transition)
+            return apply_breach(alarm, transition, now)
         case Recovery() if alarm.recovered_at is None:
             alarm.recovered_at = transition.recovered_at
             return build_event(alarm, AlarmEventKind.RECOVERED, transition.recovered_at)
@@ -50,9 +53,8 @@ def apply_transition(alarm: Alarm, transition: Transition) -> AlarmEvent | None:
     return None
 
 
-def apply_breach(alarm: Alarm, breach: Breach) -> AlarmEvent | None:
-    is_more_severe = alarm.severity is Severity.WARNING and breach.severity is Severity.ALARM
-    if is_more_severe:
+def apply_breach(alarm: Alarm, breach: Breach, now: datetime) -> AlarmEvent | None:
+    if breach.severity is Severity.ALARM:
         alarm.severity = breach.severity
     alarm.code, alarm.limit, alarm.value = breach.code, breach.limit, breach.value
 
@@ -61,10 +63,31 @@ def apply_breach(alarm: Alarm, breach: Breach) -> AlarmEvent | None:
         alarm.recovered_at = alarm.ack_at = alarm.ack_by = None
         alarm.last_breach_started_at = breach.started_at
         alarm.occurrence_count += 1
+        restart_escalation(alarm, alerted_at=get_alert_time(breach, now))
         return build_event(alarm, AlarmEventKind.REPEATED, breach.started_at)
-    if is_more_severe:
+    if breach.severity is Severity.ALARM and alarm.alerted_at is None:
+        restart_escalation(alarm, alerted_at=now)
         return build_event(alarm, AlarmEventKind.SEVERITY_RAISED, breach.started_at)
     return None
+
+
+def get_alert_time(breach: Breach, now: datetime) -> datetime | None:
+    # Not the onset, which for a backfilled or offline alarm would use up the time to react.
+    return None if breach.severity is Severity.WARNING else now
+
+
+def restart_escalation(alarm: Alarm, *, alerted_at: datetime | None) -> None:
+    alarm.alerted_at = alerted_at
+    alarm.escalation_level = alarm.escalated_at = None
+
+
+def escalate_alarm(
+    alarm: Alarm, *, level: EscalationLevel, recipients: Sequence[Staff], now: datetime
+) -> AlarmEvent:
+    alarm.escalation_level, alarm.escalated_at = level, now
+    event = build_event(alarm, AlarmEventKind.ESCALATED, now)
+    event.recipients = [{"user_id": str(staff.user_id), "name": staff.name} for staff in recipients]
+    return event
 
 
 def acknowledge_alarm(alarm: Alarm, *, actor_id: UUID, now: datetime) -> AlarmEvent:

@@ -1,6 +1,8 @@
 """The text of an alarm, for the API's `message` field and for what the server sends to people."""
 
+from plantroom.alarms.models import Alarm
 from plantroom.alarms.transitions import AlarmCode
+from plantroom.equipment.models import Equipment
 from plantroom.language import Language
 
 TEMPLATES = {
@@ -23,3 +25,24 @@ TEMPLATES = {
 
 def render_alarm_message(code: AlarmCode, *, point_name: str | None, language: Language) -> str:
     return TEMPLATES[language][code].format(point_name=point_name)
+
+
+def format_fault(alarm: Alarm, language: Language) -> str:
+    """Return the message of `alarm`, with its value unless the point is binary."""
+    point = alarm.point
+    point_name = point.name if point else None
+    message = render_alarm_message(alarm.code, point_name=point_name, language=language)
+    if point and alarm.code in (AlarmCode.HIGH, AlarmCode.LOW):
+        return f"{message} · {alarm.value:.7g} {point.unit}".rstrip()
+    return message
+
+
+def format_location(equipment: Equipment, language: Language) -> str:
+    parts = (equipment.building.name, format_floor(equipment.floor, language), equipment.room)
+    return " · ".join(part for part in parts if part)
+
+
+def format_floor(floor: int, language: Language) -> str:
+    if floor < 0:
+        return f"B{-floor}"
+    return f"{floor}层" if language is Language.ZH else f"{floor}F"

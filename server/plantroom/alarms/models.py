@@ -2,13 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, desc, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, desc, false, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from plantroom.alarms.thresholds import BandTimer
 from plantroom.alarms.transitions import AlarmCode, AlarmSource, Severity
-from plantroom.database import Base, ProjectRecord
+from plantroom.database import Base, ProjectRecord, Record
 from plantroom.equipment.models import Equipment, Point
+from plantroom.projects.models import Building, Project
 from plantroom.staff.models import Staff
 
 IS_UNRESOLVED = text("resolved_at IS NULL")
@@ -25,8 +27,14 @@ class AlarmEventKind(StrEnum):
     SEVERITY_RAISED = "severity_raised"
     RECOVERED = "recovered"
     REPEATED = "repeated"
+    ESCALATED = "escalated"
     ACKNOWLEDGED = "acknowledged"
     RESOLVED = "resolved"
+
+
+class EscalationLevel(StrEnum):
+    MANAGERS = "managers"
+    ADMINS = "admins"
 
 
 class Alarm(ProjectRecord):
@@ -75,6 +83,16 @@ class Alarm(ProjectRecord):
     work_order_id: Mapped[UUID | None]
     work_order_number: Mapped[str | None]
 
+    # Whether a maintenance window covers the latest breach, or did when that breach ended.
+    is_planned: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The server time at which the latest breach reached severity alarm or offline, or outlasted
+    # its maintenance window. None while that breach is only a warning.
+    alerted_at: Mapped[datetime | None]
+    # Who was last mailed about the latest breach, and when.
+    escalation_level: Mapped[EscalationLevel | None]
+    escalated_at: Mapped[datetime | None]
+
+    project: Mapped[Project] = relationship(lazy="raise", innerjoin=True, viewonly=True)
     equipment: Mapped[Equipment] = relationship(lazy="raise", innerjoin=True)
     point: Mapped[Point | None] = relationship(lazy="raise")
     timeline: Mapped[list["AlarmEvent"]] = relationship(lazy="raise", passive_deletes=True)
@@ -82,6 +100,10 @@ class Alarm(ProjectRecord):
     @property
     def source(self) -> AlarmSource:
         return AlarmSource(self.project_id, self.equipment_id, self.point_id)
+
+
+IS_FAULTY = Alarm.resolved_at.is_(None) & Alarm.recovered_at.is_(None)
+NEEDS_ATTENTION = IS_FAULTY & (Alarm.state == AlarmState.ACTIVE) & Alarm.alerted_at.is_not(None)
 
 
 class AlarmEvent(Base):
@@ -94,8 +116,48 @@ class AlarmEvent(Base):
     kind: Mapped[AlarmEventKind]
     occurred_at: Mapped[datetime]
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
+    # The `user_id` and `name` of each person whom an escalation was mailed to.
+    recipients: Mapped[list[dict[str, str]]] = mapped_column(JSONB, server_default="[]")
 
     actor: Mapped[Staff | None] = relationship(lazy="raise")
+
+
+class AlarmPush(Record):
+    """A push, written in its alarm's transaction. A sent row is kept while it throttles repeats."""
+
+    __tablename__ = "push_outbox"
+
+    alarm_id: Mapped[UUID] = mapped_column(ForeignKey("alarms.id", ondelete="CASCADE"), index=True)
+    is_repeat: Mapped[bool]
+    sent_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    # Makes a flush insert a new alarm before its push.
+    alarm: Mapped[Alarm] = relationship(lazy="raise")
+
+
+class MaintenanceWindow(ProjectRecord):
+    """Planned work on either one equipment or one building, from `created_at` on."""
+
+    __tablename__ = "maintenance_windows"
+    __table_args__ = (
+        Index(None, "project_id", "created_at"),
+        Index(None, "ends_at", postgresql_where=text("ended_at IS NULL")),
+    )
+
+    equipment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("equipment.id", ondelete="CASCADE"), index=True
+    )
+    building_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("buildings.id", ondelete="CASCADE"), index=True
+    )
+    note: Mapped[str]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("staff.user_id"))
+    ends_at: Mapped[datetime]
+    ended_at: Mapped[datetime | None]
+
+    equipment: Mapped[Equipment | None] = relationship(lazy="raise")
+    building: Mapped[Building | None] = relationship(lazy="raise")
+    creator: Mapped[Staff] = relationship(lazy="raise", innerjoin=True)
 
 
 class PointBreach(Base):

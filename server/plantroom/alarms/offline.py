@@ -51,7 +51,7 @@ async def detect_offline_equipment(session: AsyncSession, now: datetime) -> bool
         ]
         for equipment in silent_equipment
     }
-    await record_transitions(session, transitions_by_source)
+    await record_transitions(session, transitions_by_source, now)
     await refresh_equipment_status(session, [equipment.id for equipment in silent_equipment], now)
     return len(silent_equipment) == BATCH_SIZE
 
@@ -69,5 +69,5 @@ async def recover_offline_equipment(
         )
     )
     await record_transitions(
-        session, {AlarmSource(row.project_id, row.id): [Recovery(now)] for row in online_rows}
+        session, {AlarmSource(row.project_id, row.id): [Recovery(now)] for row in online_rows}, now
     )

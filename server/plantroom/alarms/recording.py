@@ -1,32 +1,42 @@
-"""Turns transitions into alarm rows and events. The caller holds the equipment locks."""
+"""Turns transitions into alarms, events and pushes. The caller holds the equipment locks."""
 
 from collections.abc import Mapping, Sequence
+from datetime import datetime
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms import lifecycle
-from plantroom.alarms.models import Alarm
+from plantroom.alarms.maintenance_filters import match_equipment_under_maintenance
+from plantroom.alarms.models import Alarm, AlarmPush
 from plantroom.alarms.schemas import AlarmChange
-from plantroom.alarms.transitions import AlarmSource, Breach, Transition
+from plantroom.alarms.transitions import AlarmSource, Breach, Severity, Transition
+from plantroom.equipment.models import Equipment
 from plantroom.filters import match_any
 from plantroom.realtime.events import publish_project_event
 
 
 async def record_transitions(
-    session: AsyncSession, transitions_by_source: Mapping[AlarmSource, Sequence[Transition]]
+    session: AsyncSession,
+    transitions_by_source: Mapping[AlarmSource, Sequence[Transition]],
+    now: datetime,
 ) -> None:
     if not transitions_by_source:
         return
     equipment_ids = {source.equipment_id for source in transitions_by_source}
-    unresolved_alarms = await session.scalars(
-        select(Alarm).where(
-            match_any(Alarm.equipment_id, equipment_ids), Alarm.resolved_at.is_(None)
-        )
+    # One statement reads both alarms and maintenance windows, because ingest waits for it.
+    result = await session.execute(
+        select(Equipment.id, match_equipment_under_maintenance(now), Alarm)
+        .outerjoin(Alarm, (Alarm.equipment_id == Equipment.id) & Alarm.resolved_at.is_(None))
+        .where(match_any(Equipment.id, equipment_ids))
     )
-    alarms_by_source = {alarm.source: alarm for alarm in unresolved_alarms}
+    rows = result.all()
+    alarms_by_source = {alarm.source: alarm for _, _, alarm in rows if alarm}
+    planned_equipment_ids = {equipment_id for equipment_id, is_planned, _ in rows if is_planned}
     for source, transitions in transitions_by_source.items():
-        record_source_transitions(session, source, alarms_by_source.get(source), transitions)
+        alarm = alarms_by_source.get(source)
+        is_planned = source.equipment_id in planned_equipment_ids
+        record_source_transitions(session, source, alarm, transitions, now, is_planned=is_planned)
 
 
 def record_source_transitions(
@@ -34,18 +44,32 @@ def record_source_transitions(
     source: AlarmSource,
     alarm: Alarm | None,
     transitions: Sequence[Transition],
+    now: datetime,
+    *,
+    is_planned: bool,
 ) -> None:
     event_name = "alarm:update" if alarm else "alarm:new"
     timeline_events = []
+    breach_severities = set()
     for transition in transitions:
-        if alarm is None and isinstance(transition, Breach):
-            alarm, first_event = lifecycle.raise_alarm(source, transition)
-            timeline_events.append(first_event)
-        elif alarm and (event := lifecycle.apply_transition(alarm, transition)):
+        event = None
+        if alarm:
+            event = lifecycle.apply_transition(alarm, transition, now)
+        elif isinstance(transition, Breach):
+            alarm, event = lifecycle.raise_alarm(source, transition, now)
+        if event:
             timeline_events.append(event)
-    if alarm and timeline_events:
-        session.add_all([alarm, *timeline_events])
-        publish_alarm_change(session, alarm, event_name=event_name)
+            if isinstance(transition, Breach):
+                breach_severities.add(transition.severity)
+    if alarm is None or not timeline_events:
+        return
+
+    if breach_severities:
+        alarm.is_planned = is_planned
+    session.add_all([alarm, *timeline_events])
+    if breach_severities - {Severity.WARNING} and not is_planned:
+        session.add(AlarmPush(alarm_id=alarm.id, is_repeat=alarm.occurrence_count > 1))
+    publish_alarm_change(session, alarm, event_name=event_name)
 
 
 def publish_alarm_change(

@@ -5,6 +5,7 @@ from fastapi import Query
 
 from plantroom.alarms import actions, service
 from plantroom.alarms.lifecycle import can_change_state
+from plantroom.alarms.maintenance_routes import router as maintenance_router
 from plantroom.alarms.models import AlarmState
 from plantroom.alarms.schemas import (
     AlarmCounts,
@@ -20,6 +21,7 @@ from plantroom.auth.dependencies import AnyStaff
 from plantroom.routing import PathId, RequestSession, create_router
 
 router = create_router("alarms")
+router.include_router(maintenance_router)
 
 
 @router.get("/alarms")

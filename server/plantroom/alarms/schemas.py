@@ -45,6 +45,7 @@ class AlarmRead(AlarmChange):
     resolve_note: str | None
     work_order_id: UUID | None
     work_order_number: str | None
+    is_planned: bool = Field(description="In a maintenance window: neither pushed nor escalated.")
 
     @computed_field
     def message(self) -> str:
@@ -76,6 +77,7 @@ class AlarmEventRead(Schema):
     kind: AlarmEventKind
     occurred_at: datetime
     actor: StaffReference | None
+    recipients: list[StaffReference] = Field(description="Who was mailed, for kind `escalated`.")
 
 
 class AlarmDetail(AlarmRead):

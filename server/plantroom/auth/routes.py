@@ -91,7 +91,15 @@ async def set_password(
     body: PasswordUpdate, principal: TokenOwner, session: RequestSession, settings: AppSettings
 ) -> TokenRead:
     """Set the caller's password. This revokes all of their tokens and returns a new one."""
-    await service.set_password(session, user_id=principal.user_id, password=body.password)
+    await service.set_password(
+        session,
+        user_id=principal.user_id,
+        password=body.password,
+        kept_auth_session_id=principal.auth_session_id,
+    )
     publish_access_change(session, user_id=principal.user_id)
-    token = await tokens.issue_token(session, user_id=principal.user_id, secret=settings.jwt_secret)
+    # Rotated instead of replaced, so that the calling device keeps its push token.
+    token = await tokens.rotate_token(
+        session, auth_session_id=principal.auth_session_id, secret=settings.jwt_secret
+    )
     return TokenRead(access_token=token)

@@ -93,11 +93,13 @@ async def complete_sign_in(session: AsyncSession, *, email: str, secret: SecretS
     return await issue_token(session, user_id=user.id, secret=secret)
 
 
-async def set_password(session: AsyncSession, *, user_id: UUID, password: str) -> None:
-    """Replace the password of `user_id` and revoke all of that user's tokens."""
+async def set_password(
+    session: AsyncSession, *, user_id: UUID, password: str, kept_auth_session_id: UUID | None = None
+) -> None:
+    """Replace the password of `user_id` and revoke its auth sessions but `kept_auth_session_id`."""
     user = await session.get_one(User, user_id)
     user.password_hash = await hash_password(password)
-    await revoke_user_tokens(session, user_id=user_id)
+    await revoke_user_tokens(session, user_id=user_id, kept_auth_session_id=kept_auth_session_id)
 
 
 async def delete_expired_credentials(session: AsyncSession, now: datetime) -> None:

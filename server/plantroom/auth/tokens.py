@@ -1,11 +1,11 @@
 """Bearer tokens: JWTs that name a row of `auth_sessions`."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.auth.models import AuthSession
@@ -36,6 +36,23 @@ async def renew_token(session: AsyncSession, *, auth_session_id: UUID, secret: S
     return encode_token(auth_session_id, expires_at, secret)
 
 
+async def rotate_token(session: AsyncSession, *, auth_session_id: UUID, secret: SecretStr) -> str:
+    """Give an auth session a new id, which revokes its tokens, and return a token for that id."""
+    await lock_auth_session(session, auth_session_id=auth_session_id)
+    new_id = uuid4()
+    await session.execute(
+        update(AuthSession).where(AuthSession.id == auth_session_id).values(id=new_id)
+    )
+    return await renew_token(session, auth_session_id=new_id, secret=secret)
+
+
+async def lock_auth_session(session: AsyncSession, *, auth_session_id: UUID) -> None:
+    """Lock an auth session, or raise `InvalidTokenError` if it was revoked during the request."""
+    statement = select(AuthSession.id).where(AuthSession.id == auth_session_id).with_for_update()
+    if await session.scalar(statement) is None:
+        raise InvalidTokenError
+
+
 def encode_token(auth_session_id: UUID, expires_at: datetime, secret: SecretStr) -> str:
     claims = {"sid": str(auth_session_id), "exp": expires_at}
     return jwt.encode(claims, secret.get_secret_value(), ALGORITHM)
@@ -56,5 +73,11 @@ async def revoke_auth_session(session: AsyncSession, *, auth_session_id: UUID) -
     await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
 
 
-async def revoke_user_tokens(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+async def revoke_user_tokens(
+    session: AsyncSession, *, user_id: UUID, kept_auth_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id.is_distinct_from(kept_auth_session_id)
+        )
+    )

@@ -1,1 +1,1 @@
-"""Push tokens, preferences and the push outbox."""
+"""Push tokens, and the delivery of pushes to sockets and to the operator's relay."""

@@ -1,8 +1,10 @@
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from plantroom.database import ProjectRecord, Record, SoftDeleted
 from plantroom.versioning import Versioned
+
+DEFAULT_ESCALATION_TIMEOUT_SEC = 900
 
 
 class Project(Record, Versioned):
@@ -14,6 +16,9 @@ class Project(Record, Versioned):
     lng: Mapped[float]
     floor_area: Mapped[float]
     time_zone: Mapped[str]
+    escalation_timeout_sec: Mapped[int] = mapped_column(
+        server_default=str(DEFAULT_ESCALATION_TIMEOUT_SEC)
+    )
 
 
 class Building(ProjectRecord, Versioned, SoftDeleted):

@@ -5,6 +5,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
+from plantroom.projects.models import DEFAULT_ESCALATION_TIMEOUT_SEC
 from plantroom.schemas import OMITTED, Name, Schema
 from plantroom.versioning import VersionedUpdate
 
@@ -24,6 +25,9 @@ Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 FloorArea = Annotated[float, Field(ge=1, le=1e9, description="Square metres.")]
 TimeZone = Annotated[Name, AfterValidator(validate_time_zone)]
+EscalationTimeout = Annotated[
+    int, Field(ge=60, le=86_400, description="Seconds until an unacknowledged alarm is mailed.")
+]
 FloorCount = Annotated[int, Field(ge=1, le=MAX_FLOOR_COUNT)]
 BasementFloorCount = Annotated[int, Field(ge=0, le=MAX_BASEMENT_FLOOR_COUNT)]
 Floor = Annotated[int, Field(ge=-MAX_BASEMENT_FLOOR_COUNT, le=MAX_FLOOR_COUNT)]
@@ -36,6 +40,7 @@ class ProjectCreate(Schema):
     lng: Longitude
     floor_area: FloorArea
     time_zone: TimeZone = "Asia/Shanghai"
+    escalation_timeout_sec: EscalationTimeout = DEFAULT_ESCALATION_TIMEOUT_SEC
 
 
 class ProjectUpdate(VersionedUpdate):
@@ -45,6 +50,7 @@ class ProjectUpdate(VersionedUpdate):
     lng: Longitude = OMITTED
     floor_area: FloorArea = OMITTED
     time_zone: TimeZone = OMITTED
+    escalation_timeout_sec: EscalationTimeout = OMITTED
 
 
 class ProjectRead(ProjectCreate):

@@ -31,8 +31,7 @@ async def get_profile(principal: AnyStaff, session: RequestSession) -> StaffRead
 async def update_profile(
     body: ProfileUpdate, principal: AnyStaff, session: RequestSession
 ) -> StaffRead:
-    staff = await service.get_staff(session, user_id=principal.user_id)
-    staff.user.language = body.language
+    staff = await service.update_profile(session, user_id=principal.user_id, update=body)
     return StaffRead.model_validate(staff)
 
 

@@ -36,7 +36,9 @@ class StaffQuery(PageQuery):
 
 
 class ProfileUpdate(Schema):
-    language: Language
+    language: Language = OMITTED
+    is_alarm_push_enabled: bool = OMITTED
+    is_offline_push_enabled: bool = OMITTED
 
 
 class StaffReference(Schema):
@@ -55,4 +57,7 @@ class StaffRead(StaffReference):
     role: Role
     project_ids: list[UUID]
     active: bool
+    push_tokens: list[str]
+    is_alarm_push_enabled: bool
+    is_offline_push_enabled: bool
     version: int

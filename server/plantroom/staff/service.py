@@ -14,7 +14,7 @@ from plantroom.pagination import RowPage, SortKey, fetch_page
 from plantroom.projects.models import Project
 from plantroom.staff.invitation import render_invitation
 from plantroom.staff.models import Role, Staff, StaffProject
-from plantroom.staff.schemas import StaffCreate, StaffQuery, StaffUpdate
+from plantroom.staff.schemas import ProfileUpdate, StaffCreate, StaffQuery, StaffUpdate
 from plantroom.versioning import apply_update
 
 
@@ -22,7 +22,11 @@ def select_staff() -> Select[tuple[Staff]]:
     return (
         select(Staff)
         .join(Staff.user)
-        .options(contains_eager(Staff.user), selectinload(Staff.memberships))
+        .options(
+            contains_eager(Staff.user),
+            selectinload(Staff.memberships),
+            selectinload(Staff.push_registrations),
+        )
     )
 
 
@@ -46,6 +50,7 @@ async def create_staff(session: AsyncSession, *, values: StaffCreate) -> Staff:
         name=values.name,
         role=values.role,
         memberships=await build_memberships(session, values.project_ids),
+        push_registrations=[],
     )
     session.add(staff)
     await flush_staff(session, staff)
@@ -75,6 +80,15 @@ async def update_staff(session: AsyncSession, *, user_id: UUID, update: StaffUpd
 
     if not staff.active:
         await revoke_user_tokens(session, user_id=user_id)
+        await session.refresh(staff, ["push_registrations"])
+    return staff
+
+
+async def update_profile(session: AsyncSession, *, user_id: UUID, update: ProfileUpdate) -> Staff:
+    staff = await get_staff(session, user_id=user_id, lock=True)
+    for field_name in update.model_fields_set - {"language"}:
+        setattr(staff, field_name, getattr(update, field_name))
+    staff.user.language = update.language or staff.user.language
     return staff
 
 
