@@ -39,7 +39,7 @@ def find_likely_source(
 ) -> tuple[GroupMember, list[GroupMember]]:
     """Return the likely source of `group`, and one alarm of each equipment that it supplies.
 
-    The source is upstream of at least half of the other equipment, or else is the earliest alarm.
+    The source is upstream of most of the other equipment, or else is the earliest alarm.
     """
     alarms_by_equipment = {alarm.equipment_id: alarm for alarm in group}
     ancestors = {
@@ -48,7 +48,7 @@ def find_likely_source(
     }
     supplied_counts = Counter(ancestor for ids in ancestors.values() for ancestor in ids)
     source = max(group, key=lambda alarm: supplied_counts[alarm.equipment_id])
-    if 2 * supplied_counts[source.equipment_id] < len(alarms_by_equipment) - 1:
+    if 2 * supplied_counts[source.equipment_id] <= len(alarms_by_equipment) - 1:
         source = group[0]
     supplied_alarms = [
         alarm

@@ -25,6 +25,9 @@ class Band:
     def contains_value(self, value: float) -> bool:
         return self.low <= value <= self.high
 
+    def is_high_nearer(self, value: float) -> bool:
+        return self.high - value <= value - self.low
+
 
 @dataclass(frozen=True, slots=True)
 class ThresholdSettings:
@@ -35,6 +38,9 @@ class ThresholdSettings:
     is_binary: bool
     # How long a value holds without another reading.
     offline_timeout: timedelta
+
+    def get_band(self, severity: Severity) -> Band:
+        return self.alarm if severity is Severity.ALARM else self.warning
 
 
 @dataclass(frozen=True)
@@ -60,6 +66,12 @@ class ThresholdState:
             return Severity.ALARM
         return Severity.WARNING if self.warning.has_expired else None
 
+    @property
+    def started_at(self) -> datetime | None:
+        """The onset of the breach: the earliest start of an expired timer."""
+        timers = [timer for timer in (self.warning, self.alarm) if timer.has_expired]
+        return min((timer.started_at for timer in timers if timer.started_at), default=None)
+
 
 IDLE_STATE = ThresholdState()
 
@@ -84,8 +96,14 @@ class ThresholdEvaluator:
                     hold_value(self.state.warning, self.settings, previous, until=sample.ts),
                     hold_value(self.state.alarm, self.settings, previous, until=sample.ts),
                 )
+            severity = self.state.severity
             self.latest_sample = sample
             self.evaluate_latest_sample(received_at=received_at)
+            if previous and severity and severity is self.state.severity:
+                # A jump past the opposite limit continues the breach with another code.
+                band = self.settings.get_band(severity)
+                if band.is_high_nearer(previous.value) != band.is_high_nearer(sample.value):
+                    self.report_breach()
 
     def evaluate_latest_sample(self, *, received_at: datetime) -> None:
         settings, sample = self.settings, self.latest_sample
@@ -105,7 +123,9 @@ class ThresholdEvaluator:
             return
         if self.state.severity is None:
             self.transitions.append(Recovery(self.latest_sample.ts))
-        elif previous_severity is not Severity.ALARM:
+        elif previous_severity is None:
+            self.report_breach(started_at=self.state.started_at)
+        elif previous_severity is Severity.WARNING:
             self.report_breach()
 
     def report_breach(self, *, started_at: datetime | None = None) -> None:
@@ -113,11 +133,10 @@ class ThresholdEvaluator:
         severity, sample = self.state.severity, self.latest_sample
         if severity is None or sample is None:
             return
-        is_alarm = severity is Severity.ALARM
-        band = self.settings.alarm if is_alarm else self.settings.warning
-        timer = self.state.alarm if is_alarm else self.state.warning
+        band = self.settings.get_band(severity)
+        timer = self.state.alarm if severity is Severity.ALARM else self.state.warning
         # The nearer limit, because hysteresis can hold a breach while the value is in the band.
-        is_high = band.high - sample.value <= sample.value - band.low
+        is_high = band.is_high_nearer(sample.value)
         if self.settings.is_binary:
             code = AlarmCode.ON if is_high else AlarmCode.OFF
         else:

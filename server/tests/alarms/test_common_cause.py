@@ -54,3 +54,9 @@ async def test_alarm_detail_names_the_source_and_what_it_supplies(
         "Pump",
         ["Chiller 1"],
     )
+
+
+def test_supplying_half_of_the_others_is_not_most():
+    group = [build_member(name, index) for index, name in enumerate(["lift", "chiller", "pump"])]
+    source, _ = find_likely_source(group, {"chiller": "pump"})
+    assert source.alarm_id == "lift"

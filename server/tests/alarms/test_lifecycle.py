@@ -119,3 +119,20 @@ async def test_counts_cover_only_the_callers_projects(manager, other_manager):
         (await client.get_json("/alarms/counts"))["total"] for client in (manager, other_manager)
     ]
     assert counts == [1, 0]
+
+
+async def test_jump_past_the_opposite_limit_changes_the_message(admin, gateway, equipment):
+    await create_point(admin, equipment, alarmLow=5, alarmHigh=30, delaySec=0)
+    for value in (32, -40):
+        await gateway.send_value(value)
+    [alarm] = await admin.list_items("/alarms")
+    assert (alarm["message"], alarm["limit"], alarm["value"]) == ("temperature low", 5, -40)
+
+
+@pytest.mark.usefixtures("clock")
+async def test_onset_is_the_first_breaching_reading_of_either_band(admin, gateway, equipment):
+    await create_point(admin, equipment, warnHigh=26, alarmHigh=30, delaySec=60)
+    for value, age_sec in ((27, 120), (32, 100), (32, 0)):
+        await gateway.send_value(value, age_sec=age_sec)
+    [alarm] = await admin.list_items("/alarms")
+    assert alarm["startedAt"] == "2026-06-10T01:58:00Z"
