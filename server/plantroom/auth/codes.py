@@ -21,7 +21,7 @@ MAX_FAILURE_COUNT = 5
 async def send_code(session: AsyncSession, *, user: User, secret: SecretStr) -> None:
     code = f"{secrets.randbelow(1_000_000):06d}"
     values = {
-        "code_digest": compute_code_digest(code, secret),
+        "code_digest": compute_code_digest(user.email, code, secret),
         "failure_count": 0,
         "expires_at": get_current_time() + CODE_LIFETIME,
     }
@@ -48,16 +48,17 @@ async def consume_code(session: AsyncSession, *, email: str, code: str, secret: 
     )
     if stored_code is None:
         return False
-    if not hmac.compare_digest(stored_code.code_digest, compute_code_digest(code, secret)):
+    if not hmac.compare_digest(stored_code.code_digest, compute_code_digest(email, code, secret)):
         stored_code.failure_count += 1
         return False
     await session.delete(stored_code)
     return True
 
 
-def compute_code_digest(code: str, secret: SecretStr) -> bytes:
-    # Keyed, because an unkeyed hash of six digits is reversed by trying all of them.
-    return hmac.digest(secret.get_secret_value().encode(), code.encode(), "sha256")
+def compute_code_digest(email: str, code: str, secret: SecretStr) -> bytes:
+    # Keyed, because an unkeyed hash of six digits is reversed by trying all of them. It covers
+    # `email`, so that a change of email invalidates a code that went to the previous address.
+    return hmac.digest(secret.get_secret_value().encode(), f"{email}:{code}".encode(), "sha256")
 
 
 def render_code_mail(code: str, language: Language) -> MailContent:

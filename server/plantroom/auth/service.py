@@ -27,6 +27,11 @@ MAX_ATTEMPTS_PER_EMAIL = 10
 MAX_ATTEMPTS_PER_ADDRESS = 200
 
 
+class InvalidCredentialsError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_credentials", "email or password is incorrect")
+
+
 def build_limits(action: str, *, email: str, client_address: str) -> tuple[RateLimit, ...]:
     return (
         RateLimit(f"{action}:email:{email}", MAX_ATTEMPTS_PER_EMAIL),
@@ -34,8 +39,10 @@ def build_limits(action: str, *, email: str, client_address: str) -> tuple[RateL
     )
 
 
-async def find_user(session: AsyncSession, *, email: str) -> User | None:
-    return (await session.scalars(select(User).where(User.email == email))).one_or_none()
+async def find_user(session: AsyncSession, *, email: str, lock: bool = False) -> User | None:
+    statement = select(User).where(User.email == email)
+    users = await session.scalars(statement.with_for_update(key_share=True) if lock else statement)
+    return users.one_or_none()
 
 
 async def sign_in_with_password(
@@ -50,10 +57,15 @@ async def sign_in_with_password(
     async with session_factory.begin() as attempt_session:
         await count_attempt(attempt_session, *limits)
         user = await find_user(attempt_session, email=credentials.email)
-    if not await verify_password(credentials.password, user.password_hash if user else None):
-        raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
+    verified_hash = user.password_hash if user else None
+    if not await verify_password(credentials.password, verified_hash):
+        raise InvalidCredentialsError
     await refund_attempt(session, *limits)
-    return await complete_sign_in(session, email=credentials.email, secret=secret)
+    user = await find_user(session, email=credentials.email, lock=True)
+    # The password can have changed while bcrypt ran.
+    if user is None or user.password_hash != verified_hash:
+        raise InvalidCredentialsError
+    return await complete_sign_in(session, user=user, secret=secret)
 
 
 async def request_code(
@@ -82,12 +94,13 @@ async def sign_in_with_code(
     if not is_valid:
         raise UnauthorizedError("invalid_code", "code is incorrect, used or expired")
     await refund_attempt(session, *limits)
-    return await complete_sign_in(session, email=credentials.email, secret=secret)
+    user = await find_user(session, email=credentials.email, lock=True)
+    return await complete_sign_in(session, user=user, secret=secret)
 
 
-async def complete_sign_in(session: AsyncSession, *, email: str, secret: SecretStr) -> str:
-    user = await session.scalar(select(User).join(Staff).where(User.email == email, Staff.active))
-    if user is None:
+async def complete_sign_in(session: AsyncSession, *, user: User | None, secret: SecretStr) -> str:
+    """The caller has locked `user`, so a concurrent revocation cannot miss the new token."""
+    if not (user and await session.scalar(select(Staff.active).where(Staff.user_id == user.id))):
         raise ForbiddenError("no_profile", "The account has no active staff profile")
     user.last_signed_in_at = get_current_time()
     return await issue_token(session, user_id=user.id, secret=secret)
@@ -103,5 +116,8 @@ async def set_password(
 
 
 async def delete_expired_credentials(session: AsyncSession, now: datetime) -> None:
-    for model in (SignInCode, AuthSession, RateLimitWindow):
-        await session.execute(delete(model).where(model.expires_at <= now))
+    for key_column in (SignInCode.user_id, AuthSession.id, RateLimitWindow.key):
+        model = key_column.class_
+        # Requests lock these rows in another order, so waiting for one could deadlock.
+        keys = select(key_column).where(model.expires_at <= now).with_for_update(skip_locked=True)
+        await session.execute(delete(model).where(key_column.in_(keys)))

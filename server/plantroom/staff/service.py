@@ -88,7 +88,10 @@ async def update_profile(session: AsyncSession, *, user_id: UUID, update: Profil
     staff = await get_staff(session, user_id=user_id, lock=True)
     for field_name in update.model_fields_set - {"language"}:
         setattr(staff, field_name, getattr(update, field_name))
-    staff.user.language = update.language or staff.user.language
+    if update.language and update.language is not staff.user.language:
+        staff.user.language = update.language
+        # Admins edit the language too, so their copy of the record is now outdated.
+        staff.version += 1
     return staff
 
 
@@ -104,7 +107,9 @@ async def lock_active_admins(session: AsyncSession) -> set[UUID]:
 
 
 async def build_memberships(session: AsyncSession, project_ids: Set[UUID]) -> list[StaffProject]:
-    existing_ids = set(await session.scalars(select(Project.id).where(Project.id.in_(project_ids))))
+    statement = select(Project.id).where(Project.id.in_(project_ids))
+    # FOR KEY SHARE, which waits for a concurrent deletion.
+    existing_ids = set(await session.scalars(statement.with_for_update(read=True, key_share=True)))
     if unknown_ids := project_ids - existing_ids:
         raise NotFoundError("Project", min(unknown_ids))
     return [StaffProject(project_id=project_id) for project_id in project_ids]

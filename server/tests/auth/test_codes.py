@@ -1,3 +1,4 @@
+import asyncio
 import re
 
 import pytest
@@ -64,3 +65,14 @@ async def test_code_requests_are_rate_limited(anonymous):
     for _ in range(MAX_ATTEMPTS_PER_EMAIL + 1):
         response = await anonymous.post("/auth/code/request", json={"email": "a@example.com"})
     assert get_refusal(response) == (429, "rate_limited")
+
+
+async def test_code_mailed_to_a_previous_email_is_invalid(admin, anonymous, code):
+    await admin.patch_json(f"/staff/{admin.user_id}", email="new@example.com")
+    credentials = {"email": "new@example.com", "code": code}
+    assert (await anonymous.post("/auth/code/verify", json=credentials)).status_code == 401
+
+
+async def test_concurrent_uses_of_a_code_admit_one(code, verify_code):
+    responses = await asyncio.gather(*(verify_code(code) for _ in range(3)))
+    assert sorted(response.status_code for response in responses) == [200, 401, 401]

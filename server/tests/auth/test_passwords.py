@@ -91,3 +91,16 @@ async def test_password_change_revokes_the_tokens_of_other_devices(app, sign_in,
 @pytest.mark.parametrize("password", ["short", "密" * 25])
 async def test_new_password_outside_the_size_limits_is_refused(admin, password):
     assert (await admin.put("/auth/password", json={"password": password})).status_code == 422
+
+
+async def test_password_change_replaces_the_callers_token(app, signed_in_client):
+    response = await signed_in_client.put_json("/auth/password", password="another password")
+    clients = (signed_in_client, ApiClient(app, response["accessToken"]))
+    assert [(await client.get("/me")).status_code for client in clients] == [401, 200]
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/login"), ("PUT", "/auth/password")])
+async def test_password_with_a_lone_surrogate_is_refused(admin, method, path):
+    content = rb'{"email": "a@example.com", "password": "password\ud800"}'
+    headers = {"Content-Type": "application/json"}
+    assert (await admin.request(method, path, content=content, headers=headers)).status_code == 422

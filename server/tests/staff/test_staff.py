@@ -1,6 +1,8 @@
+import asyncio
+
 import pytest
 
-from tests.support.api import get_refusal
+from tests.support.api import create_signed_in_client, get_refusal
 
 INVITATION = {"email": "new@example.com", "name": "New", "role": "technician"}
 
@@ -46,3 +48,25 @@ async def test_scope_change_applies_to_the_next_request(admin, technician, proje
 async def test_user_sets_their_own_language(technician):
     await technician.patch_json("/me", language="zh")
     assert (await technician.get_json("/me"))["language"] == "zh"
+
+
+async def test_profile_update_keeps_the_omitted_fields(technician):
+    await technician.patch_json("/me", language="zh")
+    await technician.patch_json("/me", isOfflinePushEnabled=False)
+    expected = {"language": "zh", "isAlarmPushEnabled": True, "isOfflinePushEnabled": False}
+    assert expected.items() <= (await technician.get_json("/me")).items()
+
+
+async def test_stale_edit_does_not_overwrite_a_users_language(admin, technician):
+    await technician.patch_json("/me", language="zh")
+    body = {"language": "en", "version": 1}
+    response = await admin.patch(f"/staff/{technician.user_id}", json=body)
+    assert get_refusal(response) == (409, "stale_version")
+
+
+async def test_concurrent_demotions_keep_one_admin(app, admin):
+    admins = (admin, await create_signed_in_client(app, "admin"))
+    responses = await asyncio.gather(
+        *(client.patch(f"/staff/{client.user_id}", json={"role": "manager"}) for client in admins)
+    )
+    assert sorted(response.status_code for response in responses) == [200, 409]

@@ -72,6 +72,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("floor_area", sa.Double(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("escalation_timeout_sec", sa.Integer(), server_default="900", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
@@ -90,6 +91,20 @@ def upgrade() -> None:
         sa.Column("value", sa.Double(), nullable=False),
         sa.PrimaryKeyConstraint("series_id", "ts", name=op.f("pk_readings")),
         postgresql_partition_by="RANGE (ts)",
+    )
+    op.create_table(
+        "relay_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("message", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_relay_outbox")),
+    )
+    op.create_index(
+        op.f("ix_relay_outbox_next_attempt_at"), "relay_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "server_heartbeat",
@@ -188,6 +203,12 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("role", sa.Enum("admin", "manager", "technician", name="role"), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "is_alarm_push_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
+        sa.Column(
+            "is_offline_push_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_staff_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_staff")),
@@ -327,6 +348,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_images_project_id"), "images", ["project_id"], unique=False)
     op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["staff.user_id"], name=op.f("fk_push_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(
+        op.f("ix_push_tokens_auth_session_id"), "push_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_tokens_user_id"), "push_tokens", ["user_id"], unique=False)
+    op.create_table(
         "staff_projects",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -346,6 +388,65 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_staff_projects_project_id"), "staff_projects", ["project_id"], unique=False
+    )
+    op.create_table(
+        "maintenance_windows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=True),
+        sa.Column("building_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["building_id"],
+            ["buildings.id"],
+            name=op.f("fk_maintenance_windows_building_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["staff.user_id"], name=op.f("fk_maintenance_windows_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_maintenance_windows_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_maintenance_windows_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_windows")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_windows_building_id"),
+        "maintenance_windows",
+        ["building_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_windows_ends_at"),
+        "maintenance_windows",
+        ["ends_at"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_maintenance_windows_equipment_id"),
+        "maintenance_windows",
+        ["equipment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_windows_project_id_created_at"),
+        "maintenance_windows",
+        ["project_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "points",
@@ -431,6 +532,12 @@ def upgrade() -> None:
         sa.Column("resolve_note", sa.Text(), nullable=True),
         sa.Column("work_order_id", sa.Uuid(), nullable=True),
         sa.Column("work_order_number", sa.Text(), nullable=True),
+        sa.Column("is_planned", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "escalation_level", sa.Enum("managers", "admins", name="escalationlevel"), nullable=True
+        ),
+        sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["ack_by"], ["staff.user_id"], name=op.f("fk_alarms_ack_by")),
         sa.ForeignKeyConstraint(
@@ -538,6 +645,7 @@ def upgrade() -> None:
                 "severity_raised",
                 "recovered",
                 "repeated",
+                "escalated",
                 "acknowledged",
                 "resolved",
                 name="alarmeventkind",
@@ -546,6 +654,12 @@ def upgrade() -> None:
         ),
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "recipients",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["staff.user_id"], name=op.f("fk_alarm_events_actor_id")
         ),
@@ -555,3 +669,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alarm_events")),
     )
     op.create_index(op.f("ix_alarm_events_alarm_id"), "alarm_events", ["alarm_id"], unique=False)
+    op.create_table(
+        "push_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column("is_repeat", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alarm_id"], ["alarms.id"], name=op.f("fk_push_outbox_alarm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_outbox")),
+    )
+    op.create_index(op.f("ix_push_outbox_alarm_id"), "push_outbox", ["alarm_id"], unique=False)
+    op.create_index(op.f("ix_push_outbox_sent_at"), "push_outbox", ["sent_at"], unique=False)
