@@ -3,6 +3,7 @@
 import asyncio
 import os
 from pathlib import Path
+from uuid import UUID
 
 import aiofiles
 import aiofiles.os
@@ -11,8 +12,12 @@ from plantroom.files.models import Image
 from plantroom.files.schemas import ImageSize
 
 
+def get_project_directory(upload_directory: Path, project_id: UUID) -> Path:
+    return upload_directory / str(project_id)
+
+
 def get_image_path(upload_directory: Path, image: Image, size: ImageSize) -> Path:
-    return upload_directory / str(image.project_id) / f"{image.id}.{size}.jpg"
+    return get_project_directory(upload_directory, image.project_id) / f"{image.id}.{size}.jpg"
 
 
 async def write_file(path: Path, content: bytes) -> None:

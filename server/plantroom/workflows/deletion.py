@@ -1,8 +1,9 @@
 """Deletion. Buildings, equipment and points are only marked, so that history stays readable."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.actions import resolve_alarms
@@ -14,9 +15,14 @@ from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment, Point
 from plantroom.equipment.point_service import lock_point
 from plantroom.equipment.service import lock_equipment
-from plantroom.errors import InvalidInputError
+from plantroom.errors import ConflictError, InvalidInputError
+from plantroom.files.models import PendingFileRemoval
 from plantroom.filters import match_any
+from plantroom.inspections.template_service import remove_from_routes
+from plantroom.maintenance_plans.service import delete_equipment_plans
 from plantroom.projects.models import Building, Project
+from plantroom.work_orders.models import WorkOrder
+from plantroom.work_orders.queries import IS_UNFINISHED_ORDER
 
 SYSTEM_NOTE = "Resolved automatically because its equipment or point was deleted"
 
@@ -31,6 +37,7 @@ async def delete_project(
         )
     await lock_equipment(session, Equipment.project_id == project_id)
     await session.delete(project)
+    session.add(PendingFileRemoval(project_id=project_id))
 
 
 async def delete_building(
@@ -65,7 +72,10 @@ async def delete_matching_equipment(session: AsyncSession, condition: ColumnElem
     is_deleted = match_any(Equipment.id, equipment_ids)
     is_downstream = match_any(Equipment.upstream_equipment_id, equipment_ids)
     await lock_equipment(session, is_deleted | is_downstream)
+    await require_no_unfinished_orders(session, equipment_ids)
 
+    await remove_from_routes(session, equipment_ids)
+    await delete_equipment_plans(session, equipment_ids)
     await delete_matching_points(session, match_any(Point.equipment_id, equipment_ids))
     await resolve_matching_alarms(session, match_any(Alarm.equipment_id, equipment_ids))
     await session.execute(
@@ -74,6 +84,21 @@ async def delete_matching_equipment(session: AsyncSession, condition: ColumnElem
         .values(upstream_equipment_id=None, version=Equipment.version + 1)
     )
     await session.execute(update(Equipment).where(is_deleted).values(deleted_at=get_current_time()))
+
+
+async def require_no_unfinished_orders(
+    session: AsyncSession, equipment_ids: Sequence[UUID]
+) -> None:
+    order_count = await session.scalar(
+        select(func.count()).where(
+            match_any(WorkOrder.equipment_id, equipment_ids), IS_UNFINISHED_ORDER
+        )
+    )
+    if order_count:
+        raise ConflictError(
+            "equipment_has_open_work_orders",
+            f"Equipment cannot be deleted; unfinished work orders: {order_count}",
+        )
 
 
 async def delete_matching_points(session: AsyncSession, condition: ColumnElement[bool]) -> None:

@@ -52,6 +52,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("week_start", name=op.f("pk_partition_writes")),
     )
     op.create_table(
+        "pending_file_removals",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_pending_file_removals")),
+    )
+    op.create_table(
         "pending_rollups",
         sa.Column("series_id", sa.BigInteger(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -348,6 +353,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_images_project_id"), "images", ["project_id"], unique=False)
     op.create_table(
+        "inspection_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "frequency", sa.Enum("daily", "weekly", "monthly", name="frequency"), nullable=False
+        ),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("equipment_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("next_round_date", sa.Date(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["staff.user_id"], name=op.f("fk_inspection_templates_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_inspection_templates_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_templates")),
+    )
+    op.create_index(
+        op.f("ix_inspection_templates_assignee_id"),
+        "inspection_templates",
+        ["assignee_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_templates_project_id_name_id"),
+        "inspection_templates",
+        ["project_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
         "push_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -388,6 +431,156 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_staff_projects_project_id"), "staff_projects", ["project_id"], unique=False
+    )
+    op.create_table(
+        "inspection_rounds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "frequency", sa.Enum("daily", "weekly", "monthly", name="frequency"), nullable=False
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("stop_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("scheduled", "in_progress", "submitted", "overdue", name="roundstate"),
+            nullable=False,
+        ),
+        sa.Column("has_assignee_changed", sa.Boolean(), nullable=False),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_date", sa.Date(), nullable=True),
+        sa.Column("submitted_by", sa.Uuid(), nullable=True),
+        sa.Column("results", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("flag_count", sa.Integer(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["staff.user_id"], name=op.f("fk_inspection_rounds_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_inspection_rounds_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["submitted_by"], ["staff.user_id"], name=op.f("fk_inspection_rounds_submitted_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["inspection_templates.id"],
+            name=op.f("fk_inspection_rounds_template_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_rounds")),
+        sa.UniqueConstraint(
+            "template_id",
+            "start_date",
+            "frequency",
+            name=op.f("uq_inspection_rounds_template_id_start_date_frequency"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_inspection_rounds_assignee_id_submitted_at"),
+        "inspection_rounds",
+        ["assignee_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_rounds_due_date"), "inspection_rounds", ["due_date"], unique=False
+    )
+    op.create_index(
+        "ix_inspection_rounds_pending",
+        "inspection_rounds",
+        ["project_id", "state"],
+        unique=False,
+        postgresql_where=sa.text("submitted_at IS NULL AND withdrawn_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_inspection_rounds_project_id_due_date"),
+        "inspection_rounds",
+        ["project_id", "due_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_rounds_project_id_submitted_at"),
+        "inspection_rounds",
+        ["project_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_rounds_submitted_at"),
+        "inspection_rounds",
+        ["submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_rounds_template_id_submitted_at"),
+        "inspection_rounds",
+        ["template_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_table(
+        "maintenance_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("urgent", "high", "normal", "low", name="workorderpriority"),
+            nullable=False,
+        ),
+        sa.Column("due_after_days", sa.Integer(), nullable=False),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("interval_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "interval_unit", sa.Enum("day", "week", "month", name="intervalunit"), nullable=False
+        ),
+        sa.Column("next_date", sa.Date(), nullable=False),
+        sa.Column("last_raised_date", sa.Date(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["staff.user_id"], name=op.f("fk_maintenance_plans_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_maintenance_plans_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_maintenance_plans_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_plans")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_plans_assignee_id"), "maintenance_plans", ["assignee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_maintenance_plans_equipment_id"),
+        "maintenance_plans",
+        ["equipment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_plans_project_id_next_date_id"),
+        "maintenance_plans",
+        ["project_id", "next_date", "id"],
+        unique=False,
     )
     op.create_table(
         "maintenance_windows",
@@ -612,6 +805,31 @@ def upgrade() -> None:
         op.f("ix_point_breaches_equipment_id"), "point_breaches", ["equipment_id"], unique=False
     )
     op.create_table(
+        "round_stops",
+        sa.Column("round_id", sa.Uuid(), nullable=False),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unreachable_reason", sa.Text(), nullable=True),
+        sa.Column("flag_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_round_stops_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["round_id"],
+            ["inspection_rounds.id"],
+            name=op.f("fk_round_stops_round_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("round_id", "equipment_id", name=op.f("pk_round_stops")),
+    )
+    op.create_index(
+        op.f("ix_round_stops_equipment_id"), "round_stops", ["equipment_id"], unique=False
+    )
+    op.create_table(
         "threshold_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("point_id", sa.Uuid(), nullable=False),
@@ -683,3 +901,187 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_outbox_alarm_id"), "push_outbox", ["alarm_id"], unique=False)
     op.create_index(op.f("ix_push_outbox_sent_at"), "push_outbox", ["sent_at"], unique=False)
+    op.create_table(
+        "work_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sequence_number",
+            sa.BigInteger(),
+            sa.Identity(always=False, start=1001),
+            nullable=False,
+        ),
+        sa.Column("equipment_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("urgent", "high", "normal", "low", name="workorderpriority"),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("photos", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("alarm", "inspection", "manual", "plan", name="workordersource"),
+            nullable=False,
+        ),
+        sa.Column("alarm_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("round_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "item", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "answer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "assigned",
+                "in_progress",
+                "paused",
+                "done",
+                "cancelled",
+                name="workorderstate",
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("worked_sec", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_by", sa.Uuid(), nullable=True),
+        sa.Column("completion_note", sa.Text(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alarm_id"], ["alarms.id"], name=op.f("fk_work_orders_alarm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["staff.user_id"], name=op.f("fk_work_orders_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["completed_by"], ["staff.user_id"], name=op.f("fk_work_orders_completed_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["staff.user_id"], name=op.f("fk_work_orders_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["equipment.id"],
+            name=op.f("fk_work_orders_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"],
+            ["maintenance_plans.id"],
+            name=op.f("fk_work_orders_plan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_work_orders_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["round_id"],
+            ["inspection_rounds.id"],
+            name=op.f("fk_work_orders_round_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_orders")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_work_orders_sequence_number")),
+    )
+    op.create_index(op.f("ix_work_orders_alarm_id"), "work_orders", ["alarm_id"], unique=False)
+    op.create_index(
+        op.f("ix_work_orders_assignee_id_finished_at"),
+        "work_orders",
+        ["assignee_id", "finished_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_work_orders_created_at"), "work_orders", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_work_orders_equipment_id_finished_at"),
+        "work_orders",
+        ["equipment_id", "finished_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_work_orders_finished_at"), "work_orders", ["finished_at"], unique=False
+    )
+    op.create_index(op.f("ix_work_orders_plan_id"), "work_orders", ["plan_id"], unique=False)
+    op.create_index(
+        op.f("ix_work_orders_project_id_created_at"),
+        "work_orders",
+        ["project_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_work_orders_project_id_finished_at"),
+        "work_orders",
+        ["project_id", "finished_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_work_orders_round_id"), "work_orders", ["round_id"], unique=False)
+    op.create_index(
+        "uq_work_orders_alarm",
+        "work_orders",
+        ["alarm_id"],
+        unique=True,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_index(
+        "uq_work_orders_plan",
+        "work_orders",
+        ["plan_id"],
+        unique=True,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_table(
+        "work_order_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "created",
+                "assigned",
+                "unassigned",
+                "started",
+                "paused",
+                "resumed",
+                "completed",
+                "cancelled",
+                name="workordereventkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["staff.user_id"], name=op.f("fk_work_order_events_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["staff.user_id"], name=op.f("fk_work_order_events_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_work_order_events_work_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_order_events")),
+    )
+    op.create_index(
+        op.f("ix_work_order_events_work_order_id"),
+        "work_order_events",
+        ["work_order_id"],
+        unique=False,
+    )
