@@ -17,6 +17,8 @@ from plantroom.alarms.point_configs import PointConfig
 from plantroom.alarms.thresholds import Sample
 from plantroom.clock import get_current_time
 from plantroom.database import SessionFactory
+from plantroom.energy.refresh import queue_meter_readings
+from plantroom.equipment.models import PointKind
 from plantroom.filters import match_any
 from plantroom.gateways.contact import record_contact
 from plantroom.gateways.models import Gateway
@@ -95,6 +97,7 @@ async def commit_batch(
             )
             await evaluate_samples(session, samples, now)
             await insert_readings(session, batch)
+            await queue_meter_readings(session, list_meter_readings(batch))
             if oldest_timestamp < late_before:
                 await queue_late_readings(session, batch, now)
             offline_ids = {item.id for item in equipment if item.is_offline}
@@ -122,6 +125,14 @@ async def select_samples_to_evaluate(
         if point.id in point_ids:
             samples[point].append(Sample(datetime.fromtimestamp(timestamp, UTC), value))
     return samples
+
+
+def list_meter_readings(batch: ReadingBatch) -> list[tuple[int, float]]:
+    return [
+        (point.series_id, timestamp)
+        for point, timestamp in zip(batch.points, batch.timestamps, strict=True)
+        if point.kind is PointKind.METER
+    ]
 
 
 async def mark_equipment_seen(

@@ -15,6 +15,8 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.bulk import unnest_rows
+from plantroom.energy.consumption import INTERVAL_SPAN, LOOKAHEAD
+from plantroom.energy.models import MeterDay, MeterInterval, MeterMonth, MeterState
 from plantroom.equipment.models import Equipment, Point
 from plantroom.filters import match_any
 from plantroom.gateways.models import RejectionReason
@@ -30,7 +32,13 @@ COMPACTION_CHECK_AGE = RETENTION - timedelta(days=1)
 MIN_IDLE_TIME = timedelta(hours=1)
 # Every query of `readings` queues behind a waiting DROP TABLE.
 LOCK_TIMEOUT = "500ms"
-SERIES_ID_COLUMNS = (HourlyRollup.series_id,)
+SERIES_ID_COLUMNS = (
+    HourlyRollup.series_id,
+    MeterState.series_id,
+    MeterInterval.series_id,
+    MeterDay.series_id,
+    MeterMonth.series_id,
+)
 
 logger = structlog.get_logger()
 
@@ -60,6 +68,10 @@ async def can_drop_partition(session: AsyncSession, week_start: date, now: datet
         ),
         exists().where(PendingRollup.week_start == week_start),
         exists().where(Equipment.rollup_pending_from < ends_at),
+        exists().where(
+            MeterState.pending_from < ends_at + LOOKAHEAD + INTERVAL_SPAN,
+            MeterState.series_id == Point.series_id,
+        ),
     )
     return not await session.scalar(select(is_in_use))
 

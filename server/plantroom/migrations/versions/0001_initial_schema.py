@@ -40,6 +40,52 @@ def upgrade() -> None:
         op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "meter_days",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("increase", sa.Numeric(), nullable=True),
+        sa.Column("outside_hours_increase", sa.Numeric(), nullable=True),
+        sa.Column("corrected_consumption", sa.Numeric(), nullable=True),
+        sa.Column("flag_bits", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "starts_on", name=op.f("pk_meter_days")),
+    )
+    op.create_table(
+        "meter_intervals",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("filtered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_value", sa.Numeric(), nullable=True),
+        sa.Column("increase", sa.Numeric(), nullable=True),
+        sa.Column("has_reset", sa.Boolean(), nullable=False),
+        sa.Column("retained_times", sa.ARRAY(sa.DateTime(timezone=True)), nullable=True),
+        sa.Column("retained_values", sa.ARRAY(sa.Numeric()), nullable=True),
+        sa.PrimaryKeyConstraint("series_id", "starts_at", name=op.f("pk_meter_intervals")),
+    )
+    op.create_table(
+        "meter_months",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("increase", sa.Numeric(), nullable=True),
+        sa.Column("outside_hours_increase", sa.Numeric(), nullable=True),
+        sa.Column("corrected_consumption", sa.Numeric(), nullable=True),
+        sa.Column("flag_bits", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("series_id", "starts_on", name=op.f("pk_meter_months")),
+    )
+    op.create_table(
+        "meter_states",
+        sa.Column("series_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("pending_from", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("opening_hours_version", sa.Integer(), nullable=True),
+        sa.Column("parent_point_id", sa.Uuid(), nullable=True),
+        sa.PrimaryKeyConstraint("series_id", name=op.f("pk_meter_states")),
+    )
+    op.create_table(
         "mqtt_sessions",
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("share_group", sa.Text(), nullable=False),
@@ -159,6 +205,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_buildings_project_id"), "buildings", ["project_id"], unique=False)
     op.create_table(
+        "energy_rates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("electricity", "water", "gas", name="energytype"), nullable=False
+        ),
+        sa.Column("kind", sa.Enum("price", "emission_factor", name="ratekind"), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("value", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_energy_rates_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_energy_rates")),
+    )
+    op.create_index(
+        "uq_energy_rates_start",
+        "energy_rates",
+        ["project_id", "type", "kind", "starts_on"],
+        unique=True,
+    )
+    op.create_table(
         "gateways",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -192,6 +264,21 @@ def upgrade() -> None:
         "idempotency_records",
         ["created_at"],
         unique=False,
+    )
+    op.create_table(
+        "opening_hours",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("opens_at_minute", sa.Integer(), nullable=False),
+        sa.Column("closes_at_minute", sa.Integer(), nullable=False),
+        sa.Column("weekdays", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_opening_hours_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_opening_hours")),
     )
     op.create_table(
         "sign_in_codes",
@@ -784,6 +871,55 @@ def upgrade() -> None:
         ["point_id"],
         unique=True,
         postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "energy_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("point_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("consumption", sa.Numeric(), nullable=False),
+        sa.Column("original_consumption", sa.Numeric(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("reverted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reverted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["staff.user_id"], name=op.f("fk_energy_corrections_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["point_id"],
+            ["points.id"],
+            name=op.f("fk_energy_corrections_point_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_energy_corrections_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reverted_by_id"], ["staff.user_id"], name=op.f("fk_energy_corrections_reverted_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_energy_corrections")),
+    )
+    op.create_index(
+        op.f("ix_energy_corrections_point_id"), "energy_corrections", ["point_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_energy_corrections_project_id_day"),
+        "energy_corrections",
+        ["project_id", "day"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_energy_corrections_day",
+        "energy_corrections",
+        ["point_id", "day"],
+        unique=True,
+        postgresql_where=sa.text("reverted_at IS NULL"),
     )
     op.create_table(
         "point_breaches",

@@ -1,0 +1,137 @@
+"""Periods of local dates, their buckets, and what they are compared with. Times are in UTC."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, time, timedelta
+from enum import StrEnum
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from dateutil.relativedelta import relativedelta
+
+DAY = timedelta(days=1)
+
+
+class BucketInterval(StrEnum):
+    HOUR = "hour"
+    DAY = "day"
+    MONTH = "month"
+    YEAR = "year"
+
+
+@dataclass(frozen=True)
+class Period:
+    """Both days are included."""
+
+    first_day: date
+    last_day: date
+
+    def __contains__(self, day: date) -> bool:
+        return self.first_day <= day <= self.last_day
+
+    @property
+    def day_count(self) -> int:
+        return (self.last_day - self.first_day).days + 1
+
+    def list_days(self) -> list[date]:
+        return [self.first_day + index * DAY for index in range(self.day_count)]
+
+    def list_months(self) -> list["Period"]:
+        """Return the calendar months that overlap the period."""
+        months = []
+        month_start = self.first_day.replace(day=1)
+        while month_start <= self.last_day:
+            next_start = month_start + relativedelta(months=1)
+            months.append(Period(month_start, next_start - DAY))
+            month_start = next_start
+        return months
+
+
+class DayCutoff(NamedTuple):
+    """A time, with the local day that it is in."""
+
+    day: date
+    starts_at: datetime
+    cutoff_at: datetime
+    ends_at: datetime
+
+
+def get_day_start(day: date, zone: ZoneInfo) -> datetime:
+    return get_time_of_day(day, 0, zone)
+
+
+def get_time_of_day(day: date, minute: int, zone: ZoneInfo) -> datetime:
+    """Return the time at which local clocks show `minute` minutes past the midnight of `day`."""
+    return (datetime.combine(day, time(), zone) + timedelta(minutes=minute)).astimezone(UTC)
+
+
+def get_local_day(moment: datetime, zone: ZoneInfo) -> date:
+    return moment.astimezone(zone).date()
+
+
+def get_local_period(first_moment: datetime, last_moment: datetime, zone: ZoneInfo) -> Period:
+    return Period(get_local_day(first_moment, zone), get_local_day(last_moment, zone))
+
+
+def list_hour_starts(period: Period, zone: ZoneInfo) -> list[datetime]:
+    starts = []
+    moment = get_day_start(period.first_day, zone)
+    ends_at = get_day_start(period.last_day + DAY, zone)
+    while moment < ends_at:
+        starts.append(moment)
+        # A daylight-saving change of 30 minutes leaves a short hour.
+        moment += timedelta(minutes=60 - moment.astimezone(zone).minute)
+    return starts
+
+
+def list_bucket_starts(period: Period, interval: BucketInterval, zone: ZoneInfo) -> list[datetime]:
+    match interval:
+        case BucketInterval.HOUR:
+            return list_hour_starts(period, zone)
+        case BucketInterval.DAY:
+            days = period.list_days()
+        case BucketInterval.MONTH:
+            days = [month.first_day for month in period.list_months()]
+        case BucketInterval.YEAR:
+            years = range(period.first_day.year, period.last_day.year + 1)
+            days = [date(year, 1, 1) for year in years]
+    return [get_day_start(day, zone) for day in days]
+
+
+def split_period(period: Period, cut_days: Iterable[date]) -> tuple[list[date], list[date]]:
+    """Cover `period` with whole months and single days, so that each cut day starts one of them."""
+    cut_months = {day.replace(day=1) for day in cut_days if day.day != 1}
+    month_starts, days = [], []
+    for month in period.list_months():
+        if (
+            month.first_day in period
+            and month.last_day in period
+            and month.first_day not in cut_months
+        ):
+            month_starts.append(month.first_day)
+        else:
+            days += [day for day in month.list_days() if day in period]
+    return month_starts, days
+
+
+def get_period_length(period: Period) -> relativedelta:
+    if period.first_day.day == (period.last_day + DAY).day == 1:
+        return relativedelta(months=len(period.list_months()))
+    return relativedelta(days=period.day_count)
+
+
+def get_previous_period(period: Period) -> Period:
+    return Period(period.first_day - get_period_length(period), period.first_day - DAY)
+
+
+def get_comparison_cutoff(period: Period, zone: ZoneInfo, now: datetime) -> DayCutoff:
+    """Return the time in the previous period that matches `now`, which is in `period`."""
+    local_now = now.astimezone(zone)
+    length = get_period_length(period)
+    moment: datetime = local_now - length
+    if moment + length != local_now:  # The earlier month is too short to have today's date.
+        moment = datetime.combine(moment.date() + DAY, time(), zone)
+    day = moment.date()
+    return DayCutoff(
+        day, get_day_start(day, zone), moment.astimezone(UTC), get_day_start(day + DAY, zone)
+    )

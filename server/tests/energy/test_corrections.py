@@ -1,0 +1,112 @@
+import pytest
+
+from tests.energy.support import list_consumption, list_flags, send_counter, space_values
+from tests.support.api import get_refusal
+
+PATH = "/energy/corrections"
+
+
+@pytest.fixture
+async def fields(gateway, meter):
+    """A correction to 20 of 9 June, which measured 10 before 10:00 and 30 after."""
+    await send_counter(gateway, space_values("2026-06-09 09:00", [0, 10, 40], minutes=60))
+    return {"pointId": meter["id"], "day": "2026-06-09", "consumption": 20, "reason": "Test run"}
+
+
+@pytest.fixture
+async def correction(manager, fields):
+    return await manager.post_json(PATH, **fields)
+
+
+async def test_correction_records_the_original_value_and_its_author(manager, project, correction):
+    [item] = await manager.list_items(PATH, projectId=project["id"])
+    assert (item["originalConsumption"], item["reason"], item["author"]["userId"]) == (
+        40,
+        "Test run",
+        manager.user_id,
+    )
+
+
+async def test_correction_replaces_and_flags_the_day(get_report, correction):
+    report = await get_report("2026-06-09")
+    assert (list_consumption(report), list_flags(report)) == ([20], [["corrected"]])
+
+
+async def test_corrected_hours_keep_their_proportions(get_report, correction):
+    assert list_consumption(await get_report("2026-06-09", interval="hour"))[8:12] == [
+        None,
+        5,
+        15,
+        None,
+    ]
+
+
+async def test_same_span_uses_the_corrected_hours(get_report, correction):
+    assert (await get_report("2026-06-10"))["comparison"]["previousConsumption"] == 5
+
+
+async def test_day_without_data_is_spread_evenly(manager, get_report, meter):
+    await manager.post_json(
+        PATH, pointId=meter["id"], day="2026-06-09", consumption=48, reason="Bill"
+    )
+    assert list_consumption(await get_report("2026-06-09", interval="hour")) == [2] * 24
+    assert (await get_report("2026-06-10"))["comparison"]["previousConsumption"] == 20
+
+
+async def test_correction_survives_recomputation(
+    admin, project, meter, gateway, get_report, correction
+):
+    await send_counter(gateway, {"2026-06-09 15:00": 90})
+    await admin.patch_json(f"/projects/{project['id']}", timeZone="Asia/Tokyo")
+    await admin.patch_json(f"/points/{meter['id']}", multiplier=3)
+    assert list_consumption(await get_report("2026-06-09")) == [20]
+
+
+async def test_second_correction_reverts_the_first(clock, manager, project, fields, correction):
+    clock.shift(1)
+    await manager.post_json(PATH, **fields | {"consumption": 0})
+    items = await manager.list_items(PATH, projectId=project["id"])
+    assert [(item["consumption"], item["revertedAt"] is None) for item in items] == [
+        (0, True),
+        (20, False),
+    ]
+
+
+async def test_revert_restores_the_measured_value(manager, get_report, correction):
+    await get_report("2026-06-09")
+    await manager.post_json(f"{PATH}/{correction['id']}/revert")
+    report = await get_report("2026-06-09")
+    assert (list_consumption(report), list_flags(report)) == ([40], [[]])
+
+
+async def test_second_revert_is_a_conflict(manager, correction):
+    path = f"{PATH}/{correction['id']}/revert"
+    await manager.post_json(path)
+    assert get_refusal(await manager.post(path)) == (409, "correction_reverted")
+
+
+@pytest.mark.parametrize("filters", [{"type": "gas"}, {"from": "2026-06-10"}, {"to": "2026-06-08"}])
+async def test_list_is_filtered(manager, project, correction, filters):
+    assert await manager.list_items(PATH, projectId=project["id"], **filters) == []
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_code"),
+    [
+        ({"day": "2026-06-10"}, "day_not_finished"),
+        ({"reason": " "}, "validation_failed"),
+        ({"consumption": -1}, "validation_failed"),
+        ({"consumption": 1e300}, "validation_failed"),
+        ({"consumption": "NaN"}, "validation_failed"),
+    ],
+)
+async def test_invalid_correction_is_refused(manager, fields, changes, expected_code):
+    assert get_refusal(await manager.post(PATH, json=fields | changes)) == (422, expected_code)
+
+
+async def test_technician_cannot_correct(technician, fields):
+    assert get_refusal(await technician.post(PATH, json=fields)) == (403, "forbidden")
+
+
+async def test_meter_out_of_scope_is_not_found(other_manager, fields):
+    assert get_refusal(await other_manager.post(PATH, json=fields)) == (404, "not_found")
