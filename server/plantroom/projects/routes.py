@@ -1,16 +1,18 @@
 from typing import Annotated
 
-from fastapi import Query
+from fastapi import Path, Query
 
 from plantroom.auth.dependencies import Admin, AnyStaff
 from plantroom.auth.scope import get_scoped
 from plantroom.pagination import Page, ProjectPageQuery
-from plantroom.projects import service
+from plantroom.projects import floor_plans, service
+from plantroom.projects.floor_plan_schemas import FloorPlanUpdate
 from plantroom.projects.models import Building, Project
 from plantroom.projects.schemas import (
     BuildingCreate,
     BuildingRead,
     BuildingUpdate,
+    Floor,
     ProjectCreate,
     ProjectRead,
     ProjectUpdate,
@@ -18,6 +20,9 @@ from plantroom.projects.schemas import (
 from plantroom.routing import PathId, RequestSession, create_router
 from plantroom.schemas import Name
 from plantroom.workflows import deletion
+from plantroom.workflows.setup_events import publish_setup_update
+
+PathFloor = Annotated[Floor, Path()]
 
 router = create_router("projects")
 
@@ -26,7 +31,9 @@ router = create_router("projects")
 async def create_project(
     body: ProjectCreate, _principal: Admin, session: RequestSession
 ) -> ProjectRead:
-    return ProjectRead.model_validate(await service.create_project(session, values=body))
+    project = await service.create_project(session, values=body)
+    publish_setup_update(session, project_id=project.id)
+    return ProjectRead.model_validate(project)
 
 
 @router.get("/projects/{id}")
@@ -41,6 +48,7 @@ async def update_project(
     project_id: PathId, body: ProjectUpdate, principal: Admin, session: RequestSession
 ) -> ProjectRead:
     project = await service.update_project(session, principal, project_id=project_id, update=body)
+    publish_setup_update(session, project_id=project_id)
     return ProjectRead.model_validate(project)
 
 
@@ -50,6 +58,7 @@ async def delete_project(
 ) -> None:
     """Delete a project and all of its data. `name` must repeat the project's name."""
     await deletion.delete_project(session, principal, project_id=project_id, name=name)
+    publish_setup_update(session, project_id=project_id)
 
 
 @router.get("/buildings")
@@ -65,14 +74,16 @@ async def create_building(
     body: BuildingCreate, principal: Admin, session: RequestSession
 ) -> BuildingRead:
     building = await service.create_building(session, principal, values=body)
-    return BuildingRead.model_validate(building)
+    publish_setup_update(session, project_id=building.project_id)
+    return await get_building(building.id, principal, session)
 
 
 @router.get("/buildings/{id}")
 async def get_building(
     building_id: PathId, principal: AnyStaff, session: RequestSession
 ) -> BuildingRead:
-    return BuildingRead.model_validate(await get_scoped(session, principal, Building, building_id))
+    building = await service.get_building(session, principal, building_id=building_id)
+    return BuildingRead.model_validate(building)
 
 
 @router.patch("/buildings/{id}")
@@ -82,10 +93,37 @@ async def update_building(
     building = await service.update_building(
         session, principal, building_id=building_id, update=body
     )
-    return BuildingRead.model_validate(building)
+    publish_setup_update(session, project_id=building.project_id)
+    return await get_building(building_id, principal, session)
 
 
 @router.delete("/buildings/{id}", status_code=204)
 async def delete_building(building_id: PathId, principal: Admin, session: RequestSession) -> None:
     """Delete a building and its equipment."""
+    building = await get_scoped(session, principal, Building, building_id)
     await deletion.delete_building(session, principal, building_id=building_id)
+    publish_setup_update(session, project_id=building.project_id)
+
+
+@router.put("/buildings/{id}/floor-plans/{floor}")
+async def set_floor_plan(
+    building_id: PathId,
+    floor: PathFloor,
+    body: FloorPlanUpdate,
+    principal: Admin,
+    session: RequestSession,
+) -> BuildingRead:
+    """Add or replace the plan of a floor. Equipment keeps its position."""
+    building = await service.lock_building(session, principal, building_id=building_id)
+    await floor_plans.set_floor_plan(session, building, floor=floor, image_id=body.image_id)
+    publish_setup_update(session, project_id=building.project_id)
+    return await get_building(building_id, principal, session)
+
+
+@router.delete("/buildings/{id}/floor-plans/{floor}", status_code=204)
+async def delete_floor_plan(
+    building_id: PathId, floor: PathFloor, principal: Admin, session: RequestSession
+) -> None:
+    building = await service.lock_building(session, principal, building_id=building_id)
+    await floor_plans.delete_floor_plan(session, building, floor=floor)
+    publish_setup_update(session, project_id=building.project_id)

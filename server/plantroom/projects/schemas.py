@@ -5,6 +5,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
+from plantroom.projects.floor_plan_schemas import FloorPlanRead
 from plantroom.projects.models import DEFAULT_ESCALATION_TIMEOUT_SEC
 from plantroom.schemas import OMITTED, Name, Schema
 from plantroom.versioning import VersionedUpdate
@@ -75,3 +76,4 @@ class BuildingUpdate(VersionedUpdate):
 class BuildingRead(BuildingCreate):
     id: UUID
     version: int
+    floor_plans: dict[int, FloorPlanRead] = Field(description="Keyed by floor.")

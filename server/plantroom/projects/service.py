@@ -1,13 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+from sqlalchemy.sql.base import ExecutableOption
 
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped, select_scoped
 from plantroom.equipment.models import Equipment
-from plantroom.errors import ConflictError
+from plantroom.errors import ConflictError, flush_unique
 from plantroom.pagination import ProjectPageQuery, RowPage, SortKey, fetch_page
+from plantroom.projects.floor_plan_models import FloorPlan
 from plantroom.projects.models import Building, Project
 from plantroom.projects.schemas import BuildingCreate, BuildingUpdate, ProjectCreate, ProjectUpdate
 from plantroom.versioning import apply_update
@@ -28,35 +31,59 @@ async def update_project(
     return project
 
 
+def build_floor_plan_loader() -> ExecutableOption:
+    return selectinload(Building.floor_plans).joinedload(FloorPlan.image)
+
+
 async def list_buildings(
     session: AsyncSession, principal: Principal, *, query: ProjectPageQuery
 ) -> RowPage[Building]:
-    statement = select_scoped(principal, Building, query.project_id)
+    statement = select_scoped(principal, Building, query.project_id).options(
+        build_floor_plan_loader()
+    )
     order = [SortKey(Building.created_at), SortKey(Building.id)]
     return await fetch_page(session, statement, order=order, page=query)
+
+
+async def get_building(
+    session: AsyncSession, principal: Principal, *, building_id: UUID
+) -> Building:
+    options = [build_floor_plan_loader()]
+    return await get_scoped(session, principal, Building, building_id, options=options)
+
+
+async def lock_building(
+    session: AsyncSession, principal: Principal, *, building_id: UUID
+) -> Building:
+    """Lock a building and its project before a change to the building or its floor plans."""
+    building = await get_scoped(session, principal, Building, building_id)
+    await get_scoped(session, principal, Project, building.project_id, lock=True)
+    return await get_scoped(session, principal, Building, building_id, lock=True)
 
 
 async def create_building(
     session: AsyncSession, principal: Principal, *, values: BuildingCreate
 ) -> Building:
-    await get_scoped(session, principal, Project, values.project_id)
+    await get_scoped(session, principal, Project, values.project_id, lock=True)
     building = Building(**values.model_dump())
     session.add(building)
-    await session.flush()
+    await flush_building(session, building)
     return building
 
 
 async def update_building(
     session: AsyncSession, principal: Principal, *, building_id: UUID, update: BuildingUpdate
 ) -> Building:
-    building = await get_scoped(session, principal, Building, building_id, lock=True)
+    building = await lock_building(session, principal, building_id=building_id)
     apply_update(building, update)
+    await flush_building(session, building)
+    floor_range = (-building.basement_floor_count, building.floors)
     removed_floor = await session.scalar(
         select(Equipment.floor)
         .where(
             Equipment.building_id == building.id,
             Equipment.deleted_at.is_(None),
-            ~Equipment.floor.between(-building.basement_floor_count, building.floors),
+            ~Equipment.floor.between(*floor_range),
         )
         .limit(1)
     )
@@ -66,12 +93,28 @@ async def update_building(
             f"floor {removed_floor} has equipment and cannot be removed",
             field="floors" if removed_floor > 0 else "basementFloorCount",
         )
+    await session.execute(
+        delete(FloorPlan).where(
+            FloorPlan.building_id == building.id, ~FloorPlan.floor.between(*floor_range)
+        )
+    )
     return building
+
+
+async def flush_building(session: AsyncSession, building: Building) -> None:
+    error = ConflictError(
+        "duplicate_name", f"name {building.name!r} is in use in this project", field="name"
+    )
+    await flush_unique(session, index_name="uq_buildings_name", error=error)
+
+
+def has_floor(building: Building, floor: int) -> bool:
+    return -building.basement_floor_count <= floor <= building.floors
 
 
 def extend_floor_range(building: Building, *, floor: int) -> None:
     """Make `building`, whose row the caller has locked, include `floor`."""
-    if not -building.basement_floor_count <= floor <= building.floors:
+    if not has_floor(building, floor):
         building.floors = max(building.floors, floor)
         building.basement_floor_count = max(building.basement_floor_count, -floor)
         building.version += 1

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import get_refusal
-from tests.support.factories import PROJECT_FIELDS, create_equipment
+from tests.support.factories import PROJECT_FIELDS, create_building, create_equipment
 
 
 async def test_time_zone_defaults_to_shanghai(project):
@@ -46,3 +46,19 @@ async def test_floor_with_equipment_cannot_be_removed(admin, building):
 async def test_deleting_a_building_deletes_its_equipment(admin, building):
     await admin.delete(f"/buildings/{building['id']}")
     assert await admin.list_items("/equipment") == []
+
+
+async def test_building_name_is_unique_in_its_project(admin, project, building):
+    fields = {"projectId": project["id"], "name": building["name"], "floors": 1}
+    assert get_refusal(await admin.post("/buildings", json=fields)) == (409, "duplicate_name")
+
+
+async def test_building_cannot_be_renamed_to_a_name_in_use(admin, project, building):
+    podium = await create_building(admin, project, name="Podium")
+    response = await admin.patch(f"/buildings/{podium['id']}", json={"name": building["name"]})
+    assert get_refusal(response) == (409, "duplicate_name")
+
+
+async def test_name_of_a_deleted_building_can_be_reused(admin, project, building):
+    await admin.delete(f"/buildings/{building['id']}")
+    assert (await create_building(admin, project))["name"] == building["name"]
