@@ -1,6 +1,7 @@
 """Parent links: the equipment that supplies another, and the meter above a sub-meter."""
 
 from collections.abc import Collection, Mapping
+from graphlib import CycleError, TopologicalSorter
 from typing import TypeVar
 from uuid import UUID
 
@@ -32,3 +33,13 @@ def find_ancestors(node: NodeT, parents: Mapping[NodeT, NodeT | None]) -> set[No
         ancestors.add(parent)
         parent = parents.get(parent)
     return ancestors
+
+
+def find_cycle(parents: Mapping[NodeT, NodeT | None]) -> set[NodeT]:
+    """Return the nodes of one cycle anywhere in `parents`, or an empty set, in linear time."""
+    graph = {node: [parent] for node, parent in parents.items() if parent is not None}
+    try:
+        TopologicalSorter(graph).prepare()
+    except CycleError as error:
+        return set(error.args[1])
+    return set()

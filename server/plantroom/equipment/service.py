@@ -99,6 +99,10 @@ async def invalidate_point_caches(session: AsyncSession, equipment_ids: Collecti
     )
 
 
+def get_initial_status(*, is_monitored: bool) -> EquipmentStatus:
+    return EquipmentStatus.OFFLINE if is_monitored else EquipmentStatus.NORMAL
+
+
 async def create_equipment(
     session: AsyncSession, principal: Principal, *, values: EquipmentCreate
 ) -> Equipment:
@@ -107,7 +111,7 @@ async def create_equipment(
     equipment = Equipment(
         **values.model_dump(),
         project_id=building.project_id,
-        status=EquipmentStatus.OFFLINE if values.is_monitored else EquipmentStatus.NORMAL,
+        status=get_initial_status(is_monitored=values.is_monitored),
     )
     session.add(equipment)
     await save_equipment(session, principal, equipment)

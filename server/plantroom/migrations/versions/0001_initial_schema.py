@@ -204,6 +204,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_buildings")),
     )
     op.create_index(op.f("ix_buildings_project_id"), "buildings", ["project_id"], unique=False)
+    op.create_index(
+        "uq_buildings_name",
+        "buildings",
+        ["project_id", "name"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.create_table(
         "energy_rates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -519,6 +526,23 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_staff_projects_project_id"), "staff_projects", ["project_id"], unique=False
     )
+    op.create_table(
+        "floor_plans",
+        sa.Column("building_id", sa.Uuid(), nullable=False),
+        sa.Column("floor", sa.Integer(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["building_id"],
+            ["buildings.id"],
+            name=op.f("fk_floor_plans_building_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_floor_plans_image_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("building_id", "floor", name=op.f("pk_floor_plans")),
+    )
+    op.create_index(op.f("ix_floor_plans_image_id"), "floor_plans", ["image_id"], unique=False)
     op.create_table(
         "inspection_rounds",
         sa.Column("id", sa.Uuid(), nullable=False),
