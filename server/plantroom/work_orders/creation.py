@@ -1,5 +1,6 @@
 """Creates work orders: by hand, from an alarm, or from an answer in a round."""
 
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -46,7 +47,7 @@ async def create_work_order(
         return existing_order
 
     work_order = build_work_order(
-        values, project_id=equipment.project_id, actor_id=principal.user_id
+        values, project_id=equipment.project_id, actor_id=principal.user_id, now=get_current_time()
     )
     await attach_photos(session, work_order, values.photos)
     if values.round_id:
@@ -60,12 +61,14 @@ async def create_work_order(
     error = ConflictError("duplicate_id", f"Work order {work_order.id} already exists", field="id")
     await flush_unique(session, index_name="pk_work_orders", error=error)
     if alarm:
-        alarm.work_order_id, alarm.work_order_number = work_order.id, work_order.number
+        link_alarm(alarm, work_order)
         publish_alarm_change(session, alarm)
     return work_order
 
 
-def build_work_order(values: WorkOrderCreate, *, project_id: UUID, actor_id: UUID) -> WorkOrder:
+def build_work_order(
+    values: WorkOrderCreate, *, project_id: UUID, actor_id: UUID, now: datetime
+) -> WorkOrder:
     return WorkOrder(
         id=values.id or uuid4(),
         project_id=project_id,
@@ -79,7 +82,7 @@ def build_work_order(values: WorkOrderCreate, *, project_id: UUID, actor_id: UUI
         source=WorkOrderSource.ALARM if values.alarm_id else WorkOrderSource.MANUAL,
         alarm_id=values.alarm_id,
         created_by=actor_id,
-        created_at=clamp_device_time(values.performed_at, now=get_current_time()),
+        created_at=clamp_device_time(values.performed_at, now=now),
     )
 
 
@@ -128,6 +131,10 @@ async def merge_request(
         record_transition(session, work_order, transition)
     elif values.photos:
         publish_work_order_change(session, work_order)
+
+
+def link_alarm(alarm: Alarm, work_order: WorkOrder) -> None:
+    alarm.work_order_id, alarm.work_order_number = work_order.id, work_order.number
 
 
 def link_round(

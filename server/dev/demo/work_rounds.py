@@ -1,0 +1,136 @@
+"""Seeds the templates, with their submitted, current and overdue rounds."""
+
+from datetime import datetime, timedelta
+from io import BytesIO
+from random import Random
+
+from PIL import Image, ImageDraw
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.sites import RIVERSIDE, Site, derive_id
+from dev.demo.staff import TECHNICIAN
+from dev.demo.work_catalog import HISTORY_SPAN, TIME_ZONE
+from dev.demo.work_templates import REMARK_TEXTS, TEMPLATES, TemplateSpec
+from plantroom.config import Settings
+from plantroom.files.service import store_image
+from plantroom.inspections.models import InspectionRound, InspectionTemplate
+from plantroom.inspections.periods import list_periods
+from plantroom.inspections.project_dates import get_day_start, get_local_date
+from plantroom.inspections.scheduling import build_round, mark_overdue_rounds
+from plantroom.inspections.schemas import (
+    Answer,
+    CheckItem,
+    CheckItemType,
+    RoundResultInput,
+    RoundSubmission,
+    StopScan,
+)
+from plantroom.inspections.submission import build_results, record_submission
+
+PANEL_IMAGE_ID = derive_id("images", "control-panel")
+FLAG_PROBABILITY = 0.012
+REMARK_PROBABILITY = 0.08
+LATE_PROBABILITY = 0.06
+STOP_DURATION = timedelta(minutes=6)
+
+
+async def seed_rounds(session: AsyncSession, settings: Settings, now: datetime) -> None:
+    await store_image(
+        session,
+        draw_control_panel(),
+        image_id=PANEL_IMAGE_ID,
+        project_id=RIVERSIDE.id,
+        uploaded_by=TECHNICIAN.id,
+        upload_directory=settings.upload_directory,
+    )
+    random = Random(1)
+    for spec in TEMPLATES:
+        for site in spec.sites:
+            template, rounds = build_template(spec, site, now)
+            for inspection_round in rounds[: len(rounds) - spec.pending_count]:
+                perform_round(inspection_round, spec, random, now)
+            session.add_all([template, *rounds])
+    await mark_overdue_rounds(session, now)
+
+
+def build_template(
+    spec: TemplateSpec, site: Site, now: datetime
+) -> tuple[InspectionTemplate, list[InspectionRound]]:
+    today = get_local_date(now, TIME_ZONE)
+    periods = list_periods(spec.frequency, first_date=today - HISTORY_SPAN, today=today)
+    template = InspectionTemplate(
+        id=derive_id(site.key, "templates", spec.name),
+        project_id=site.id,
+        name=spec.name,
+        frequency=spec.frequency,
+        items=[item.model_dump() for item in spec.items],
+        equipment_ids=[derive_id(site.key, code) for code in spec.route_codes],
+        assignee_id=spec.performer.id if spec.has_default_assignee else None,
+        next_round_date=periods[-1].next_start_date,
+    )
+    return template, [build_round(template, period) for period in periods]
+
+
+def perform_round(
+    inspection_round: InspectionRound, spec: TemplateSpec, random: Random, now: datetime
+) -> None:
+    is_late = random.random() < LATE_PROBABILITY
+    day = inspection_round.due_date + timedelta(days=1) if is_late else inspection_round.start_date
+    submitted_at = min(get_day_start(day, TIME_ZONE) + timedelta(hours=random.uniform(8, 11)), now)
+    submission = RoundSubmission(
+        results=[
+            RoundResultInput(
+                equipment_id=stop.equipment_id, item_id=item.id, value=choose_answer(item, random)
+            )
+            for stop in inspection_round.stops
+            for item in spec.items
+        ],
+        scans=[
+            StopScan(
+                equipment_id=stop.equipment_id, scanned_at=submitted_at - index * STOP_DURATION
+            )
+            for index, stop in enumerate(reversed(inspection_round.stops), start=1)
+        ],
+    )
+    inspection_round.started_at = max(
+        submission.scans[-1].scanned_at, get_day_start(inspection_round.start_date, TIME_ZONE)
+    )
+    results = build_results({item.id: item for item in spec.items}, submission.results)
+    record_submission(
+        inspection_round,
+        submission,
+        results,
+        actor_id=spec.performer.id,
+        time_zone=TIME_ZONE,
+        now=submitted_at,
+    )
+
+
+def choose_answer(item: CheckItem, random: Random) -> Answer | None:
+    is_faulty = random.random() < FLAG_PROBABILITY
+    if item.min is not None and item.max is not None:
+        range_fraction = random.uniform(1.05, 1.2) if is_faulty else random.uniform(0.35, 0.65)
+        return round(item.min + (item.max - item.min) * range_fraction, 1)
+    if item.type is CheckItemType.BOOL:
+        return not is_faulty
+    if item.type is CheckItemType.PHOTO:
+        return str(PANEL_IMAGE_ID)
+    return random.choice(REMARK_TEXTS) if random.random() < REMARK_PROBABILITY else None
+
+
+def draw_control_panel() -> bytes:
+    image = Image.new("RGB", (800, 600), "#475569")
+    draw = ImageDraw.Draw(image)
+    draw.rounded_rectangle((50, 40, 750, 560), 18, "#CBD5E1", "#1E293B", 6)
+    for center_x, needle_tip in ((240, (185, 145)), (560, (605, 135))):
+        draw.circle((center_x, 210), 120, "#F8FAFC", "#1E293B", 10)
+        scale_box = (center_x - 95, 115, center_x + 95, 305)
+        draw.arc(scale_box, 150, 330, "#10B981", 12)
+        draw.arc(scale_box, 330, 30, "#EF4444", 12)
+        draw.line([(center_x, 210), needle_tip], "#0F172A", 7)
+        draw.circle((center_x, 210), 14, "#0F172A")
+    for center_x, color in ((220, "#22C55E"), (400, "#78350F"), (580, "#7F1D1D")):
+        draw.circle((center_x, 450), 42, color, "#1E293B", 8)
+    buffer = BytesIO()
+    image.save(buffer, "PNG")
+    return buffer.getvalue()
