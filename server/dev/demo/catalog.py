@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 
 from dev.demo.language import choose_text
-from plantroom.equipment.models import PointKind, SystemType
+from plantroom.equipment.models import EnergyType, PointKind, SystemType
 from plantroom.equipment.schemas import Thresholds
 
 
@@ -17,6 +17,7 @@ class PointSpec:
     noise: float
     thresholds: Thresholds = field(default_factory=Thresholds)
     kind: PointKind = PointKind.ANALOG
+    energy_type: EnergyType | None = None
 
 
 @dataclass(frozen=True)
@@ -199,4 +200,41 @@ NETWORK_CABINET = EquipmentKind(
     SystemType.OTHER,
     choose_text("Comms room", "弱电机房"),
     (ROOM_TEMPERATURE,),
+)
+
+
+def define_counter(energy_type: EnergyType) -> PointSpec:
+    """A counter's values come from `counters`, and not from its night and peak values."""
+    unit = "kWh" if energy_type is EnergyType.ELECTRICITY else "m³"
+    name = choose_text("Meter reading", "表计读数")
+    return PointSpec("total", name, unit, 0, 0, 0, kind=PointKind.METER, energy_type=energy_type)
+
+
+MAIN_METER = EquipmentKind(
+    "EM",
+    choose_text("{} main", "{}总电表"),
+    SystemType.POWER,
+    TRANSFORMER.room,
+    (define_counter(EnergyType.ELECTRICITY),),
+)
+CHILLER_METER = EquipmentKind(
+    "SM",
+    choose_text("Chiller plant", "制冷机房电表"),
+    SystemType.POWER,
+    CHILLER.room,
+    (define_counter(EnergyType.ELECTRICITY),),
+)
+WATER_METER = EquipmentKind(
+    "WM",
+    choose_text("Water main", "总水表"),
+    SystemType.WATER,
+    PUMP_ROOM,
+    (define_counter(EnergyType.WATER),),
+)
+GAS_METER = EquipmentKind(
+    "GM",
+    choose_text("Gas main", "燃气总表"),
+    SystemType.OTHER,
+    CHILLER.room,
+    (define_counter(EnergyType.GAS),),
 )

@@ -40,3 +40,7 @@ SILENCES: dict[tuple[Site, str], float] = {
     (RIVERSIDE, "L-04"): -70 * MINUTE_SEC,
     (BAY, "AC-03"): -3 * HOUR_SEC,
 }
+
+# The meter that was replaced in the month before the demo was created, and on which day.
+RESET_METER = (RIVERSIDE, "EM-03")
+RESET_DAY_OF_MONTH = 18

@@ -146,7 +146,27 @@ def list_equipment(site: Site) -> list[EquipmentSpec]:
                 equipment.append(
                     EquipmentSpec(site, building, kind, code, name, floor, upstream_code)
                 )
-    return equipment
+    return equipment + list_meters(site)
+
+
+def list_meters(site: Site) -> list[EquipmentSpec]:
+    """Return a main meter for each building, then the other meters of the first building."""
+    placements = [
+        *((catalog.MAIN_METER, index) for index in range(len(site.buildings))),
+        *((kind, 0) for kind in (catalog.CHILLER_METER, catalog.WATER_METER, catalog.GAS_METER)),
+    ]
+    return [
+        EquipmentSpec(
+            site,
+            site.buildings[index],
+            kind,
+            code=f"{kind.code_prefix}-{index + 1:02d}",
+            name=kind.name.format(site.buildings[index].name),
+            floor=-BASEMENT_FLOOR_COUNT,
+            upstream_code=None,
+        )
+        for kind, index in placements
+    ]
 
 
 def list_placements(building: BuildingSpec) -> list[tuple[EquipmentKind, list[int]]]:

@@ -2,7 +2,7 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.catalog import PointSpec
+from dev.demo.catalog import CHILLER_METER, PointSpec
 from dev.demo.language import choose_text
 from dev.demo.sites import (
     BASEMENT_FLOOR_COUNT,
@@ -74,6 +74,7 @@ def build_equipment(spec: EquipmentSpec) -> Equipment:
 
 
 def build_point(equipment: EquipmentSpec, spec: PointSpec) -> Point:
+    main_meter_id = derive_id(equipment.site.key, "EM-01", spec.key)
     return Point(
         id=derive_id(equipment.site.key, equipment.code, spec.key),
         project_id=equipment.site.id,
@@ -82,6 +83,8 @@ def build_point(equipment: EquipmentSpec, spec: PointSpec) -> Point:
         name=spec.name,
         unit=spec.unit,
         kind=spec.kind,
+        energy_type=spec.energy_type,
         multiplier=1,
+        parent_point_id=main_meter_id if equipment.kind is CHILLER_METER else None,
         **spec.thresholds.model_dump(),
     )

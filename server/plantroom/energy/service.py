@@ -28,6 +28,7 @@ from plantroom.energy.periods import (
     BucketInterval,
     Period,
     get_comparison_cutoff,
+    get_day_start,
     get_local_day,
     get_previous_period,
     list_bucket_starts,
@@ -75,7 +76,7 @@ async def get_energy_report(
     total = sum_known(portion.consumption for portion in portions)
     is_unfinished = get_local_day(now, zone) in period
     previous_total = (
-        await load_same_span_total(session, project, meters, period, now)
+        await load_same_span_total(session, project, meters, period, previous_portions, now)
         if is_unfinished
         else sum_known(portion.consumption for portion in previous_portions)
     )
@@ -140,14 +141,24 @@ async def load_same_span_total(
     project: Project,
     meters: Collection[Meter],
     period: Period,
+    previous_portions: Iterable[Portion],
     now: datetime,
 ) -> Decimal | None:
     """Return the consumption of the period before `period`, up to the time that matches `now`."""
-    cutoff = get_comparison_cutoff(period, ZoneInfo(project.time_zone), now)
-    whole_days = Period(get_previous_period(period).first_day, cutoff.day - DAY)
-    sums = await load_meter_sums(session, meters, whole_days)
+    zone = ZoneInfo(project.time_zone)
+    cutoff = get_comparison_cutoff(period, zone, now)
+    # A portion can be a whole month, so only those before the cutoff's month are of use.
+    first_day = max(get_previous_period(period).first_day, cutoff.day.replace(day=1))
+    starts_at = get_day_start(first_day, zone)
+    whole_days = await load_meter_sums(session, meters, Period(first_day, cutoff.day - DAY))
     partial_days = await load_partial_days(session, meters, {project.id: cutoff})
-    return sum_known([*(item.counted for item in sums.values()), *partial_days.values()])
+    return sum_known(
+        [
+            *(item.consumption for item in previous_portions if item.starts_at < starts_at),
+            *(item.counted for item in whole_days.values()),
+            *partial_days.values(),
+        ]
+    )
 
 
 def build_buckets(

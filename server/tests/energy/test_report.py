@@ -37,6 +37,13 @@ async def test_unfinished_period_is_compared_with_the_same_span(gateway, get_rep
     assert (comparison["changePercent"], comparison["isSameSpan"]) == (10, True)
 
 
+async def test_unfinished_year_is_compared_up_to_the_same_time(gateway, get_report):
+    values = {"2025-01-01": 0, "2025-06-01": 100, "2025-06-10": 120, "2025-06-10 10:00": 123}
+    await send_counter(gateway, values | {"2025-06-10 10:01": 900})
+    report = await get_report("2026-01-01", "2026-12-31", interval="month")
+    assert report["comparison"]["previousConsumption"] == 123
+
+
 async def test_same_span_divides_the_interval_that_it_ends_in(clock, gateway, get_report):
     clock.shift(6 * 60)
     await send_counter(
@@ -114,3 +121,7 @@ async def test_invalid_query_is_refused(manager, project, params, expected_refus
 async def test_project_out_of_scope_is_not_found(other_manager, project, path):
     response = await other_manager.get(path, params=build_query(project, "2026-06-09"))
     assert get_refusal(response) == (404, "not_found")
+
+
+async def test_longest_period_gives_a_report(get_report):
+    assert len((await get_report("2000-01-01", "2100-12-31", interval="year"))["buckets"]) == 101
