@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { Row } from './Flex';
+import { Text } from './Text';
+import { useLayout } from '../../hooks/common/useLayout';
+import { colors, shadows, sizes, spacing } from '../../theme';
+
+const CORNER_RADIUS = 24;
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons, which stay in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/**
+ * A centred dialog on a tablet, and a bottom sheet on a phone. It is open while it is mounted.
+ * iOS cannot present two sibling modals, so render a second dialog among the first one's children.
+ */
+export function Dialog({ title, onClose, children, footer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          { paddingTop: insets.top + spacing.xl },
+          isTablet && styles.centered,
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.panel,
+            isTablet ? styles.floatingPanel : { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Button
+              variant="link"
+              icon="close"
+              isIconOnly
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer !== undefined && <Row style={styles.footer}>{footer}</Row>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  floatingPanel: {
+    width: sizes.dialog,
+    marginBottom: spacing.xl,
+    paddingBottom: spacing.xl,
+    borderRadius: CORNER_RADIUS,
+  },
+  header: { paddingLeft: spacing.xl, paddingRight: spacing.md, paddingTop: spacing.md },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../../theme';
+
+interface Props {
+  segments: readonly { weight: number; color: string }[];
+  height?: number;
+}
+
+/** A decorative bar divided in proportion to the weights. A segment of weight 0 is left out. */
+export function SegmentBar({ segments, height = spacing.sm }: Props): ReactNode {
+  return (
+    <View aria-hidden style={[styles.bar, { height }]}>
+      {segments.map(
+        ({ weight, color }, index) =>
+          weight > 0 && (
+            <View
+              key={index}
+              style={[styles.segment, { flexGrow: weight, backgroundColor: color }]}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radius.round },
+  segment: { minWidth: spacing.xs },
+});

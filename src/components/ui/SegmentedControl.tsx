@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChoiceProps } from './Select';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { colors, radius, shadows, spacing } from '../../theme';
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  grow,
+}: ChoiceProps<Value> & { grow?: boolean }): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, grow && styles.grow]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? colors.text : colors.textOnTint}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  grow: { flexGrow: 1 },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radius.control - 3,
+  },
+  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+});

@@ -1,0 +1,51 @@
+import {
+  getIn,
+  useFormik,
+  type FormikContextType,
+  type FormikHelpers,
+  type FormikValues,
+} from 'formik';
+import type { Schema } from 'yup';
+
+import { AppError, getErrorText, getFieldErrorText } from '../../utils/errors';
+
+export interface FormOptions<Values, Output> {
+  /** The values as the fields hold them; a `NumberField` holds text. */
+  initialValues: Values;
+  schema: Schema<Output>;
+  /** Receives the values as `schema` casts them. If it rejects, the form shows why. */
+  onSubmit: (output: Output) => unknown;
+}
+
+/** Formik with a Yup schema. A refusal that names no field of the form is put in `status`. */
+export function useForm<Values extends FormikValues, Output>({
+  initialValues,
+  schema,
+  onSubmit,
+}: FormOptions<Values, Output>): FormikContextType<Values> {
+  return useFormik({
+    initialValues,
+    validationSchema: schema,
+    // Values are validated on change; validating on blur too would erase the server's errors.
+    validateOnBlur: false,
+    async onSubmit(values, helpers) {
+      helpers.setStatus(undefined);
+      try {
+        await onSubmit(schema.cast(values));
+      } catch (error) {
+        showRefusal(error, values, helpers);
+      }
+    },
+  });
+}
+
+function showRefusal<Values>(error: unknown, values: Values, helpers: FormikHelpers<Values>): void {
+  const fieldErrors =
+    error instanceof AppError
+      ? error.fieldErrors.filter(({ field }) => getIn(values, field) !== undefined)
+      : [];
+  fieldErrors.forEach((fieldError) =>
+    helpers.setFieldError(fieldError.field, getFieldErrorText(fieldError)),
+  );
+  if (fieldErrors.length === 0) helpers.setStatus(getErrorText(error));
+}

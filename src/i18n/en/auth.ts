@@ -1,0 +1,18 @@
+export const auth = {
+  tagline: 'Every building, every system',
+  signIn: 'Sign in',
+  serverAddress: 'Server address',
+  serverAddressHint: 'It is in your invitation email.',
+  serverAddressInvalid: 'Enter an address such as plantroom.company.com',
+  changeServer: 'Change server',
+  email: 'Email',
+  password: 'Password',
+  requestCode: 'Email me a one-time code',
+  codeTitle: 'Check your email',
+  codeSent: 'If {{email}} has an account, a 6-digit code is on its way. It works for 10 minutes.',
+  code: 'One-time code',
+  codeInvalid: 'Enter the 6 digits from the email',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way',
+  usePassword: 'Use my password',
+};

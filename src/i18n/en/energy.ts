@@ -1,0 +1,3 @@
+export const energy = {};
+
+export const energyErrors = {};

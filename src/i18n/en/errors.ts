@@ -1,0 +1,22 @@
+export const errors = {
+  network: 'Cannot reach the server. Check your connection and try again.',
+  server: 'The server had a problem. Try again in a moment.',
+  unknown: 'That did not work. Try again.',
+  storage: 'This could not be saved on the device. Free some space and try again.',
+  conflict: 'Someone else has changed this in the meantime. Their change was kept.',
+  validation_failed: 'Some of the details were not accepted. Check them and try again.',
+  not_found: 'It was deleted, or you no longer have access to it.',
+  forbidden: 'Your role does not allow this.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  stale_version:
+    'Someone else changed this while you were editing. Nothing was overwritten; open it again to see their change.',
+  invalid_token: 'Your session has ended. Sign in again.',
+  invalid_credentials: 'The email or password is not correct.',
+  invalid_code: 'That code is not correct or has expired.',
+  not_a_server: 'There is no Plantroom server at this address.',
+  no_profile: 'Ask your administrator for access',
+  alarm_already_resolved: 'Someone else has already resolved this alarm.',
+  invalid_image: 'This file is not a picture that can be used.',
+  image_too_large: 'This picture is too large.',
+  unknown_image: 'One of the photos did not reach the server.',
+};

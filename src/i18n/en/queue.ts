@@ -1,0 +1,16 @@
+export const queue = {
+  title: 'Offline queue',
+  toSend: 'To send',
+  savedForLater: 'Saved. It will be sent as soon as possible.',
+  emptyTitle: 'Everything is sent',
+  emptyMessage: 'Changes you make offline wait here until you reconnect.',
+  failed: 'Not sent',
+  conflict: 'Conflict',
+  blocked: 'Waits for an earlier change that was not sent.',
+  failedCount_one: '{{count}} change was not sent',
+  failedCount_other: '{{count}} changes were not sent',
+  review: 'Review',
+  discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  discardMessage: '“{{name}}” will be removed from this device and never sent.',
+};

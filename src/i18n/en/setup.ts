@@ -1,0 +1,3 @@
+export const setup = {};
+
+export const setupErrors = {};

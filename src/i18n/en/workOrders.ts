@@ -1,0 +1,3 @@
+export const workOrders = {};
+
+export const workOrdersErrors = {};

@@ -1,0 +1,42 @@
+import type * as en from '../en/portfolio';
+import type { Translation } from '../translation';
+
+export const portfolio: Translation<typeof en.portfolio> = {
+  summary: '{{greeting}}。{{cities}}，{{projects}}。',
+  projectCount_other: '{{count}} 个项目',
+  cityCount_other: '{{count}} 座城市',
+  search: '搜索项目',
+  newProject: '新建项目',
+  view: '视图',
+  list: '列表',
+  map: '地图',
+  firstProject: '创建第一个项目',
+  firstProjectMessage: '一个项目对应一处物业，包含其楼栋和设备。',
+  noProjectsTitle: '暂无项目',
+  noProjectsMessage: '请联系管理员将您加入项目。',
+  openAlarms: '未处理告警',
+  unacknowledgedCount: '{{count}} 条未确认',
+  equipmentOnline: '设备在线率',
+  onlineOfTotal: '{{online}} / {{total}} 台',
+  equipmentCount: '{{total}} 台设备',
+  openAlarmCount_other: '{{count}} 条告警',
+  allNormal: '全部正常',
+  noOpenAlarms: '暂无告警',
+  noEquipment: '尚未添加设备',
+  online: '在线',
+  statusCount: {
+    warning: '{{count}} 台预警',
+    alarm: '{{count}} 台告警',
+    offline: '{{count}} 台离线',
+  },
+  dashboard: {
+    localTime: '当地时间 {{time}}',
+    monthlyReport: '月度报告',
+    setUp: '项目配置',
+    tree: '楼栋与系统',
+    allEquipment: '全部设备',
+    noBuildings: '尚未添加楼栋',
+    latestAlarms: '最新告警',
+    seeAllCount: '查看全部 {{count}} 条',
+  },
+};
