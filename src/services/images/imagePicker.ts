@@ -1,0 +1,59 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { AppError } from '../../utils/errors';
+
+export type ImageSource = 'camera' | 'library';
+
+export interface ImageLimits {
+  maxEdgePixels: number;
+  /** Android cannot read an AsyncStorage value of more than about 2 MB, base64 included. */
+  maxBytes: number;
+}
+
+export const PHOTO_LIMITS: ImageLimits = { maxEdgePixels: 1600, maxBytes: 500_000 };
+
+const JPEG_QUALITY = 0.7;
+const SCALE_STEPS = [1, 0.75, 0.5, 0.3];
+const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+
+export async function requestCameraAccess(): Promise<boolean> {
+  return (await ImagePicker.requestCameraPermissionsAsync()).granted;
+}
+
+/** Returns a JPEG data URI within `limits`, or null if the user cancels. */
+export async function pickImage(source: ImageSource, limits: ImageLimits): Promise<string | null> {
+  const launchPicker =
+    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+  return asset ? downscaleImage(asset, limits) : null;
+}
+
+/** Returns the picture that was taken while Android had ended the app to free memory, if any. */
+export async function recoverInterruptedImage(limits: ImageLimits): Promise<string | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? downscaleImage(asset, limits) : null;
+}
+
+async function downscaleImage(
+  asset: ImagePicker.ImagePickerAsset,
+  limits: ImageLimits,
+): Promise<string> {
+  // The picker's width and height can be 0, or ignore the orientation; those of a render do not.
+  const original = await ImageManipulator.manipulate(asset.uri).renderAsync();
+  const maxScale = Math.min(1, limits.maxEdgePixels / Math.max(original.width, original.height));
+  for (const step of SCALE_STEPS) {
+    const width = Math.max(1, Math.round(original.width * maxScale * step));
+    const image = await ImageManipulator.manipulate(original).resize({ width }).renderAsync();
+    const { base64 } = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+      base64: true,
+    });
+    if (base64 && base64.length * BYTES_PER_BASE64_CHARACTER <= limits.maxBytes) {
+      return `data:image/jpeg;base64,${base64}`;
+    }
+  }
+  throw new AppError('image_too_large');
+}

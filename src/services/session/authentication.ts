@@ -1,0 +1,44 @@
+import { startSession, updateSession } from '../../stores/sessionStore';
+import { useSettingsStore } from '../../stores/settingsStore';
+import type { CodeSignIn, PasswordSignIn, TokenRead } from '../../types/api';
+import { AppError, getFailure } from '../../utils/errors';
+import * as api from '../api';
+
+export async function signInWithPassword(serverUrl: string, body: PasswordSignIn): Promise<void> {
+  const { data } = await api
+    .signInWithPassword({ baseURL: serverUrl, body })
+    .catch(explainMissingRoute);
+  await completeSignIn(serverUrl, data);
+}
+
+export async function requestSignInCode(serverUrl: string, email: string): Promise<void> {
+  await api.requestSignInCode({ baseURL: serverUrl, body: { email } }).catch(explainMissingRoute);
+}
+
+export async function signInWithCode(serverUrl: string, body: CodeSignIn): Promise<void> {
+  const { data } = await api.signInWithCode({ baseURL: serverUrl, body });
+  await completeSignIn(serverUrl, data);
+}
+
+export async function renewToken(accountKey: string): Promise<void> {
+  const { data } = await api.renewToken();
+  updateSession(accountKey, { token: data.accessToken });
+}
+
+/** Reloads the role and scope, and tells the server in which language to write to the user. */
+export async function synchronizeProfile(accountKey: string): Promise<void> {
+  const { language } = useSettingsStore.getState();
+  const { data: profile } = await api.updateProfile({ body: { language } });
+  updateSession(accountKey, { profile });
+}
+
+async function completeSignIn(serverUrl: string, { accessToken }: TokenRead): Promise<void> {
+  const { data: profile } = await api.getProfile({ baseURL: serverUrl, auth: accessToken });
+  useSettingsStore.setState({ lastServerUrl: serverUrl });
+  startSession({ serverUrl, token: accessToken, profile });
+}
+
+function explainMissingRoute(error: unknown): never {
+  const { status } = getFailure(error);
+  throw status === 404 || status === 405 ? new AppError('not_a_server', status) : error;
+}
