@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AlarmTags } from './AlarmTags';
+import { AlarmTimeline } from './AlarmTimeline';
+import { useEquipment } from '../../hooks/equipment/useEquipment';
+import { useEquipmentWatch, useLiveReading } from '../../hooks/equipment/useLiveReading';
+import { useProject, useTimeZone } from '../../hooks/projects/useProjects';
+import { colors, tones } from '../../theme';
+import type { AlarmDetail, AlarmRead, AlarmState, PointRead } from '../../types/api';
+import { explainLikelySource, formatAlarmMessage, type LocalAlarm } from '../../utils/alarms';
+import { joinDetails } from '../../utils/text';
+import { describeBand, formatPointValue, getValueZone } from '../../utils/thresholds';
+import { formatRecentTime } from '../../utils/time';
+import { EquipmentSummary } from '../equipment/EquipmentSummary';
+import { StatusBadge } from '../equipment/StatusBadge';
+import { TrendChart } from '../equipment/TrendChart';
+import { FaultLocationPreview } from '../location/FaultLocationPreview';
+import { Badge, Column, Figure, Notice, Row, Text, type BadgeProps } from '../ui';
+
+const STATE_BADGES: Record<AlarmState, Omit<BadgeProps, 'label'>> = {
+  active: { tone: 'offline', icon: 'ellipse-outline' },
+  acknowledged: { tone: 'info', icon: 'checkmark' },
+  resolved: { tone: 'normal', icon: 'checkmark-done' },
+};
+
+export function AlarmDetails({ alarm }: { alarm: LocalAlarm<AlarmDetail> }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const project = useProject(alarm.projectId);
+  const timeZone = useTimeZone(alarm.projectId);
+  const { equipment, equipmentId } = alarm;
+  const point = useEquipment(equipmentId).data?.points.find(({ id }) => id === alarm.pointId);
+  const openEquipment = (): void =>
+    navigation.navigate('EquipmentDetail', { equipmentId, pointId: point?.id });
+  useEquipmentWatch(equipmentId);
+
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Row gap="sm" wrap>
+          <StatusBadge status={alarm.severity} />
+          <Badge {...STATE_BADGES[alarm.state]} label={t(`alarms.state.${alarm.state}`)} />
+          <AlarmTags alarm={alarm} />
+        </Row>
+        <Row align="flex-end" wrap>
+          <Column gap="none" style={styles.title}>
+            <Text variant="heading" role="heading">
+              {formatAlarmMessage(alarm)}
+            </Text>
+            <Text color={colors.textSecondary}>
+              {joinDetails(
+                project?.name,
+                t('alarms.sinceTime', {
+                  time: formatRecentTime(alarm.lastBreachStartedAt, timeZone),
+                }),
+              )}
+            </Text>
+          </Column>
+          {point && <AlarmValue alarm={alarm} point={point} />}
+        </Row>
+      </Column>
+      <EquipmentSummary
+        equipment={equipment}
+        onPress={equipment.deletedAt === null ? openEquipment : undefined}
+      />
+      {alarm.group && <Notice icon="locate" message={explainLikelySource(alarm.group)} />}
+      {point && <TrendChart point={point} height={130} />}
+      {equipment.deletedAt === null && <FaultLocationPreview equipment={equipment} />}
+      <AlarmTimeline alarm={alarm} />
+    </Column>
+  );
+}
+
+/** The live value of an open alarm, or the last breaching value of a resolved one. */
+function AlarmValue({ alarm, point }: { alarm: AlarmRead; point: PointRead }): ReactNode {
+  const reading = useLiveReading(point);
+  const value = alarm.resolvedAt === null && reading ? reading.value : alarm.value;
+  if (value === null) return null;
+
+  return (
+    <Column gap="none">
+      <Figure
+        value={formatPointValue(value, point.kind)}
+        unit={point.unit}
+        color={tones[getValueZone(value, point)].foreground}
+      />
+      <Text variant="detail">
+        {alarm.severity === 'warning'
+          ? describeBand('warning', point.warnLow, point.warnHigh, point)
+          : describeBand('alarm', point.alarmLow, point.alarmHigh, point)}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexBasis: 240 },
+});

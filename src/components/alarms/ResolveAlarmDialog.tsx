@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  listTargetIds,
+  useAlarmActions,
+  type AlarmTarget,
+} from '../../hooks/alarms/useAlarmActions';
+import { i18n } from '../../i18n';
+import { longTextRule, yup } from '../../utils/validation';
+import { FormDialog, NoteField } from '../forms';
+import { Notice } from '../ui';
+
+const schema = yup.object({
+  note: longTextRule.required(() => i18n.t('alarms.resolveForm.noteRequired')),
+});
+
+interface Props {
+  target: AlarmTarget;
+  onResolved?: () => void;
+  onClose: () => void;
+}
+
+export function ResolveAlarmDialog({ target, onResolved, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { resolveAlarms } = useAlarmActions();
+
+  return (
+    <FormDialog
+      title={t('alarms.resolveForm.title', { count: listTargetIds(target).length })}
+      submitLabel={t('alarms.resolve')}
+      initialValues={{ note: '' }}
+      schema={schema}
+      onSubmit={async ({ note }) => {
+        await resolveAlarms(target, note);
+        onResolved?.();
+      }}
+      onClose={onClose}
+    >
+      {Array.isArray(target) ? (
+        <Notice message={t('alarms.resolveForm.mayBeFaulty')} />
+      ) : (
+        target.recoveredAt === null && (
+          <Notice tone="warning" message={t('alarms.resolveForm.stillFaulty')} />
+        )
+      )}
+      <NoteField
+        name="note"
+        label={t('alarms.resolveForm.note')}
+        placeholder={t('alarms.resolveForm.placeholder')}
+        presets={Object.values(t('alarms.resolveForm.presets', { returnObjects: true }))}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EnergyTodayCard(_props: { projectId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { EquipmentDetail } from '../../types/api';
+
+export function EquipmentMaintenance(_props: { equipment: EquipmentDetail }): ReactNode {
+  return null;
+}

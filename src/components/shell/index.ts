@@ -1,0 +1,6 @@
+export * from './DetailPane';
+export * from './ListDetailLayout';
+export * from './Screen';
+export { HeaderButton } from './ScreenHeader';
+export * from './ScreenScroll';
+export * from './StatusBanners';

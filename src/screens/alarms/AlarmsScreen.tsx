@@ -1,0 +1,151 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlarmList } from '../../components/alarms/AlarmList';
+import { AlarmPane } from '../../components/alarms/AlarmPane';
+import { ResolveAlarmDialog } from '../../components/alarms/ResolveAlarmDialog';
+import { PushPermissionHint } from '../../components/notifications/PushPermissionHint';
+import { ProjectFilter } from '../../components/projects/ProjectFilter';
+import { HeaderButton, ListDetailLayout, Screen } from '../../components/shell';
+import { Button, ChipGroup, FilterBar, SegmentedControl } from '../../components/ui';
+import { useAlarmActions, type AlarmTarget } from '../../hooks/alarms/useAlarmActions';
+import { useAlarmCounts, useAlarmList } from '../../hooks/alarms/useAlarms';
+import { useListSelection } from '../../hooks/common/useListSelection';
+import { useFilteredProject } from '../../hooks/projects/useProjects';
+import type { RouteProps } from '../../navigation/types';
+import { Severity } from '../../types/api';
+
+export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
+  const { t } = useTranslation();
+  const [isHistory, setIsHistory] = useState(false);
+  const [severity, setSeverity] = useState<Severity>();
+  const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
+  // Held here, so that a typed note survives its alarm leaving the list.
+  const [resolveTarget, setResolveTarget] = useState<AlarmTarget | null>(null);
+
+  const projectId = useFilteredProject()?.id;
+  const counts = useAlarmCounts(projectId);
+  const list = useAlarmList({ projectId, severity, state: isHistory ? 'resolved' : undefined });
+  const { acknowledgeAlarms } = useAlarmActions();
+  const { selectedId, selectItem } = useListSelection(
+    list.data?.map(({ id }) => id),
+    (alarmId) => navigation.navigate('AlarmDetail', { alarmId }),
+  );
+
+  const severityOptions = [undefined, ...Object.values(Severity)].map((value) => {
+    const name = value ? t(`equipment.status.${value}`) : t('alarms.all');
+    return { value, label: isHistory || !counts ? name : `${name} ${counts[value ?? 'total']}` };
+  });
+  const viewOptions = [
+    { value: false, label: t('alarms.open') },
+    { value: true, label: t('alarms.state.resolved') },
+  ];
+  const endSelection = (): void => setCheckedIds(null);
+
+  function getSubtitle(): string | undefined {
+    if (checkedIds) return t('alarms.selection.count', { count: checkedIds.length });
+    if (isHistory) return t('alarms.resolvedSummary');
+    return counts && t('alarms.openSummary', { count: counts.total });
+  }
+
+  return (
+    <Screen
+      title={t('common.destinations.Alarms')}
+      subtitle={getSubtitle()}
+      toolbar={
+        !checkedIds && (
+          <>
+            <SegmentedControl
+              label={t('alarms.view')}
+              options={viewOptions}
+              value={isHistory}
+              onChange={setIsHistory}
+            />
+            <ProjectFilter />
+          </>
+        )
+      }
+      actions={
+        checkedIds ? (
+          <HeaderButton icon="close" label={t('common.cancel')} onPress={endSelection} />
+        ) : (
+          <HeaderButton
+            icon="checkbox-outline"
+            label={t('alarms.selection.start')}
+            isDisabled={isHistory || !list.data?.length}
+            onPress={() => setCheckedIds([])}
+          />
+        )
+      }
+      footer={
+        checkedIds && (
+          <>
+            <Button
+              variant="secondary"
+              icon="checkmark"
+              label={t('alarms.acknowledge')}
+              isDisabled={checkedIds.length === 0}
+              onPress={() => acknowledgeAlarms(checkedIds).then(endSelection)}
+              grow
+            />
+            <Button
+              label={t('alarms.resolve')}
+              isDisabled={checkedIds.length === 0}
+              onPress={() => setResolveTarget(checkedIds)}
+              grow
+            />
+          </>
+        )
+      }
+    >
+      <ListDetailLayout
+        detail={
+          selectedId &&
+          !checkedIds && (
+            <AlarmPane key={selectedId} alarmId={selectedId} onResolve={setResolveTarget} />
+          )
+        }
+      >
+        <PushPermissionHint />
+        <FilterBar>
+          <ChipGroup
+            label={t('alarms.severity')}
+            options={severityOptions}
+            value={severity}
+            onChange={setSeverity}
+          />
+        </FilterBar>
+        <AlarmList
+          list={list}
+          empty={
+            isHistory
+              ? {
+                  icon: 'archive',
+                  title: t('alarms.emptyHistoryTitle'),
+                  message: t('alarms.emptyHistoryMessage'),
+                }
+              : {
+                  icon: 'checkmark-circle',
+                  tone: 'normal',
+                  title: t('alarms.emptyTitle'),
+                  message: t('alarms.emptyMessage'),
+                }
+          }
+          selectedId={selectedId}
+          checkedIds={checkedIds}
+          onOpenAlarm={selectItem}
+          onCheckAlarms={isHistory ? undefined : setCheckedIds}
+          onResolveAlarms={setResolveTarget}
+          onClearFilters={severity && (() => setSeverity(undefined))}
+        />
+      </ListDetailLayout>
+      {resolveTarget && (
+        <ResolveAlarmDialog
+          target={resolveTarget}
+          onResolved={endSelection}
+          onClose={() => setResolveTarget(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EquipmentSetupScreen(): ReactNode {
+  return null;
+}
