@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.output');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+
+export function getBinaryPath(name: string): string {
+  return path.join(ROOT_DIRECTORY, 'node_modules/.bin', name);
+}
