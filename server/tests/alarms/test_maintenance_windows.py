@@ -151,7 +151,7 @@ async def test_list_filters(
     clock, admin, project, building, equipment, create_window, parameter, expected_notes
 ):
     neighbour = await create_equipment(admin, building)
-    other_building = await create_building(admin, project)
+    other_building = await create_building(admin, project, name="Tower B")
     await create_window(equipmentId=equipment["id"], note="own", duration_sec=60)
     await create_window(equipmentId=neighbour["id"], note="neighbour")
     await create_window(buildingId=building["id"], note="building")

@@ -146,7 +146,7 @@ async def test_fifty_silent_devices_give_one_summary(admin, building, sweep_afte
 
 
 async def test_each_building_gets_its_own_summary(admin, project, building, sweep_after):
-    for target in [building, await create_building(admin, project)] * 3:
+    for target in [building, await create_building(admin, project, name="Tower B")] * 3:
         await create_equipment(admin, target)
     await sweep_after(600)
     assert [push["alarmCount"] for push in await sweep_after(10)] == [3, 3]
