@@ -17,13 +17,15 @@ interface Props {
   children: ReactNode;
   /** Buttons, which stay in view below the scrolling content. */
   footer?: ReactNode;
+  /** For children with a `PagedList`, which needs a fixed height and does its own scrolling. */
+  hasList?: boolean;
 }
 
 /**
  * A centred dialog on a tablet, and a bottom sheet on a phone. It is open while it is mounted.
  * iOS cannot present two sibling modals, so render a second dialog among the first one's children.
  */
-export function Dialog({ title, onClose, children, footer }: Props): ReactNode {
+export function Dialog({ title, onClose, children, footer, hasList }: Props): ReactNode {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
@@ -69,9 +71,13 @@ export function Dialog({ title, onClose, children, footer }: Props): ReactNode {
               onPress={onClose}
             />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {hasList ? (
+            <View style={[styles.content, styles.listContent]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
           {footer !== undefined && <Row style={styles.footer}>{footer}</Row>}
         </View>
       </KeyboardAvoidingView>
@@ -97,5 +103,6 @@ const styles = StyleSheet.create({
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.md, paddingTop: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  listContent: { height: 520, flexShrink: 1 },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });

@@ -21,6 +21,13 @@ export const common = {
   allProjects: 'All projects',
   clearSearch: 'Clear search',
   listPair: '{{first}} and {{second}}',
+  unassigned: 'Unassigned',
+  pickers: {
+    assignee: 'Assign to',
+    equipment: 'Choose equipment',
+    openOrderCount_one: '{{count}} open order',
+    openOrderCount_other: '{{count}} open orders',
+  },
   destinations: {
     Portfolio: 'Portfolio',
     MyWork: 'My work',

@@ -24,6 +24,12 @@ export const common: Translation<typeof en.common> = {
   allProjects: '全部项目',
   clearSearch: '清除搜索',
   listPair: '{{first}}和{{second}}',
+  unassigned: '未指派',
+  pickers: {
+    assignee: '指派给',
+    equipment: '选择设备',
+    openOrderCount_other: '{{count}} 张未完工单',
+  },
   destinations: {
     Portfolio: '项目总览',
     MyWork: '我的任务',
