@@ -12,8 +12,8 @@ import structlog
 
 from plantroom.config import BridgeSettings
 from plantroom.database import SessionFactory, connect_database
-from plantroom.database_errors import summarize_error
-from plantroom.mqtt.connection import BrokerConnection, connect_broker
+from plantroom.logs import log_failure
+from plantroom.mqtt.connection import BrokerConnection, BrokerError, connect_broker
 from plantroom.mqtt.consumer import Consumer
 from plantroom.mqtt.models import MqttSession
 from plantroom.mqtt.sessions import claim_session, delete_session, lock_orphaned_session
@@ -40,11 +40,10 @@ class Bridge:
             except Exception as error:
                 if not self.subscribed.is_set():
                     raise
-                logger.warning(
-                    "mqtt_bridge_interrupted",
-                    error_type=type(error).__name__,
-                    error=summarize_error(error),
-                )
+                if isinstance(error, BrokerError):
+                    logger.warning("mqtt_bridge_interrupted", error=str(error))
+                else:
+                    log_failure("mqtt_bridge_interrupted", error)
             await asyncio.sleep(RECONNECT_DELAY_SEC)
 
     async def run_until_failure(self) -> None:

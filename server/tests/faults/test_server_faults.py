@@ -1,7 +1,9 @@
 import asyncio
 import secrets
+from datetime import UTC, datetime, timedelta
 
 import pytest
+from time_machine import travel
 
 from plantroom.realtime.events import publish_user_event
 from plantroom.realtime.protocol import PONG
@@ -10,6 +12,7 @@ from tests.faults.deployment import kill_workers, run_sender, wait_until
 from tests.support.api import get_refusal
 from tests.support.smtp import SmtpServer
 from tests.support.sockets import connect_socket
+from tests.work_orders.factories import create_template
 
 pytestmark = pytest.mark.usefixtures("point")
 
@@ -110,3 +113,19 @@ async def test_two_servers_send_each_mail_once_after_an_smtp_outage(deployment, 
     async with await asyncio.start_server(smtp_server.handle_connection, "127.0.0.1", port):
         await wait_until(is_outbox_empty)
     assert sorted(message["To"] for message in smtp_server.messages) == emails
+
+
+async def test_two_servers_generate_each_missed_round_once(deployment, admin, equipment):
+    async def is_caught_up():
+        return await deployment.fetch_column(
+            "SELECT id FROM inspection_templates WHERE next_round_date > current_date - 2"
+        )
+
+    with travel(datetime.now(UTC) - timedelta(days=10)):
+        await create_template(admin, equipment, frequency="daily")
+    await asyncio.gather(deployment.start_server(), deployment.start_server())
+    await wait_until(is_caught_up)
+
+    due_dates = await deployment.fetch_column("SELECT due_date FROM inspection_rounds ORDER BY 1")
+    assert due_dates[:11] == [due_dates[0] + timedelta(days=index) for index in range(11)]
+    assert "job_failed" not in deployment.read_logs()
