@@ -93,7 +93,8 @@ class Deployment:
         await execute_on_server(database_url, f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
         await execute_on_server(
             database_url,
-            f"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datid = {database_oid}",
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            f" WHERE datid = {database_oid} AND backend_type = 'client backend'",
         )
         yield
         await execute_on_server(database_url, f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
