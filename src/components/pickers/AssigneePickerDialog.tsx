@@ -45,7 +45,7 @@ export function AssigneePickerDialog({
                 trailing={
                   <Badge
                     tone="offline"
-                    label={t('common.pickers.openOrderCount', { count: workOrders.open })}
+                    label={t('common.pickers.openOrderCount', { count: workOrders.openCount })}
                   />
                 }
                 isSelected={userId === selectedUserId}
