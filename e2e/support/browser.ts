@@ -21,6 +21,8 @@ function findChromium() {
 
 export const BROWSER_OPTIONS = {
   launchOptions: { executablePath: findChromium() },
+  // A page that was reloaded offline needs this to reach the loopback server afterwards.
+  permissions: ['local-network-access'],
   locale: 'en-GB',
   // Not the zone of any test project, so that a use of the device's zone shows.
   timezoneId: 'America/Los_Angeles',

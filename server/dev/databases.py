@@ -48,6 +48,15 @@ async def prepare_database(database_url: str) -> None:
     await upgrade_database(database_url)
 
 
+async def drop_database(database_url: str) -> None:
+    statement = f"DROP DATABASE IF EXISTS {quote_database_name(database_url)}"
+    try:
+        await execute_on_server(database_url, f"{statement} WITH (FORCE)")
+    except asyncpg.InsufficientPrivilegeError:
+        # An ordinary role may not terminate an autovacuum worker, but a plain DROP cancels it.
+        await execute_on_server(database_url, statement)
+
+
 @asynccontextmanager
 async def create_temporary_database() -> AsyncIterator[str]:
     """Yield the URL of a new, migrated database on the server of DATABASE_URL, then drop it."""
@@ -56,5 +65,4 @@ async def create_temporary_database() -> AsyncIterator[str]:
         await prepare_database(database_url)
         yield database_url
     finally:
-        name = quote_database_name(database_url)
-        await execute_on_server(database_url, f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+        await drop_database(database_url)

@@ -15,22 +15,34 @@ import asyncpg
 import typer
 
 from dev.databases import create_temporary_database
-from dev.processes import ServerProcess, build_environment, find_free_port, start_module, wait_until_healthy
+from dev.processes import (
+    ServerProcess,
+    build_environment,
+    find_free_port,
+    start_module,
+    wait_until_healthy,
+)
 
 
 async def serve_until_end_of_input(*, smtp_port: int, is_demo: bool) -> None:
     async with AsyncExitStack() as stack:
         database_url = await stack.enter_async_context(create_temporary_database())
         upload_directory = Path(stack.enter_context(tempfile.TemporaryDirectory()))
-        environment = build_environment(database_url=database_url, upload_directory=upload_directory, smtp_port=smtp_port)
+        environment = build_environment(
+            database_url=database_url, upload_directory=upload_directory, smtp_port=smtp_port
+        )
 
         async def start_process(*arguments: str) -> asyncio.subprocess.Process:
-            return await stack.enter_async_context(start_module(*arguments, environment=environment))
+            return await stack.enter_async_context(
+                start_module(*arguments, environment=environment)
+            )
 
         if is_demo and await (await start_process("dev.seed")).wait() != 0:
             raise RuntimeError("dev.seed failed")
         port = find_free_port()
-        server = ServerProcess(f"http://127.0.0.1:{port}", port, await start_process("dev.server", f"--port={port}"))
+        server = ServerProcess(
+            f"http://127.0.0.1:{port}", port, await start_process("dev.server", f"--port={port}")
+        )
         await wait_until_healthy(server)
         if is_demo:
             await start_process("dev.simulator", server.url)
