@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LocalRound } from '../../utils/rounds';
+import { PendingBadge } from '../queue/PendingBadge';
+import { Badge } from '../ui';
+
+export function FlagCountBadge({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge tone="warning" icon="flag" label={t('inspections.flagCount', { count })} />;
+}
+
+interface Props {
+  round: LocalRound;
+  /** Shown for a round that is only waiting to be started. */
+  fallback?: ReactNode;
+}
+
+/** The most important fact about the state of a round. */
+export function RoundBadge({ round, fallback }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (round.isPending) return <PendingBadge />;
+  if (round.failure || (round.state === 'submitted' && round.completeStopCount !== null)) {
+    return <Badge tone="alarm" icon="alert-circle" label={t('queue.failed')} />;
+  }
+  switch (round.state) {
+    case 'scheduled':
+      return fallback;
+    case 'in_progress':
+      return <Badge tone="info" icon="play" label={t('inspections.inProgress')} />;
+    case 'overdue':
+      return <Badge tone="warning" icon="time" label={t('inspections.views.overdue')} />;
+    case 'submitted':
+      return round.flagCount > 0 ? (
+        <FlagCountBadge count={round.flagCount} />
+      ) : (
+        <Badge tone="normal" icon="checkmark" label={t('inspections.views.submitted')} />
+      );
+  }
+}

@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useAccount } from '../../context/AccountContext';
+import { getRoundDraftStore } from '../../services/rounds';
+import type { RoundDraftState } from '../../stores/roundDraftStore';
+import { countCompleteStops, listStopProgress } from '../../utils/roundAnswers';
+import type { LocalChanges } from '../../utils/rounds';
+import { useQueuedActions } from '../queue/useQueue';
+import { useProfile } from '../session/useProfile';
+
+export function useRoundDrafts<Selection>(
+  selector: (state: RoundDraftState) => Selection,
+): Selection {
+  return useStore(getRoundDraftStore(useAccount()), useShallow(selector));
+}
+
+/** Returns what `applyLocalChanges` needs. It changes with a draft's progress, not with each keystroke. */
+export function useLocalChanges(): LocalChanges {
+  const { userId, name } = useProfile();
+  const actions = useQueuedActions();
+  const completeStopCounts = useRoundDrafts(selectCompleteStopCounts);
+  return useMemo(
+    () => ({ user: { userId, name }, actions, completeStopCounts }),
+    [userId, name, actions, completeStopCounts],
+  );
+}
+
+function selectCompleteStopCounts({ drafts }: RoundDraftState): Record<string, number> {
+  return Object.fromEntries(
+    Object.values(drafts).map(({ snapshot: { round }, entries }) => [
+      round.id,
+      countCompleteStops(listStopProgress(round, entries)),
+    ]),
+  );
+}
