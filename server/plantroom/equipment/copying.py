@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped, select_scoped
 from plantroom.equipment.models import Equipment, Point
+from plantroom.equipment.point_service import unlink_deleted_parents
 from plantroom.equipment.schemas import (
     EquipmentCreate,
     EquipmentDuplicate,
@@ -43,6 +44,7 @@ async def duplicate_equipment(
         .order_by(Point.series_id)
     )
     copies = {point.id: copy_point(point, equipment) for point in source_points}
+    await unlink_deleted_parents(session, copies.values())
     session.add_all(copies.values())
     await session.flush()
     for point in copies.values():

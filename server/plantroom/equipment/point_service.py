@@ -1,6 +1,7 @@
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -14,7 +15,7 @@ from plantroom.equipment.schemas import PointCreate, PointQuery, PointUpdate, Th
 from plantroom.equipment.service import lock_for_setup
 from plantroom.equipment.threshold_changes import record_threshold_change
 from plantroom.errors import ConflictError, InvalidInputError, NotFoundError, flush_unique
-from plantroom.filters import match_values
+from plantroom.filters import match_any, match_values
 from plantroom.pagination import RowPage, SortKey, fetch_page
 from plantroom.versioning import apply_update
 
@@ -65,12 +66,27 @@ async def update_point(
 ) -> Point:
     point = await lock_point(session, principal, point_id=point_id)
     old_thresholds = Thresholds.model_validate(point)
+    old_parent_id = point.parent_point_id
     apply_update(point, update)
+    if old_parent_id and point.parent_point_id == old_parent_id:
+        with session.no_autoflush:
+            await unlink_deleted_parents(session, [point])
     await save_point(session, principal, point)
     record_threshold_change(
         session, point, old_thresholds=old_thresholds, actor_id=principal.user_id
     )
     return point
+
+
+async def unlink_deleted_parents(session: AsyncSession, points: Collection[Point]) -> None:
+    """A sub-meter keeps the link to a deleted parent until it is next saved or copied."""
+    is_parent = match_any(Point.id, {point.parent_point_id for point in points})
+    deleted_ids = set(
+        await session.scalars(select(Point.id).where(is_parent, Point.deleted_at.is_not(None)))
+    )
+    for point in points:
+        if point.parent_point_id in deleted_ids:
+            point.parent_point_id = None
 
 
 async def save_point(session: AsyncSession, principal: Principal, point: Point) -> None:

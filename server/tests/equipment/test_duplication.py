@@ -41,3 +41,11 @@ async def test_code_in_use_is_refused(admin, equipment):
     body = {"code": equipment["code"], "name": "Chiller 2"}
     response = await admin.post(f"/equipment/{equipment['id']}/duplicate", json=body)
     assert get_refusal(response) == (409, "duplicate_code")
+
+
+async def test_link_to_a_deleted_meter_is_not_copied(admin, equipment):
+    total = await create_point(admin, equipment, key="total", **METER)
+    await create_point(admin, equipment, parentPointId=total["id"], **METER)
+    await admin.delete(f"/points/{total['id']}")
+    [point] = (await duplicate_equipment(admin, equipment))["points"]
+    assert point["parentPointId"] is None

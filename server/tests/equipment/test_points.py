@@ -65,3 +65,11 @@ async def test_edited_limit_applies_to_the_next_reading(admin, gateway, point):
 async def test_deleting_a_point_in_alarm_returns_the_equipment_to_normal(admin, equipment, point):
     await admin.delete(f"/points/{point['id']}")
     assert (await admin.get_json(f"/equipment/{equipment['id']}"))["status"] == "normal"
+
+
+async def test_sub_meter_of_a_deleted_meter_can_be_edited(admin, equipment):
+    main_meter = await create_point(admin, equipment, key="main", **METER)
+    sub_meter = await create_point(admin, equipment, parentPointId=main_meter["id"], **METER)
+    await admin.delete(f"/points/{main_meter['id']}")
+    sub_meter = await admin.patch_json(f"/points/{sub_meter['id']}", name="Lighting")
+    assert (sub_meter["name"], sub_meter["parentPointId"]) == ("Lighting", None)
