@@ -1,19 +1,7 @@
 """The text of the labels and of the mail that carries them."""
 
-from plantroom.equipment.models import Equipment
 from plantroom.language import Language
 from plantroom.mail.service import Attachment, MailContent
-
-
-def format_location(equipment: Equipment, language: Language) -> str:
-    parts = (equipment.building.name, format_floor(equipment.floor, language), equipment.room)
-    return " · ".join(part for part in parts if part)
-
-
-def format_floor(floor: int, language: Language) -> str:
-    if floor < 0:
-        return f"B{-floor}"
-    return f"{floor}层" if language is Language.ZH else f"{floor}F"
 
 
 def render_label_mail(

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from plantroom.alarms.messages import format_location
 from plantroom.auth.models import User
 from plantroom.auth.principal import Principal
 from plantroom.auth.rate_limits import RateLimit, count_attempt
@@ -11,7 +12,7 @@ from plantroom.auth.scope import get_scoped, select_scoped
 from plantroom.equipment.models import Equipment
 from plantroom.errors import InvalidInputError, NotFoundError
 from plantroom.filters import match_any, match_values
-from plantroom.labels.messages import format_location, render_label_mail
+from plantroom.labels.messages import render_label_mail
 from plantroom.labels.pdf import Label, render_labels
 from plantroom.labels.schemas import MAX_LABEL_COUNT, LabelMailRead, LabelSelection
 from plantroom.mail.service import enqueue_mail
