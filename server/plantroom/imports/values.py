@@ -71,8 +71,8 @@ def parse_number(text: str, *, has_decimal_comma: bool) -> float:
         number_text = number_text.replace(",", ".")
     if not NUMBER.fullmatch(number_text):
         raise ValueError(
-            "expected a number such as -1234.5, with a decimal point and without a thousands "
-            f"separator or unit; got {text!r}"
+            f"{text!r} is not a number such as -1234.5; use a decimal point, and no thousands "
+            "separator or unit"
         )
     return float(number_text)
 
@@ -80,7 +80,7 @@ def parse_number(text: str, *, has_decimal_comma: bool) -> float:
 def parse_floor(text: str) -> int:
     match = FLOOR.fullmatch(re.sub(r"(?<!\d) | (?!\d)", "", text.translate(ASCII_SIGNS)))
     if not match or not (match["digits"] or match["numeral"] in CHINESE_NUMERALS):
-        raise ValueError(f"expected a floor such as 12, 12F, B2 or -2; got {text!r}")
+        raise ValueError(f"{text!r} is not a floor such as 12, 12F, B2 or -2")
     number = int(match["digits"]) if match["digits"] else CHINESE_NUMERALS.index(match["numeral"])
     return -number if match["basement"] else number
 
@@ -89,5 +89,5 @@ def parse_choice(text: str, *, choices: Mapping[str, ChoiceT]) -> ChoiceT:
     keyword = normalize_keyword(text)
     if keyword not in choices:
         names = dict.fromkeys(str(choice).lower() for choice in choices.values())
-        raise ValueError(f"expected one of {', '.join(names)}; got {text!r}")
+        raise ValueError(f"{text!r} is not one of {', '.join(names)}")
     return choices[keyword]
