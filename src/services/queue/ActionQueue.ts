@@ -14,7 +14,9 @@ import {
 import type { AccountStorage } from '../account/accountStorage';
 
 const MAX_SENT_ACTION_COUNT = 200;
+const MAX_SUBMIT_WAIT_MS = 15_000;
 const STORAGE_RETRY_DELAY_MS = 10_000;
+const QUEUED = { status: 'queued' } as const;
 
 export interface QueueOptions {
   storage: AccountStorage;
@@ -70,10 +72,7 @@ export class ActionQueue {
   async submit<Kind extends ActionKind>(newAction: NewAction<Kind>): Promise<ActionOutcome<Kind>> {
     const id = randomUUID();
     await this.addAction(id, newAction);
-    const outcome =
-      this.options.isOffline() || this.retryTimer
-        ? { status: 'queued' }
-        : new Promise((resolve, reject) => this.waiters.set(id, { resolve, reject }));
+    const outcome = this.options.isOffline() || this.retryTimer ? QUEUED : this.waitForOutcome(id);
     void this.sendActions();
     return (await outcome) as ActionOutcome<Kind>;
   }
@@ -105,6 +104,17 @@ export class ActionQueue {
   close(): void {
     this.isClosed = true;
     clearTimeout(this.retryTimer);
+  }
+
+  private waitForOutcome(id: string): Promise<unknown> {
+    // Earlier actions, such as photo uploads, can take longer than a user will wait at a button.
+    const timer = setTimeout(() => this.waiters.get(id)?.resolve(QUEUED), MAX_SUBMIT_WAIT_MS);
+    return new Promise((resolve, reject) => this.waiters.set(id, { resolve, reject })).finally(
+      () => {
+        clearTimeout(timer);
+        this.waiters.delete(id);
+      },
+    );
   }
 
   private addAction<Kind extends ActionKind>(
@@ -150,8 +160,7 @@ export class ActionQueue {
       this.scheduleRetry(STORAGE_RETRY_DELAY_MS);
     }
     this.isSending = false;
-    this.waiters.forEach((waiter) => waiter.resolve({ status: 'queued' }));
-    this.waiters.clear();
+    this.waiters.forEach((waiter) => waiter.resolve(QUEUED));
     if (hasAnswer && !this.isClosed) this.options.onSettled();
   }
 
@@ -170,18 +179,12 @@ export class ActionQueue {
 
   private async recordSuccess(action: PendingAction, data: unknown): Promise<void> {
     const idChange = findIdChange(action, data);
-    // Later actions move first: after a crash in between, the replay finds the same change again.
+    const sentAction: PendingAction = { ...action, status: 'sent', sentAt: Date.now(), idChange };
     await this.writeActions((actions) =>
       actions.map((other) =>
-        other.sequence > action.sequence ? applyIdChange(other, idChange) : other,
+        other.id === action.id ? sentAction : applyIdChange(other, idChange),
       ),
     );
-    await this.updateAction(action.id, () => ({
-      ...action,
-      status: 'sent',
-      sentAt: Date.now(),
-      idChange,
-    }));
     await this.writeActions((actions) => {
       const oldestSentActions = actions
         .filter(({ status }) => status === 'sent')
@@ -225,7 +228,8 @@ export class ActionQueue {
       const previousActions = new Set(this.actions);
       const actions = update(this.actions);
       const keptIds = new Set(actions.map(({ id }) => id));
-      for (const action of actions) {
+      // Last first: after a crash in between, a create is replayed and finds its id change again.
+      for (const action of [...actions].reverse()) {
         if (!previousActions.has(action)) await saveAction(storage, action);
       }
       for (const { id } of previousActions) {
