@@ -9,6 +9,7 @@ import sys
 from asyncpg import PostgresError
 
 from dev.databases import prepare_database
+from dev.demo.early_warnings import delete_drift_history
 from dev.demo.floor_plans import seed_floor_plans
 from dev.demo.history import seed_history
 from dev.demo.maintenance_windows import seed_maintenance_windows
@@ -19,6 +20,8 @@ from dev.demo.work import seed_work
 from plantroom.clock import get_current_time
 from plantroom.config import Settings, load_settings
 from plantroom.database import open_database
+from plantroom.jobs.runner import run_job
+from plantroom.jobs.schedule import EARLY_WARNING_JOB
 from plantroom.staff.models import Staff
 
 
@@ -32,8 +35,10 @@ async def seed_demo(settings: Settings) -> None:
                 await seed_staff(session)
                 await session.flush()
                 await seed_floor_plans(session, settings)
+        await delete_drift_history(session_factory)
         await seed_history(session_factory, now)
         await seed_recent_readings(session_factory, now)
+        await run_job(EARLY_WARNING_JOB, session_factory)
         if is_first_run:
             async with session_factory.begin() as session:
                 await seed_maintenance_windows(session, now)

@@ -897,6 +897,71 @@ def upgrade() -> None:
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
+        "early_warning_checks",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("checked_hour", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["series_id"],
+            ["points.series_id"],
+            name=op.f("fk_early_warning_checks_series_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("series_id", name=op.f("pk_early_warning_checks")),
+    )
+    op.create_table(
+        "early_warnings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("point_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("high", "low", "rising", "falling", "frozen", name="earlywarningkind"),
+            nullable=False,
+        ),
+        sa.Column("onset_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("detected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("usual_low", sa.Double(), nullable=True),
+        sa.Column("usual_high", sa.Double(), nullable=True),
+        sa.Column("change_per_day", sa.Double(), nullable=True),
+        sa.Column("limit", sa.Double(), nullable=True),
+        sa.Column("reaches_limit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("frozen_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["point_id"], ["points.id"], name=op.f("fk_early_warnings_point_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_early_warnings_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_early_warnings")),
+    )
+    op.create_index(
+        "ix_early_warnings_open",
+        "early_warnings",
+        ["started_at"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_early_warnings_point_id_detected_at"),
+        "early_warnings",
+        ["point_id", "detected_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_early_warnings_project_id_ended_at"),
+        "early_warnings",
+        ["project_id", "ended_at"],
+        unique=False,
+    )
+    op.create_table(
         "energy_corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
