@@ -1,11 +1,12 @@
-import { matchesSearch } from './text';
+import { formatMeasurement } from './numbers';
+import { joinDetails, matchesSearch } from './text';
 import { formatDateTime, SECOND_MS } from './time';
 import { i18n } from '../i18n';
 import {
   WorkOrderPriority,
-  type ListWorkOrdersData,
   type WorkOrderDetail,
   type WorkOrderRead,
+  type WorkOrderState,
 } from '../types/api';
 
 /** An order as the user's queued actions leave it. Its `number` is empty until it is sent. */
@@ -13,10 +14,14 @@ export type LocalWorkOrder<Order extends WorkOrderRead = WorkOrderDetail> = Orde
   isPending?: boolean;
 };
 
-export type WorkOrderFilters = Pick<
-  NonNullable<ListWorkOrdersData['query']>,
-  'projectId' | 'state' | 'assigneeId' | 'isOverdue' | 'isUnassigned' | 'search'
->;
+export interface WorkOrderFilters {
+  projectId?: string;
+  state?: WorkOrderState | 'unfinished' | 'finished';
+  assigneeId?: string;
+  isOverdue?: boolean;
+  isUnassigned?: boolean;
+  search?: string;
+}
 
 interface WorkOrderPermissions {
   /** Start, pause, complete and remove photos. */
@@ -27,6 +32,9 @@ interface WorkOrderPermissions {
   canEdit: boolean;
   canAddPhotos: boolean;
 }
+
+/** The time at which work is due if only its date is given. */
+export const END_OF_DAY = '23:59';
 
 const MAX_PHOTO_COUNT = 100;
 const PRIORITY_ORDER = Object.values(WorkOrderPriority);
@@ -78,6 +86,10 @@ export function compareUrgency(first: WorkOrderRead, second: WorkOrderRead): num
   );
 }
 
+function compareFinishTime(first: WorkOrderRead, second: WorkOrderRead): number {
+  return Date.parse(second.finishedAt ?? '') - Date.parse(first.finishedAt ?? '');
+}
+
 function matchesState(
   order: LocalWorkOrder<WorkOrderRead>,
   state: WorkOrderFilters['state'],
@@ -88,7 +100,7 @@ function matchesState(
   return !state || order.state === state;
 }
 
-export function matchesFilters(
+function matchesFilters(
   order: LocalWorkOrder<WorkOrderRead>,
   filters: WorkOrderFilters,
   now: number,
@@ -104,6 +116,27 @@ export function matchesFilters(
   );
 }
 
+export function getStateGroup(state: WorkOrderFilters['state']): 'unfinished' | 'finished' {
+  return state === 'finished' || state === 'done' || state === 'cancelled'
+    ? 'finished'
+    : 'unfinished';
+}
+
+/** Filters and sorts `orders` as the server does. Of two with the same id, the later one counts. */
+export function selectWorkOrders(
+  orders: readonly LocalWorkOrder[],
+  filters: WorkOrderFilters,
+  now: number,
+): LocalWorkOrder[] {
+  return [...new Map(orders.map((order) => [order.id, order])).values()]
+    .filter((order) => matchesFilters(order, filters, now))
+    .sort(getStateGroup(filters.state) === 'finished' ? compareFinishTime : compareUrgency);
+}
+
+export function formatOrderName({ number, title }: WorkOrderRead): string {
+  return joinDetails(number, title);
+}
+
 export function formatDueTime({ dueAt, timeZone }: WorkOrderRead): string | undefined {
   if (dueAt === null) return undefined;
   // "Today" continues a sentence here. A date starts with a digit, so its month keeps its capital.
@@ -111,9 +144,28 @@ export function formatDueTime({ dueAt, timeZone }: WorkOrderRead): string | unde
   return i18n.t('workOrders.dueTime', { time });
 }
 
+/** Formats the answer in a round from which an order was raised. */
+export function formatSourceAnswer({ item, itemId, answer }: WorkOrderDetail): string | undefined {
+  const label = itemId === null ? i18n.t('workOrders.detail.unreachable') : item?.label;
+  // The answer to a photo item is an image id.
+  if (answer === null || label === undefined || item?.type === 'photo') return item?.label;
+
+  let text = answer;
+  if (typeof answer === 'number') text = formatMeasurement(answer, item?.unit);
+  if (typeof answer === 'boolean') text = i18n.t(`workOrders.detail.${answer ? 'yes' : 'no'}`);
+  return i18n.t('workOrders.detail.answer', { label, answer: text });
+}
+
 /** Formats `totalSec` as `HH:MM:SS`. The hours can exceed 24. */
 export function formatTimer(totalSec: number): string {
   return [Math.floor(totalSec / 3600), Math.floor(totalSec / 60) % 60, totalSec % 60]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
+}
+
+export function formatWorkCounts(counts: { orderCount: number; roundCount: number }): string {
+  return joinDetails(
+    i18n.t('workOrders.myWork.orderCount', { count: counts.orderCount }),
+    i18n.t('workOrders.myWork.roundCount', { count: counts.roundCount }),
+  );
 }

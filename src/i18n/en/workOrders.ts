@@ -168,8 +168,6 @@ export const workOrders = {
   },
   summary: {
     overdueWork: 'Overdue work',
-    orderCount_one: '{{count}} order',
-    orderCount_other: '{{count}} orders',
     openUnit: 'open',
     inProgressCount: '{{count}} in progress',
   },

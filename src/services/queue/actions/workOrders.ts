@@ -1,1 +1,47 @@
-export const workOrderActions = {};
+import type {
+  StaffReference,
+  WorkOrderAssignment,
+  WorkOrderCreate,
+  WorkOrderDetail,
+} from '../../../types/api';
+import * as api from '../../api';
+import { defineAction, type ActionDefinition } from '../actionDefinition';
+
+interface CreationPayload {
+  body: WorkOrderCreate & { id: string };
+  /** What the order shows while it is queued. It is not sent. */
+  display: Pick<
+    WorkOrderDetail,
+    'projectId' | 'projectName' | 'timeZone' | 'equipment' | 'assignee' | 'alarm'
+  >;
+}
+
+interface AssignmentPayload {
+  path: { id: string };
+  body: WorkOrderAssignment;
+  /** What the order shows while the assignment is queued. It is not sent. */
+  display: { assignee: StaffReference | null };
+}
+
+const createWorkOrder: ActionDefinition<CreationPayload, WorkOrderDetail> = {
+  labelKey: 'workOrders.actions.create',
+  send: async ({ body }, request) => (await api.createWorkOrder({ ...request, body })).data,
+};
+
+const assignWorkOrder: ActionDefinition<AssignmentPayload, WorkOrderDetail> = {
+  labelKey: 'workOrders.actions.assign',
+  send: async ({ path, body }, request) =>
+    (await api.assignWorkOrder({ ...request, path, body })).data,
+};
+
+export const workOrderActions = {
+  createWorkOrder,
+  assignWorkOrder,
+  updateWorkOrder: defineAction(api.updateWorkOrder, 'workOrders.actions.update'),
+  startWorkOrder: defineAction(api.startWorkOrder, 'workOrders.actions.start'),
+  pauseWorkOrder: defineAction(api.pauseWorkOrder, 'workOrders.actions.pause'),
+  completeWorkOrder: defineAction(api.completeWorkOrder, 'workOrders.actions.complete'),
+  cancelWorkOrder: defineAction(api.cancelWorkOrder, 'workOrders.actions.cancel'),
+  addWorkOrderPhotos: defineAction(api.addWorkOrderPhotos, 'workOrders.actions.addPhoto'),
+  removeWorkOrderPhoto: defineAction(api.removeWorkOrderPhoto, 'workOrders.actions.removePhoto'),
+};
