@@ -38,14 +38,16 @@ export interface StopProgress {
   index: number;
   /** Required items without an answer, and number items whose text is not a number. */
   missingItems: CheckItem[];
-  flaggedAnswers: { item: CheckItem; answer: Answer }[];
-  unreachableReason: string | undefined;
   flagCount: number;
   isComplete: boolean;
 }
 
 export function getAnswerKey(equipmentId: string, itemId: string): string {
   return `${equipmentId}.${itemId}`;
+}
+
+export function listImageIds(input: AnswerInput | undefined): string[] {
+  return Array.isArray(input) ? input : [];
 }
 
 /** Returns null if `input` is blank or invalid. The answer of a photo item is its first image. */
@@ -68,17 +70,8 @@ export function isFlagged({ expectedAnswer, min, max }: CheckItem, answer: Answe
 
 export function listStopProgress(round: RoundDetail, entries: RoundEntries): StopProgress[] {
   return round.stops.map((stop, index) => {
-    const unreachableReason = entries.unreachableReasons[stop.equipmentId];
-    if (unreachableReason !== undefined) {
-      return {
-        stop,
-        index,
-        missingItems: [],
-        flaggedAnswers: [],
-        unreachableReason,
-        flagCount: 1,
-        isComplete: true,
-      };
+    if (entries.unreachableReasons[stop.equipmentId] !== undefined) {
+      return { stop, index, missingItems: [], flagCount: 1, isComplete: true };
     }
     const checks = round.items.map((item) => {
       const input = entries.inputs[getAnswerKey(stop.equipmentId, item.id)];
@@ -89,17 +82,14 @@ export function listStopProgress(round: RoundDetail, entries: RoundEntries): Sto
         stop.isRequired && item.required ? answer === null : isInvalidInput(item, input),
       )
       .map(({ item }) => item);
-    const flaggedAnswers = checks.flatMap(({ item, answer }) =>
-      answer !== null && isFlagged(item, answer) ? { item, answer } : [],
-    );
+    const flagCount = checks.filter(({ item, answer }) => isFlagged(item, answer)).length;
+    // A stop without required items is not complete before the user gets there.
     const isVisited = index < entries.stopIndex || checks.some(({ answer }) => answer !== null);
     return {
       stop,
       index,
       missingItems,
-      flaggedAnswers,
-      unreachableReason,
-      flagCount: flaggedAnswers.length,
+      flagCount,
       isComplete: isVisited && missingItems.length === 0,
     };
   });
@@ -110,8 +100,11 @@ export function countCompleteStops(progress: readonly StopProgress[]): number {
 }
 
 export function buildSubmission(round: RoundDetail, entries: RoundEntries): RoundSubmission {
+  const reachedStops = round.stops.filter(
+    ({ equipmentId }) => entries.unreachableReasons[equipmentId] === undefined,
+  );
   return {
-    results: round.stops.flatMap(({ equipmentId }) =>
+    results: reachedStops.flatMap(({ equipmentId }) =>
       round.items.flatMap((item) => {
         const input = entries.inputs[getAnswerKey(equipmentId, item.id)];
         const value = parseAnswer(item, input);
@@ -157,4 +150,9 @@ export function evaluateSubmission(
     };
   });
   return { results, stops, flagCount: sumBy(stops, ({ flagCount }) => flagCount) };
+}
+
+/** Returns `round` with the results that submitting `entries` would give it. */
+export function previewResults(round: RoundDetail, entries: RoundEntries): RoundDetail {
+  return { ...round, ...evaluateSubmission(round, buildSubmission(round, entries)) };
 }

@@ -5,11 +5,6 @@ import type { LocalRound } from '../../utils/rounds';
 import { PendingBadge } from '../queue/PendingBadge';
 import { Badge } from '../ui';
 
-export function FlagCountBadge({ count }: { count: number }): ReactNode {
-  const { t } = useTranslation();
-  return <Badge tone="warning" icon="flag" label={t('inspections.flagCount', { count })} />;
-}
-
 interface Props {
   round: LocalRound;
   /** Shown for a round that is only waiting to be started. */
@@ -32,7 +27,11 @@ export function RoundBadge({ round, fallback }: Props): ReactNode {
       return <Badge tone="warning" icon="time" label={t('inspections.views.overdue')} />;
     case 'submitted':
       return round.flagCount > 0 ? (
-        <FlagCountBadge count={round.flagCount} />
+        <Badge
+          tone="warning"
+          icon="flag"
+          label={t('inspections.flagCount', { count: round.flagCount })}
+        />
       ) : (
         <Badge tone="normal" icon="checkmark" label={t('inspections.views.submitted')} />
       );

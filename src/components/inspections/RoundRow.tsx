@@ -43,18 +43,20 @@ export function RoundRow({
     completeStopCount === null
       ? t('inspections.stopCount', { count })
       : t('inspections.stopProgress', { completeStopCount, count });
+  const timing = submittedAt
+    ? formatDateTime(submittedAt, round.timeZone)
+    : joinDetails(stops, formatDueDate(round));
+  const assigneeName =
+    showsAssignee && ((round.submitter ?? round.assignee)?.name ?? t('common.unassigned'));
+  const context = joinDetails(assigneeName, projectName);
 
   return (
     <ListRow
       leading={<IconTile icon="clipboard" tone={STATE_TONES[round.state]} />}
       title={round.name}
-      subtitle={joinDetails(
-        submittedAt
-          ? formatDateTime(submittedAt, round.timeZone)
-          : joinDetails(stops, formatDueDate(round)),
-        showsAssignee && ((round.submitter ?? round.assignee)?.name ?? t('common.unassigned')),
-        projectName,
-      )}
+      subtitle={
+        assigneeName && projectName ? `${timing}\n${context}` : joinDetails(timing, context)
+      }
       trailing={<RoundBadge round={round} fallback={<Chevron />} />}
       isSelected={isSelected}
       onPress={onPress ?? (() => navigation.navigate('Round', { roundId: round.id }))}

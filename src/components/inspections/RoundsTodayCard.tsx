@@ -1,5 +1,44 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RoundsTodayCard(_props: { projectId: string }): ReactNode {
-  return null;
+import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { formatNumber } from '../../utils/numbers';
+import { DashboardCard } from '../portfolio/DashboardCard';
+import { Badge, Column, Figure, ProgressBar, Row, Text } from '../ui';
+
+export function RoundsTodayCard({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenProjectTab(projectId);
+  const query = useWorkSummary(projectId);
+  const title = t('inspections.today.title');
+
+  return (
+    <DashboardCard title={title} query={query} onPress={() => openTab('Inspections')}>
+      {({ rounds: { todayCount, todaySubmittedCount, overdueCount } }) => (
+        <Column gap="sm">
+          {todayCount === 0 ? (
+            <Text variant="detail">{t('inspections.empty.today.title')}</Text>
+          ) : (
+            <>
+              <Figure
+                value={formatNumber(todaySubmittedCount)}
+                unit={t('inspections.today.ofTotal', { total: todayCount })}
+              />
+              <ProgressBar label={title} value={todaySubmittedCount} total={todayCount} />
+            </>
+          )}
+          {overdueCount > 0 && (
+            <Row>
+              <Badge
+                tone="warning"
+                icon="time"
+                label={t('inspections.today.overdueCount', { count: overdueCount })}
+              />
+            </Row>
+          )}
+        </Column>
+      )}
+    </DashboardCard>
+  );
 }

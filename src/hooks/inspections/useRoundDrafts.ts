@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,7 +6,7 @@ import { useAccount } from '../../context/AccountContext';
 import { getRoundDraftStore } from '../../services/rounds';
 import type { RoundDraftState } from '../../stores/roundDraftStore';
 import { countCompleteStops, listStopProgress } from '../../utils/roundAnswers';
-import type { LocalChanges } from '../../utils/rounds';
+import type { LocalChanges, RoundDraft } from '../../utils/rounds';
 import { useQueuedActions } from '../queue/useQueue';
 import { useProfile } from '../session/useProfile';
 
@@ -33,5 +33,20 @@ function selectCompleteStopCounts({ drafts }: RoundDraftState): Record<string, n
       round.id,
       countCompleteStops(listStopProgress(round, entries)),
     ]),
+  );
+}
+
+type DraftUpdate = (draft: RoundDraft) => Partial<RoundDraft>;
+
+/** Returns a function that changes the latest draft of `roundId`, if it still has one, and saves it. */
+export function useDraftUpdate(roundId: string): (update: DraftUpdate) => Promise<void> {
+  const store = getRoundDraftStore(useAccount());
+  return useCallback(
+    async (update) => {
+      const { drafts, saveDraft } = store.getState();
+      const draft = drafts[roundId];
+      if (draft) await saveDraft({ ...draft, ...update(draft) });
+    },
+    [store, roundId],
   );
 }
