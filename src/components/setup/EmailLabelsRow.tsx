@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBuildings } from '../../hooks/projects/useProjects';
+import { useProfile } from '../../hooks/session/useProfile';
+import { useProjectActions } from '../../hooks/setup/useProjectActions';
+import { yup } from '../../utils/validation';
+import { FormDialog, SelectField } from '../forms';
+import { IconTile, ListRow, Text } from '../ui';
+
+const schema = yup.object({ buildingId: yup.string().nullable().defined() });
+
+interface Props {
+  projectId: string;
+  /** Narrows the labels to one item of equipment. */
+  equipmentId?: string;
+  /** The name of the project, or of that equipment. */
+  subject: string;
+}
+
+export function EmailLabelsRow({ projectId, equipmentId, subject }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useProfile();
+  const buildings = useBuildings(projectId).data ?? [];
+  const { emailLabels } = useProjectActions();
+  const [isOpen, setIsOpen] = useState(false);
+  const scope = equipmentId ? 'equipment' : 'project';
+  const equipmentIds = equipmentId ? [equipmentId] : null;
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="qr-code" />}
+        title={t(`setup.labels.${scope}.title`)}
+        subtitle={t('setup.labels.hint')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <FormDialog
+          title={t(`setup.labels.${scope}.title`)}
+          submitLabel={t(`setup.labels.${scope}.submit`)}
+          initialValues={{ buildingId: null }}
+          schema={schema}
+          onSubmit={({ buildingId }) =>
+            emailLabels({ projectId, buildingId, equipmentIds }, subject)
+          }
+          onClose={() => setIsOpen(false)}
+        >
+          <Text>{t('setup.labels.message', { email })}</Text>
+          {scope === 'project' && buildings.length > 1 && (
+            <SelectField
+              name="buildingId"
+              label={t('equipment.filters.building')}
+              options={[
+                { value: null, label: t('equipment.filters.allBuildings') },
+                ...buildings.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+            />
+          )}
+        </FormDialog>
+      )}
+    </>
+  );
+}
