@@ -1,4 +1,4 @@
-import { applyWorkOrderActions } from './workOrderActions';
+import { applyWorkOrderActions, isDeliverable } from './workOrderActions';
 import { findConflicts } from './workOrderConflicts';
 import {
   buildAction,
@@ -161,6 +161,15 @@ describe('applyWorkOrderActions', () => {
     const order = applyToOrder(buildWorkOrder(fields), action);
     expect(applyToOrder(order, action)).toEqual(order);
   });
+});
+
+test.each([
+  ['pending', buildStart(), true],
+  ['out of attempts', markFailed(buildStart(), 'http_503', 503), true],
+  ['refused', markFailed(buildStart(), 'not_found', 404), false],
+  ['sent', { ...buildStart(), status: 'sent' }, false],
+])('whether an action that is %s is deliverable', (_name, action, expected) => {
+  expect(isDeliverable(action)).toBe(expected);
 });
 
 describe('findConflicts', () => {

@@ -1,4 +1,5 @@
 // Applies queued actions to work orders as the server will, so that they show before they are sent.
+import { isTransientFailure } from './errors';
 import { getWorkedSec, isFinished, type LocalWorkOrder } from './workOrders';
 import type {
   StaffReference,
@@ -29,6 +30,11 @@ export function isChangeAction(action: PendingAction): action is ChangeAction {
   return CHANGE_KINDS.some((kind) => kind === action.kind);
 }
 
+/** Returns whether `action` is pending, or has only run out of attempts and can be retried. */
+export function isDeliverable({ status, failure }: PendingAction): boolean {
+  return failure ? isTransientFailure(failure) : status === 'pending';
+}
+
 export function listCreateActions(actions: readonly PendingAction[]): CreateAction[] {
   return actions.filter((action) => action.kind === 'createWorkOrder');
 }
@@ -49,7 +55,7 @@ export function applyWorkOrderActions(
 ): LocalWorkOrder[] {
   const ordersById = new Map<string, LocalWorkOrder>(orders.map((order) => [order.id, order]));
   for (const action of actions) {
-    const isPending = action.status === 'pending';
+    const isPending = action.status !== 'sent';
     if (action.kind === 'createWorkOrder') {
       const order = ordersById.get(getCreatedId(action)) ?? buildQueuedOrder(action, actor);
       ordersById.set(order.id, { ...order, isPending });

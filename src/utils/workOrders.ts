@@ -1,6 +1,6 @@
 import { formatMeasurement } from './numbers';
 import { joinDetails, matchesSearch } from './text';
-import { formatDateTime, SECOND_MS } from './time';
+import { formatDate, formatDateTime, formatTime, getLocalDate, SECOND_MS } from './time';
 import { i18n } from '../i18n';
 import {
   WorkOrderPriority,
@@ -137,11 +137,25 @@ export function formatOrderName({ number, title }: WorkOrderRead): string {
   return joinDetails(number, title);
 }
 
+/** Fits "Today" into a phrase. A date starts with a digit, so its month keeps its capital. */
+function lowercaseInitial(dateText: string): string {
+  return dateText.replace(/^./, (letter) => letter.toLowerCase());
+}
+
 export function formatDueTime({ dueAt, timeZone }: WorkOrderRead): string | undefined {
   if (dueAt === null) return undefined;
-  // "Today" continues a sentence here. A date starts with a digit, so its month keeps its capital.
-  const time = formatDateTime(dueAt, timeZone).replace(/^./, (letter) => letter.toLowerCase());
-  return i18n.t('workOrders.dueTime', { time });
+  return i18n.t('workOrders.dueTime', { time: lowercaseInitial(formatDateTime(dueAt, timeZone)) });
+}
+
+/** Gives only the time of an order that is due today, and only the date of any other. */
+export function formatShortDueTime(
+  { dueAt, timeZone }: WorkOrderRead,
+  now: number,
+): string | undefined {
+  if (dueAt === null) return undefined;
+  const isToday = getLocalDate(dueAt, timeZone) === getLocalDate(now, timeZone);
+  const time = isToday ? formatTime(dueAt, timeZone) : formatDate(dueAt, timeZone);
+  return i18n.t('workOrders.shortDueTime', { time: lowercaseInitial(time) });
 }
 
 /** Formats the answer in a round from which an order was raised. */

@@ -30,6 +30,7 @@ export function AgendaSection({ title, items }: Props): ReactNode {
       <WorkOrderRow
         key={record.id}
         workOrder={record}
+        isCompact
         projectName={projectName}
         onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: record.id })}
       />

@@ -1,58 +1,59 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OverdueBadge, PriorityBadge, StateBadge } from './WorkOrderBadges';
+import { OverdueBadge, PriorityBadge, STATE_APPEARANCES, StateBadge } from './WorkOrderBadges';
 import { useNow } from '../../hooks/common/useNow';
-import { useProfile } from '../../hooks/session/useProfile';
 import type { WorkOrderRead } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { formatDate, MINUTE_MS } from '../../utils/time';
-import { formatDueTime, isFinished, isOverdue, type LocalWorkOrder } from '../../utils/workOrders';
+import { formatShortDueTime, isOverdue, type LocalWorkOrder } from '../../utils/workOrders';
 import { PendingBadge } from '../queue/PendingBadge';
-import { Column, IconTile, ListRow, type ListRowProps } from '../ui';
+import { IconTile, ListRow, type ListRowProps } from '../ui';
 
 interface Props extends Partial<ListRowProps> {
   workOrder: LocalWorkOrder<WorkOrderRead>;
   /** Shown in a list of several projects. */
   projectName?: string;
+  /** For a list of one person's work: no assignee, and only the most important badge. */
+  isCompact?: boolean;
 }
 
-export function WorkOrderRow({ workOrder, projectName, ...row }: Props): ReactNode {
+export function WorkOrderRow({ workOrder, projectName, isCompact, ...row }: Props): ReactNode {
   const { t } = useTranslation();
-  const { userId } = useProfile();
   const now = useNow(MINUTE_MS);
-  const { priority, finishedAt, timeZone } = workOrder;
-  const person = workOrder.completer ?? workOrder.assignee;
-  const showsPriority = !isFinished(workOrder) && (priority === 'urgent' || priority === 'high');
-  const statusBadge = renderStatusBadge(workOrder, now);
+  const { state, priority, finishedAt, timeZone } = workOrder;
+  const { icon, tone } = STATE_APPEARANCES[state];
+  const isUnstarted = state === 'open' || state === 'assigned';
+  const isLate = isOverdue(workOrder, now);
+  const showsPriority = !finishedAt && (priority === 'urgent' || priority === 'high');
 
+  const identity = joinDetails(workOrder.number, projectName ?? workOrder.equipment.name);
+  const stateLabel = t(`workOrders.state.${state}`);
+  const person = workOrder.completer ?? workOrder.assignee;
+  const time = finishedAt ? formatDate(finishedAt, timeZone) : formatShortDueTime(workOrder, now);
+  const badges = [
+    workOrder.isPending && <PendingBadge key="pending" />,
+    isLate && <OverdueBadge key="overdue" />,
+    showsPriority && <PriorityBadge key="priority" priority={priority} />,
+  ].filter(Boolean);
+
+  const layout: Partial<ListRowProps> = isCompact
+    ? { subtitle: joinDetails(identity, isUnstarted ? time : stateLabel), trailing: badges[0] }
+    : {
+        subtitle: `${identity}\n${joinDetails(stateLabel, time, person?.name)}`,
+        tags: badges,
+        // A subtitle from the caller replaces the one that names the state.
+        trailing: row.subtitle !== undefined && <StateBadge state={state} />,
+      };
+  const stateTone = isUnstarted ? 'info' : tone;
   return (
     <ListRow
-      leading={<IconTile icon="construct" tone={isOverdue(workOrder, now) ? 'warning' : 'info'} />}
-      title={workOrder.title}
-      subtitle={joinDetails(
-        workOrder.number,
-        projectName ?? workOrder.equipment.name,
-        person?.userId !== userId && person?.name,
-        workOrder.state === 'open' && t('workOrders.state.open'),
-        finishedAt ? formatDate(finishedAt, timeZone) : formatDueTime(workOrder),
-      )}
-      trailing={
-        showsPriority || statusBadge ? (
-          <Column gap="xs" align="flex-end">
-            {showsPriority && <PriorityBadge priority={priority} />}
-            {statusBadge}
-          </Column>
-        ) : undefined
+      leading={
+        <IconTile icon={isUnstarted ? 'construct' : icon} tone={isLate ? 'warning' : stateTone} />
       }
+      title={workOrder.title}
+      {...layout}
       {...row}
     />
   );
-}
-
-function renderStatusBadge(workOrder: Props['workOrder'], now: number): ReactNode {
-  const { state, isPending } = workOrder;
-  if (isPending) return <PendingBadge />;
-  if (isOverdue(workOrder, now)) return <OverdueBadge />;
-  return state !== 'open' && state !== 'assigned' && <StateBadge state={state} />;
 }

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useMyWork } from './useMyWork';
 import { useWorkOrderConflicts } from './useWorkOrderConflicts';
 import type { WorkOrderRead } from '../../types/api';
-import { applyWorkOrderActions } from '../../utils/workOrderActions';
+import { applyWorkOrderActions, isDeliverable } from '../../utils/workOrderActions';
 import { convertToDetail, type LocalWorkOrder } from '../../utils/workOrders';
-import { useUnreflectedActions } from '../queue/useQueue';
+import { useQueuedActions, useUnreflectedActions } from '../queue/useQueue';
 import { useProfile } from '../session/useProfile';
 
 /** Returns `orders` as the user's queued actions leave them, and the orders that those create. */
@@ -14,17 +14,20 @@ export function useLocalWorkOrders(
   dataUpdatedAt: number,
 ): LocalWorkOrder[] {
   const { userId, name } = useProfile();
-  const actions = useUnreflectedActions(dataUpdatedAt);
+  const actions = useQueuedActions();
+  const unreflectedActions = useUnreflectedActions(dataUpdatedAt);
   const conflicts = useWorkOrderConflicts();
 
   return useMemo(() => {
     const rejectedIds = conflicts.flatMap(({ rejectedActions }) =>
       rejectedActions.map(({ id }) => id),
     );
-    const applicableActions = actions.filter(({ id }) => !rejectedIds.includes(id));
+    const applicableActions = actions
+      .filter((action) => isDeliverable(action) || unreflectedActions.includes(action))
+      .filter(({ id }) => !rejectedIds.includes(id));
     const details = orders?.map(convertToDetail) ?? [];
     return applyWorkOrderActions(details, applicableActions, { userId, name });
-  }, [orders, actions, conflicts, userId, name]);
+  }, [orders, actions, unreflectedActions, conflicts, userId, name]);
 }
 
 /** Like `useLocalWorkOrders`, for a list whose `dataUpdatedAt` is 0 until it has loaded. */

@@ -17,7 +17,8 @@ const useOfflineStatusStore = create<{ status: OfflineStatus }>(() => ({ status:
 
 /** Returns how much of the user's work is available offline. */
 export function useOfflineStatus(): OfflineStatus {
-  return useOfflineStatusStore(({ status }) => status);
+  const { status } = useOfflineStatusStore();
+  return useMyWork().data ? status : 'incomplete';
 }
 
 /** Keeps the user's work on the device. Offline, it only checks what is there. */

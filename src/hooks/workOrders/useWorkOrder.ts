@@ -7,7 +7,7 @@ import { getWorkOrderOptions } from '../../services/api';
 import { listCachedSnapshots, mergeSnapshots } from '../../services/workOrders';
 import type { AlarmRead } from '../../types/api';
 import type { QueryState } from '../../types/queries';
-import { getCreatedId, listCreateActions } from '../../utils/workOrderActions';
+import { getCreatedId, isDeliverable, listCreateActions } from '../../utils/workOrderActions';
 import type { LocalWorkOrder } from '../../utils/workOrders';
 import { useQueuedActions } from '../queue/useQueue';
 
@@ -18,7 +18,7 @@ export function useWorkOrder(requestedId: string): QueryState<LocalWorkOrder> {
     ({ payload }) => payload.body.id === requestedId,
   );
   const id = creation ? getCreatedId(creation) : requestedId;
-  const isQueued = creation?.status === 'pending';
+  const isQueued = creation !== undefined && isDeliverable(creation);
   const query = useQuery({ ...getWorkOrderOptions({ path: { id } }), enabled: !isQueued });
   const myWork = useMyWork();
 
@@ -38,8 +38,9 @@ export function useWorkOrder(requestedId: string): QueryState<LocalWorkOrder> {
 /** Returns the id of an alarm's latest order, which may exist only in the queue. */
 export function useAlarmWorkOrderId(alarm: AlarmRead): string | null {
   const creation = listCreateActions(useQueuedActions())
-    .filter(({ payload, status }) => payload.body.alarmId === alarm.id && status !== 'failed')
+    .filter(({ payload }) => payload.body.alarmId === alarm.id)
     .at(-1);
-  const isUnreflected = creation?.status === 'pending' || alarm.workOrderId === null;
-  return creation && isUnreflected ? getCreatedId(creation) : alarm.workOrderId;
+  if (!creation) return alarm.workOrderId;
+  const isAlarmOutdated = creation.status === 'sent' && alarm.workOrderId === null;
+  return isDeliverable(creation) || isAlarmOutdated ? getCreatedId(creation) : alarm.workOrderId;
 }

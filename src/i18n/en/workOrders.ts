@@ -18,6 +18,7 @@ export const workOrders = {
   },
   overdue: 'Overdue',
   dueTime: 'Due {{time}}',
+  shortDueTime: 'due {{time}}',
   assignee: 'Assignee',
   overdueCount: '{{count}} overdue',
   unassignedCount: '{{count}} unassigned',
@@ -80,7 +81,7 @@ export const workOrders = {
   toasts: {
     created: 'Work order created',
     claimed: 'Added to your work',
-    completed: 'Work order completed',
+    completed: 'Completion saved',
     cancelled: 'Work order cancelled',
   },
   form: {

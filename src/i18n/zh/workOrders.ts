@@ -21,6 +21,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
   },
   overdue: '已逾期',
   dueTime: '{{time}} 截止',
+  shortDueTime: '{{time}}截止',
   assignee: '处理人',
   overdueCount: '{{count}} 项逾期',
   unassignedCount: '{{count}} 项待派单',
@@ -83,7 +84,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
   toasts: {
     created: '工单已创建',
     claimed: '已加入我的任务',
-    completed: '工单已完成',
+    completed: '完工记录已保存',
     cancelled: '工单已取消',
   },
   form: {

@@ -72,7 +72,7 @@ beforeEach(() => {
 
 async function openList(options: Parameters<typeof renderApp>[0] = {}) {
   await renderApp(options);
-  await openDestination(options.size === 'tablet' ? 'Work orders' : '(Work o|O)rders');
+  await openDestination('Work orders');
 }
 
 async function openMyWork() {
