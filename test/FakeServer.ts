@@ -120,6 +120,8 @@ export class FakeServer {
 
     const url = new URL(message.url, this.url);
     const { headers } = message;
+    // A kept-alive socket can time out during a long render, and reset the next request.
+    response.setHeader('Connection', 'close');
     response.setHeader('Content-Type', 'application/json');
     try {
       const request = {

@@ -18,9 +18,10 @@ export async function typeText(label: Name, text: string) {
 export async function selectOption(label: string, optionLabel: string) {
   if (Platform.OS === 'ios') await pressButton(label);
   const picker = (await screen.findAllByLabelText(label)).find(({ props }) => props.items);
-  const index = picker.props.items.findIndex((item) => item.label === optionLabel);
+  const options = picker.props.items.filter((item) => item.label !== 'Choose');
+  const index = options.findIndex((item) => item.label === optionLabel);
   if (index < 0) throw new Error(`The picker ${label} has no option ${optionLabel}`);
-  fireEvent(picker, 'valueChange', picker.props.items[index].value ?? index);
+  fireEvent(picker, 'valueChange', index);
   if (Platform.OS === 'ios') await pressButton('Done');
 }
 
