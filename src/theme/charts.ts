@@ -1,6 +1,6 @@
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 
-import { colors } from './colors';
+import { colors, tones } from './colors';
 import { fontFamilies } from './typography';
 
 export const chartTheme: CartesianChartTheme = {
@@ -21,3 +21,18 @@ export const chartTheme: CartesianChartTheme = {
     labelFontSize: 12,
   },
 };
+
+/** For a chart that is drawn over other views. */
+export const transparentChartTheme: CartesianChartTheme = {
+  ...chartTheme,
+  background: 'transparent',
+  plotBackground: 'transparent',
+};
+
+export const energyColors = {
+  normal: colors.primary,
+  flagged: tones.warning.indicator,
+  corrected: colors.primaryDark,
+  previous: colors.borderStrong,
+  missing: tones.offline.background,
+} as const;

@@ -1,3 +1,40 @@
-export const reports = {};
+export const reports = {
+  title: 'Monthly report',
+  email: 'Email me this report',
+  emailAction: 'Email a monthly report',
+  emailed: 'The report is on its way to {{email}}',
+  unfinished:
+    'This month is not over yet. Figures run to {{time}}, and energy is compared with the same span of last month.',
+  alarmCount: 'Alarms raised',
+  unresolvedCount: 'Of those, still open',
+  medianAcknowledge: 'Median time to acknowledge',
+  medianResolve: 'Median time to resolve',
+  units: { seconds: 's', minutes: 'min', hours: 'h', days: 'days' },
+  bySystem: 'Alarms by system',
+  noAlarms: 'No alarms were raised in this month.',
+  topEquipment: 'Equipment that alarms most',
+  occurrenceCount_one: '{{count}} time',
+  occurrenceCount_other: '{{count}} times',
+  ordersOnTime: 'Work orders done on time',
+  roundsOnTime: 'Rounds done on time',
+  onTimeOfTotal: '{{onTime}} of {{total}}',
+  nothingDue: 'None has fallen due in this month',
+  outcomes: {
+    onTimeCount: 'On time',
+    lateCount: 'Late',
+    overdueCount: 'Overdue',
+    upcomingCount: 'Not due yet',
+  },
+  technicians: 'Work per technician',
+  noWork: 'No work orders or rounds were finished in this month.',
+  workOrderCount_one: '{{count}} order',
+  workOrderCount_other: '{{count}} orders',
+  workedHours: '{{hours}} h',
+  roundCount_one: '{{count}} round',
+  roundCount_other: '{{count}} rounds',
+  lateCount: '{{count}} late',
+  energy: 'Energy against {{month}}',
+  noMeters: 'This project has no meters yet.',
+};
 
-export const reportsErrors = {};
+export const reportsErrors = { month_not_started: 'This month has not started yet.' };

@@ -1,1 +1,6 @@
-export const reportActions = {};
+import { emailMonthlyReport } from '../../api';
+import { defineAction } from '../actionDefinition';
+
+export const reportActions = {
+  emailMonthlyReport: defineAction(emailMonthlyReport, 'reports.emailAction'),
+};

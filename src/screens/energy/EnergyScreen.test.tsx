@@ -1,0 +1,151 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPage } from '../../../test/factories/core';
+import {
+  buildCorrection,
+  buildEnergyReport,
+  buildOpeningHours,
+  buildRate,
+} from '../../../test/factories/energy';
+import { Refusal } from '../../../test/FakeServer';
+import {
+  openDestination,
+  pressButton,
+  pressControl,
+  selectOption,
+  submitDialog,
+  typeText,
+} from '../../../test/interactions';
+import { renderApp, server, setOnline } from '../../../test/renderApp';
+import * as api from '../../services/api';
+import type { Role } from '../../types/api';
+
+beforeEach(() => {
+  const total = { consumption: 9840, previousConsumption: 10271, changePercent: -4.2 };
+  server.handle(api.getEnergyToday, () => ({
+    total,
+    projects: [{ ...total, projectId: 'project-1' }],
+  }));
+  server.handle(api.getEnergy, () => buildEnergyReport());
+  server.handle(api.getOpeningHours, buildOpeningHours);
+  server.handle(api.listEnergyCorrections, () => buildPage([]));
+  server.handle(api.listEnergyRates, () => buildPage([buildRate()]));
+});
+
+async function openEnergy(role: Role = 'manager') {
+  await renderApp({ role, size: 'tablet' });
+  await openDestination('Energy');
+}
+
+function expectRequest(call, expectedRequest) {
+  return waitFor(() => expect(server.listRequests(call).at(-1)).toMatchObject(expectedRequest));
+}
+
+test('a previous consumption of 0 gives no percentage, and the same span is named', async () => {
+  await openEnergy();
+  expect(await screen.findByLabelText(/^Compared with \w+ — Same span: 0 kWh$/)).toBeOnTheScreen();
+});
+
+test('a day without data differs from a day of 0', async () => {
+  await openEnergy();
+  expect(await screen.findByLabelText('Sat 1 Mar · 0 kWh')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sun 2 Mar · No data')).toBeOnTheScreen();
+});
+
+test.each(['Bar', 'Line'])('the tooltip of the %s chart opens its day', async (chartStyle) => {
+  await openEnergy();
+  await pressControl('radio', chartStyle);
+  fireEvent(await screen.findByTestId('energy-chart'), 'layout', {
+    nativeEvent: { layout: { width: 600, height: 260 } },
+  });
+  await pressButton(/^Mon 3 Mar/);
+  expect(await screen.findByText('95 kWh')).toBeOnTheScreen();
+  await pressButton('View day');
+  await expectRequest(api.getEnergy, {
+    query: { interval: 'hour', from: '2025-03-03', to: '2025-03-03' },
+  });
+});
+
+test('changing the energy type clears the chosen meter', async () => {
+  await openEnergy();
+  await pressButton('Chiller plant 40 kWh');
+  await expectRequest(api.getEnergy, { query: { pointId: 'meter-2' } });
+  await pressControl('radio', 'Water');
+  await expectRequest(api.getEnergy, { query: { type: 'water' } });
+  expect(server.listRequests(api.getEnergy).at(-1).query.pointId).toBeUndefined();
+});
+
+test.each([
+  ['admin', 'Add a meter'],
+  ['manager', 'Ask your administrator to add this project’s meters.'],
+] as const)('without meters, the %s is told the next step', async (role, expectedText) => {
+  server.handle(api.getEnergy, () => buildEnergyReport({ meters: [] }));
+  await openEnergy(role);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a flagged day is corrected only with a reason', async () => {
+  server.handle(api.createEnergyCorrection, () => buildCorrection());
+  await openEnergy();
+  await pressButton('Correct');
+  await typeText('Actual consumption', '95,5');
+  await submitDialog('Save correction');
+  await screen.findByText('Say why this day is corrected');
+  await pressButton('Meter replaced');
+  await submitDialog('Save correction');
+  await expectRequest(api.createEnergyCorrection, {
+    body: { pointId: 'meter-1', day: '2025-03-03', consumption: 95.5, reason: 'Meter replaced' },
+  });
+});
+
+test('a refused reversal says why', async () => {
+  server.handle(api.listEnergyCorrections, () => buildPage([buildCorrection()]));
+  server.handle(api.revertEnergyCorrection, () => {
+    throw new Refusal(409, 'correction_reverted');
+  });
+  await openEnergy();
+  await pressButton('Revert');
+  await screen.findByText('Revert the correction of 3 Mar · Main meter?');
+  await submitDialog('Revert');
+  expect(await screen.findByText(/already been reverted/)).toBeOnTheScreen();
+});
+
+test('opening hours are saved with the version that was edited', async () => {
+  server.handle(api.setOpeningHours, buildOpeningHours);
+  await openEnergy();
+  await pressButton('Energy settings');
+  await pressButton('Edit');
+  await selectOption('Closes', '24:00');
+  await pressControl('checkbox', 'Sat');
+  await pressButton('Save');
+  await expectRequest(api.setOpeningHours, {
+    body: { opensAtMinute: 480, closesAtMinute: 1440, weekdays: [1, 2, 3, 4, 5, 6], version: 3 },
+  });
+});
+
+test('an emission factor added offline is listed, and sent without a currency', async () => {
+  server.handle(api.createEnergyRate, ({ body }) => buildRate(body));
+  await openEnergy();
+  await pressButton('Energy settings');
+  await pressButton('Add factor');
+  setOnline(false);
+  await typeText('kg of CO₂ per kWh', '0.5703');
+  await submitDialog('Save');
+  expect(await screen.findByText('0.5703 kg CO₂/kWh')).toBeOnTheScreen();
+  setOnline(true);
+  await expectRequest(api.createEnergyRate, {
+    body: { kind: 'emission_factor', value: 0.5703, currency: null },
+  });
+});
+
+test('the portfolio total opens the hours of today', async () => {
+  await renderApp({ role: 'manager' });
+  await pressButton('4.2% less than yesterday by now');
+  await expectRequest(api.getEnergy, { query: { interval: 'hour', type: 'electricity' } });
+});
+
+test('a technician sees the energy of today without a link', async () => {
+  await renderApp({ role: 'technician' });
+  expect(await screen.findByText('9,840 kWh today')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Electricity today' })).toBeNull();
+});
