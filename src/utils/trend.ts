@@ -1,6 +1,14 @@
-import { convertToZone, DAY_MS, SECOND_MS, TIME_FORMAT } from './time';
+import {
+  convertToInstant,
+  DATE_FORMAT,
+  DAY_MS,
+  getLocalDate,
+  parseLocalDate,
+  SECOND_MS,
+  TIME_FORMAT,
+} from './time';
 import { i18n } from '../i18n';
-import type { ReadingRead, Trend } from '../types/api';
+import type { ReadingRead, Trend, TrendRange } from '../types/api';
 
 export type TrendRow = {
   time: Date;
@@ -9,11 +17,34 @@ export type TrendRow = {
   maximum: number | null;
 };
 
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+export interface TimePeriod {
+  startsAt: string;
+  /** Null while the period lasts. */
+  endsAt: string | null;
+}
+
+/** A position is 0 at the left edge of the plot, and 1 at its right edge. */
+export interface PositionRange {
+  start: number;
+  end: number;
+}
+
 export interface TimeTick {
-  /** From 0 at the start of the trend to 1 at its end. */
   position: number;
   label: string;
 }
+
+export const RANGE_DAY_COUNTS: Record<TrendRange, number> = {
+  '24h': 1,
+  '7d': 7,
+  '90d': 90,
+  '1y': 365,
+};
 
 const TICK_STEPS = [
   { maxSpanMs: 2 * DAY_MS, origin: 'day', count: 6, unit: 'hour' },
@@ -58,26 +89,53 @@ export function buildTrendRows(trend: Trend, latestReading: ReadingRead | undefi
   return rows;
 }
 
+/** Returns the span of the plot. A live reading can extend it past the end of the trend. */
+export function getTimeSpan(rows: readonly TrendRow[]): TimeSpan {
+  const times = rows.map(({ time }) => time.getTime());
+  return { startMs: Math.min(...times), endMs: Math.max(...times) };
+}
+
+function getTimePosition(instant: string, { startMs, endMs }: TimeSpan): number {
+  return (Date.parse(instant) - startMs) / (endMs - startMs);
+}
+
 /** Returns labels at round local times: hours for a day, dates for a longer trend. */
-export function listTimeTicks(
-  { startsAt, endsAt }: Pick<Trend, 'startsAt' | 'endsAt'>,
-  timeZone: string,
-): TimeTick[] {
-  const startMs = Date.parse(startsAt);
-  const spanMs = Date.parse(endsAt) - startMs;
+export function listTimeTicks(span: TimeSpan, timeZone: string): TimeTick[] {
   const { origin, count, unit } =
-    TICK_STEPS.find(({ maxSpanMs }) => spanMs <= maxSpanMs) ?? LONGEST_TICK_STEP;
+    TICK_STEPS.find(({ maxSpanMs }) => span.endMs - span.startMs <= maxSpanMs) ?? LONGEST_TICK_STEP;
   const format = unit === 'hour' ? TIME_FORMAT : i18n.t('common.time.dayFormat');
 
   const ticks: TimeTick[] = [];
-  for (
-    let time = convertToZone(startMs, timeZone).startOf(origin);
-    time.isBefore(endsAt);
-    time = time.add(count, unit)
-  ) {
-    ticks.push({ position: (time.valueOf() - startMs) / spanMs, label: time.format(format) });
+  // The steps are in wall-clock time, because the zone's offset can change within the span.
+  let localTime = parseLocalDate(getLocalDate(span.startMs, timeZone)).startOf(origin);
+  for (; ; localTime = localTime.add(count, unit)) {
+    const instant = convertToInstant(
+      localTime.format(DATE_FORMAT),
+      localTime.format(TIME_FORMAT),
+      timeZone,
+    );
+    const position = getTimePosition(instant, span);
+    if (position > MAX_TICK_POSITION) return ticks;
+    if (position >= MIN_TICK_POSITION) ticks.push({ position, label: localTime.format(format) });
   }
-  return ticks.filter(
-    ({ position }) => position >= MIN_TICK_POSITION && position <= MAX_TICK_POSITION,
-  );
+}
+
+/** Returns the parts of `span` that `periods` cover, with overlapping periods merged. */
+export function listShadedRanges(periods: readonly TimePeriod[], span: TimeSpan): PositionRange[] {
+  const ranges = periods
+    .map(({ startsAt, endsAt }) => ({
+      start: Math.max(0, getTimePosition(startsAt, span)),
+      end: endsAt === null ? 1 : Math.min(1, getTimePosition(endsAt, span)),
+    }))
+    .filter(({ start, end }) => start < end)
+    .sort((first, second) => first.start - second.start);
+
+  const mergedRanges: PositionRange[] = [];
+  for (const range of ranges) {
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && range.start <= previousRange.end)
+      previousRange.end = Math.max(previousRange.end, range.end);
+    else mergedRanges.push(range);
+  }
+  return mergedRanges;
 }

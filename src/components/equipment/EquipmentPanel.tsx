@@ -8,6 +8,7 @@ import { PointTrendCard } from './PointTrendCard';
 import { StatusBadge } from './StatusBadge';
 import { useAlarmList } from '../../hooks/alarms/useAlarms';
 import { useLayout } from '../../hooks/common/useLayout';
+import { useEarlyWarningList } from '../../hooks/earlyWarnings/useEarlyWarnings';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useEquipmentWatch } from '../../hooks/equipment/useLiveReading';
 import { useTimeZone } from '../../hooks/projects/useProjects';
@@ -16,6 +17,7 @@ import type { EquipmentDetail } from '../../types/api';
 import { getValueZone } from '../../utils/thresholds';
 import { formatRecentTime } from '../../utils/time';
 import { AlarmRow } from '../alarms/AlarmRow';
+import { EarlyWarningRow } from '../earlyWarnings/EarlyWarningRow';
 import { EquipmentMaintenance } from '../maintenance/EquipmentMaintenance';
 import { ScreenScroll } from '../shell';
 import { Button, ListCard, Notice, QueryView, Row } from '../ui';
@@ -53,6 +55,7 @@ function EquipmentContent({
   const timeZone = useTimeZone(equipment.projectId);
   const { id: equipmentId, points, status, lastSeenAt } = equipment;
   const alarms = useAlarmList({ equipmentId }).data ?? [];
+  const earlyWarnings = useEarlyWarningList({ equipmentId }).data ?? [];
   const [pointId, setPointId] = useState(
     () =>
       initialPointId ??
@@ -60,7 +63,8 @@ function EquipmentContent({
         (point) => point.lastValue !== null && getValueZone(point.lastValue, point) !== 'normal',
       )?.id,
   );
-  const selectedPoint = points.find(({ id }) => id === pointId) ?? points[0];
+  const selectedPoint =
+    points.find(({ id }) => id === (pointId ?? earlyWarnings[0]?.pointId)) ?? points[0];
 
   const actions = (
     <Row gap="sm">
@@ -149,6 +153,20 @@ function EquipmentContent({
                 time: formatRecentTime(alarm.lastBreachStartedAt, timeZone),
               })}
               onPress={() => navigation.navigate('AlarmDetail', { alarmId: alarm.id })}
+            />
+          ))}
+        </ListCard>
+      )}
+      {earlyWarnings.length > 0 && (
+        <ListCard title={t('earlyWarnings.title')}>
+          {earlyWarnings.map((warning) => (
+            <EarlyWarningRow
+              key={warning.id}
+              warning={warning}
+              context={t('alarms.sinceTime', { time: formatRecentTime(warning.onsetAt, timeZone) })}
+              onPress={() =>
+                navigation.navigate('EarlyWarningDetail', { earlyWarningId: warning.id })
+              }
             />
           ))}
         </ListCard>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TrendChart } from './TrendChart';
+import { useWarningPeriods } from '../../hooks/earlyWarnings/useWarningPeriods';
 import { TrendRange, type PointRead } from '../../types/api';
 import { describeLimits } from '../../utils/thresholds';
 import { Card, ChipGroup, Column, Row, Text } from '../ui';
@@ -10,6 +11,7 @@ import { Card, ChipGroup, Column, Row, Text } from '../ui';
 export function PointTrendCard({ point }: { point: PointRead }): ReactNode {
   const { t } = useTranslation();
   const [range, setRange] = useState<TrendRange>('24h');
+  const warningPeriods = useWarningPeriods(point, range);
 
   return (
     <Card>
@@ -30,7 +32,12 @@ export function PointTrendCard({ point }: { point: PointRead }): ReactNode {
           onChange={setRange}
         />
       </Row>
-      <TrendChart key={`${point.id}/${range}`} point={point} range={range} />
+      <TrendChart
+        key={`${point.id}/${range}`}
+        point={point}
+        range={range}
+        warningPeriods={warningPeriods}
+      />
     </Card>
   );
 }

@@ -1,1 +1,43 @@
-export const earlyWarnings = {};
+export const earlyWarnings = {
+  title: 'Early warnings',
+  warning: 'Early warning',
+  period: 'Early warning period',
+  showMore: 'Show more',
+  kinds: {
+    high: '{{pointName}} is unusually high',
+    low: '{{pointName}} is unusually low',
+    rising: '{{pointName}} is rising',
+    falling: '{{pointName}} is falling',
+    frozen: '{{pointName}} looks frozen',
+  },
+  details: {
+    unusual: 'has left its usual range for the time of day',
+    drift: 'reaches its limit in about {{duration}}',
+    frozen: 'has not changed for about {{duration}}',
+  },
+  sentence: '{{title}} and {{detail}}',
+  hourCount_one: '{{count}} hour',
+  hourCount_other: '{{count}} hours',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  asOfTime: 'As of {{time}}',
+  figures: {
+    average: 'Hourly average',
+    usualRange: 'Usual at this time',
+    range: '{{low}} to {{high}}',
+    changePerDay: 'Per day',
+    limit: 'Limit',
+    frozenSince: 'Unchanged since',
+  },
+  hint: 'This is not an alarm: nobody is notified, and it ends by itself when the readings settle.',
+  frozenHint:
+    'This value normally varies. Check the sensor and its connection. The warning ends by itself once the value changes.',
+  createWorkOrder: 'Create work order',
+  dismiss: 'Dismiss',
+  dismissed: 'Dismissed',
+  dismissedToast: 'Early warning dismissed',
+  ended: 'Ended',
+  actions: {
+    dismiss: 'Dismiss early warning',
+  },
+};

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AlarmList } from '../../components/alarms/AlarmList';
 import { AlarmPane } from '../../components/alarms/AlarmPane';
 import { ResolveAlarmDialog } from '../../components/alarms/ResolveAlarmDialog';
+import { EarlyWarningPane } from '../../components/earlyWarnings/EarlyWarningPane';
+import { EarlyWarningSection } from '../../components/earlyWarnings/EarlyWarningSection';
 import { PushPermissionHint } from '../../components/notifications/PushPermissionHint';
 import { ProjectFilter } from '../../components/projects/ProjectFilter';
 import { HeaderButton, ListDetailLayout, Screen } from '../../components/shell';
@@ -11,6 +13,7 @@ import { Button, ChipGroup, FilterBar, SegmentedControl } from '../../components
 import { useAlarmActions, type AlarmTarget } from '../../hooks/alarms/useAlarmActions';
 import { useAlarmCounts, useAlarmList } from '../../hooks/alarms/useAlarms';
 import { useListSelection } from '../../hooks/common/useListSelection';
+import { useEarlyWarningList } from '../../hooks/earlyWarnings/useEarlyWarnings';
 import { useFilteredProject } from '../../hooks/projects/useProjects';
 import type { RouteProps } from '../../navigation/types';
 import { Severity } from '../../types/api';
@@ -27,9 +30,15 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
   const counts = useAlarmCounts(projectId);
   const list = useAlarmList({ projectId, severity, state: isHistory ? 'resolved' : undefined });
   const { acknowledgeAlarms } = useAlarmActions();
+  const warningList = useEarlyWarningList({ projectId });
+  const warnings = isHistory || severity || !list.data ? [] : (warningList.data ?? []);
+  const isWarningId = (id: string): boolean => warnings.some((warning) => warning.id === id);
   const { selectedId, selectItem } = useListSelection(
-    list.data?.map(({ id }) => id),
-    (alarmId) => navigation.navigate('AlarmDetail', { alarmId }),
+    list.data && [...list.data, ...warnings].map(({ id }) => id),
+    (id) =>
+      isWarningId(id)
+        ? navigation.navigate('EarlyWarningDetail', { earlyWarningId: id })
+        : navigation.navigate('AlarmDetail', { alarmId: id }),
   );
 
   const severityOptions = [undefined, ...Object.values(Severity)].map((value) => {
@@ -101,9 +110,12 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
       <ListDetailLayout
         detail={
           selectedId &&
-          !checkedIds && (
+          !checkedIds &&
+          (isWarningId(selectedId) ? (
+            <EarlyWarningPane key={selectedId} warningId={selectedId} />
+          ) : (
             <AlarmPane key={selectedId} alarmId={selectedId} onResolve={setResolveTarget} />
-          )
+          ))
         }
       >
         <PushPermissionHint />
@@ -116,7 +128,16 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
           />
         </FilterBar>
         <AlarmList
-          list={list}
+          list={{ ...list, refetch: () => Promise.all([list.refetch(), warningList.refetch()]) }}
+          footer={
+            warnings.length > 0 && !checkedIds ? (
+              <EarlyWarningSection
+                list={warningList}
+                selectedId={selectedId}
+                onOpenWarning={selectItem}
+              />
+            ) : undefined
+          }
           empty={
             isHistory
               ? {

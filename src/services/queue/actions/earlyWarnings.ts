@@ -1,1 +1,6 @@
-export const earlyWarningActions = {};
+import { dismissEarlyWarning } from '../../api';
+import { defineAction } from '../actionDefinition';
+
+export const earlyWarningActions = {
+  dismissEarlyWarning: defineAction(dismissEarlyWarning, 'earlyWarnings.actions.dismiss'),
+};

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { EarlyWarningButtons } from './EarlyWarningButtons';
+import { EarlyWarningDetails } from './EarlyWarningDetails';
+import { useEarlyWarning } from '../../hooks/earlyWarnings/useEarlyWarnings';
+import { DetailPane } from '../shell';
+import { QueryView } from '../ui';
+
+export function EarlyWarningPane({ warningId }: { warningId: string }): ReactNode {
+  const query = useEarlyWarning(warningId);
+  return (
+    <DetailPane footer={query.data && <EarlyWarningButtons warning={query.data} />}>
+      <QueryView query={query}>{(warning) => <EarlyWarningDetails warning={warning} />}</QueryView>
+    </DetailPane>
+  );
+}
