@@ -25,7 +25,8 @@ WINDOW_HOURS = BASELINE_DAYS * DAY_HOURS + MIN_DURATION_HOURS + 1
 # The adjacent hours absorb a change to or from daylight saving time.
 ADJACENT_HOUR_OFFSETS = np.array([0, -1, 1])
 TAIL_SHARE = 0.1
-MARGIN_SHARE = 0.45
+RANGE_MARGIN_SHARE = 0.75
+SPREAD_MARGIN_SHARE = 0.25
 MIN_RELATIVE_MARGIN = 0.01
 
 DRIFT_DAYS = 6
@@ -63,8 +64,9 @@ def check_usual_range(windows: Floats, week_hours: Integers) -> RangeResult:
     overall_low, overall_high = compute_quantiles(
         windows[:, DAY_HOURS:], TAIL_SHARE, 1 - TAIL_SHARE
     )
+    spread = (overall_high - overall_low)[:, None]
     margin = np.maximum(
-        MARGIN_SHARE * (high - low + (overall_high - overall_low)[:, None]),
+        RANGE_MARGIN_SHARE * (high - low) + SPREAD_MARGIN_SHARE * spread,
         MIN_RELATIVE_MARGIN * np.maximum(abs(low), abs(high)),
     )
     recent = windows[:, :MIN_DURATION_HOURS]
