@@ -5,6 +5,7 @@ import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/
 import { Circle } from 'react-native-svg';
 
 import { TrendShading, TrendShadingLegend } from './TrendShading';
+import { TrendTooltip } from './TrendTooltip';
 import { useMeasuredSize } from '../../hooks/common/useMeasuredSize';
 import { useLiveReading } from '../../hooks/equipment/useLiveReading';
 import { useTimeZone } from '../../hooks/projects/useProjects';
@@ -25,6 +26,7 @@ import {
 import { Text } from '../ui';
 
 const BAND_OPACITY = 0.12;
+const BAND_BACKING_OPACITY = 0.8;
 const DIGIT_WIDTH = 7.5;
 // The space that LineChart leaves around its plot, beside the labels of the value axis.
 const PLOT_INSETS = { top: 16, right: 18, bottom: 12, left: 18 };
@@ -131,18 +133,21 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
             yAxisLabelWidth={axisWidth}
             referenceBands={splitIntoZones(valueRange, point)
               .filter(({ zone }) => zone !== 'normal')
-              .map(({ min, max, zone }) => ({
-                y1: min,
-                y2: max,
-                color: tones[zone].indicator,
-                opacity: BAND_OPACITY,
-              }))}
+              .flatMap(({ min: y1, max: y2, zone }) => [
+                // The backing keeps the shading from changing the colour of the band.
+                { y1, y2, color: colors.surface, opacity: BAND_BACKING_OPACITY },
+                { y1, y2, color: tones[zone].indicator, opacity: BAND_OPACITY },
+              ])}
             renderDot={renderDot}
             showHorizontalGridLines
             legend={false}
             labelStrategy="hide"
             interaction={{ mode: 'tap', onSelect: ({ index }) => setSelectedIndex(index) }}
-            tooltip={{ width: 170 }}
+            tooltip
+            renderTooltip={({ series, xLabel }) => (
+              <TrendTooltip series={series} xLabel={xLabel} chartWidth={width} />
+            )}
+            activeDot={{ fill: colors.surface }}
             // LineChart formats every row on each render, and converting to a zone is slow.
             formatXLabel={(time, index) =>
               index === selectedIndex ? formatBucketTime(time, timeZone) : ''
