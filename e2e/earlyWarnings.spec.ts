@@ -31,6 +31,8 @@ test('a drift raises an early warning, which leads to a work order and is dismis
     .poll(() => manager.listItems('/work-orders'))
     .toMatchObject([{ equipmentId: site.equipment.id, title: TITLE, description: SENTENCE }]);
 
+  await expect(app.page.getByRole('textbox', { name: 'Title' })).toBeHidden();
+  await app.pressButton('Back');
   await app.pressButton('Dismiss');
   await expect(app.getText('Early warning dismissed')).toBeVisible();
   await app.openDestination('Alarms');
