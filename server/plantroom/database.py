@@ -9,7 +9,7 @@ from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import Connection, DateTime, Double, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import Connection, DateTime, Double, Enum, ForeignKey, MetaData, Text, text
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -84,6 +84,10 @@ class SoftDeleted:
     """A record that is kept after deletion, so that history can still show its name."""
 
     deleted_at: Mapped[datetime | None]
+
+
+# The condition of a partial index on a `SoftDeleted` table.
+IS_UNDELETED = text("deleted_at IS NULL")
 
 
 async def connect_database(

@@ -29,9 +29,7 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
-    # At INFO, httpx logs the URL of each request, and PUSH_RELAY_URL can hold a secret.
-    for logger_name in ("apscheduler", "httpx"):
-        logging.getLogger(logger_name).setLevel(logging.WARNING)
+    logging.getLogger("apscheduler").setLevel(logging.WARNING)
 
 
 def log_failure(event: str, error: Exception, **fields: object) -> None:

@@ -7,7 +7,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 import structlog
-from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi import APIRouter, Depends, Path, Query, Request, Response
 from fastapi.requests import HTTPConnection
 from fastapi.routing import APIRoute
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -93,3 +93,6 @@ RequestSession = Annotated[AsyncSession, Depends(get_session)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 PathId = Annotated[UUID, Path(alias="id")]
+PathUserId = Annotated[UUID, Path(alias="userId")]
+QueryProjectId = Annotated[UUID, Query(alias="projectId")]
+ProjectFilter = Annotated[UUID | None, Query(alias="projectId")]

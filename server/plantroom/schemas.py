@@ -1,9 +1,9 @@
 """The base class and field types shared by all request and response schemas."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, Any
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -40,3 +40,4 @@ ShortText = Annotated[str, constrain_text(max_length=120)]
 Note = Annotated[str, constrain_text(min_length=1, max_length=2000)]
 LongText = Annotated[str, constrain_text(max_length=2000)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_timestamp)]
+LocalDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]

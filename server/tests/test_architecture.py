@@ -22,6 +22,7 @@ LAYERS = [
     "energy",
     "telemetry",
     "early_warnings",
+    "assignments",
     "inspections",
     "work_orders",
     "maintenance_plans",

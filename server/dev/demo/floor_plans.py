@@ -22,7 +22,7 @@ from dev.demo.staff import ADMIN
 from plantroom.config import Settings
 from plantroom.equipment.models import Equipment
 from plantroom.files.service import store_image
-from plantroom.projects.floor_plan_models import FloorPlan
+from plantroom.projects.models import FloorPlan
 
 ROOM_PADDING = 1
 

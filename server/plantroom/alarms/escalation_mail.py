@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
-from plantroom.alarms.messages import format_fault, format_location
+from plantroom.alarms.messages import format_fault
 from plantroom.alarms.models import Alarm
 from plantroom.alarms.schemas import AlarmGroup
+from plantroom.equipment.location import format_location
 from plantroom.language import Language
 from plantroom.mail.service import MailContent
 
@@ -18,7 +19,7 @@ class Templates:
     subject: str
     group_subject: str
     introduction: str
-    managers_told: str
+    managers_notified: str
     likely_source: str
     alarm: str
     remainder: str
@@ -30,7 +31,7 @@ TEMPLATES = {
         subject="Unacknowledged alarm at {project}: {equipment}",
         group_subject="{count} unacknowledged alarms at {project}, {building}",
         introduction="Nobody has acknowledged the following at {project}.",
-        managers_told="The project's managers have already been emailed.",
+        managers_notified="The project's managers have already been emailed.",
         likely_source="Likely common cause: {equipment}",
         alarm="{equipment} ({code}): {fault}\n{location}\nSince {started_at:%Y-%m-%d %H:%M}",
         remainder="…and {count} more.",
@@ -41,7 +42,7 @@ TEMPLATES = {
         subject="{project}有告警未确认：{equipment}",
         group_subject="{project}{building}有 {count} 条告警未确认",
         introduction="{project}的以下告警仍无人确认。",
-        managers_told="此前已邮件通知项目经理。",
+        managers_notified="此前已邮件通知项目经理。",
         likely_source="疑似故障源头：{equipment}",
         alarm="{equipment}（{code}）：{fault}\n{location}\n开始于 {started_at:%Y-%m-%d %H:%M}",
         remainder="……另有 {count} 条。",
@@ -57,7 +58,7 @@ def render_escalation_mail(
     templates, project = TEMPLATES[language], alarms[0].project
     paragraphs = [templates.introduction.format(project=project.name)]
     if alarms[0].escalation_level:
-        paragraphs.append(templates.managers_told)
+        paragraphs.append(templates.managers_notified)
     if group:
         paragraphs.append(templates.likely_source.format(equipment=group.source_equipment_name))
     paragraphs += [render_alarm(alarm, language) for alarm in alarms[:MAX_LISTED_ALARM_COUNT]]

@@ -22,7 +22,7 @@ from plantroom.alarms.maintenance_schemas import (
 from plantroom.alarms.models import IS_FAULTY, Alarm, AlarmPush, MaintenanceWindow
 from plantroom.alarms.recording import publish_alarm_change
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped, select_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project, select_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment
 from plantroom.equipment.service import lock_equipment
@@ -112,8 +112,7 @@ async def get_target(
 
 
 async def end_window(session: AsyncSession, principal: Principal, *, window_id: UUID) -> None:
-    window = await get_scoped(session, principal, MaintenanceWindow, window_id)
-    await get_scoped(session, principal, Project, window.project_id, lock=True)
+    await lock_owning_project(session, principal, MaintenanceWindow, window_id)
     window = await get_scoped(session, principal, MaintenanceWindow, window_id, lock=True)
     now = get_current_time()
     if window.ended_at or window.ends_at <= now:

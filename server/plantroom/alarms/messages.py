@@ -2,7 +2,6 @@
 
 from plantroom.alarms.models import Alarm
 from plantroom.alarms.transitions import AlarmCode
-from plantroom.equipment.models import Equipment
 from plantroom.language import Language
 
 TEMPLATES = {
@@ -35,14 +34,3 @@ def format_fault(alarm: Alarm, language: Language) -> str:
     if point and alarm.code in (AlarmCode.HIGH, AlarmCode.LOW):
         return f"{message} · {alarm.value:.7g} {point.unit}".rstrip()
     return message
-
-
-def format_location(equipment: Equipment, language: Language) -> str:
-    parts = (equipment.building.name, format_floor(equipment.floor, language), equipment.room)
-    return " · ".join(part for part in parts if part)
-
-
-def format_floor(floor: int, language: Language) -> str:
-    if floor < 0:
-        return f"B{-floor}"
-    return f"{floor}层" if language is Language.ZH else f"{floor}F"

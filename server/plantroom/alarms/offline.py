@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.equipment_status import build_timeout_cutoff, refresh_equipment_status
 from plantroom.alarms.heartbeat import record_heartbeat
-from plantroom.alarms.models import Alarm
+from plantroom.alarms.models import IS_FAULTY, Alarm
 from plantroom.alarms.recording import record_transitions
 from plantroom.alarms.transitions import AlarmCode, AlarmSource, Breach, Recovery, Severity
 from plantroom.equipment.models import Equipment, EquipmentStatus
@@ -25,10 +25,7 @@ async def detect_offline_equipment(session: AsyncSession, now: datetime) -> bool
         Equipment.last_seen_at, Equipment.offline_timer_reset_at, server_resumed_at
     )
     has_offline_alarm = exists().where(
-        Alarm.equipment_id == Equipment.id,
-        Alarm.point_id.is_(None),
-        Alarm.resolved_at.is_(None),
-        Alarm.recovered_at.is_(None),
+        Alarm.equipment_id == Equipment.id, Alarm.point_id.is_(None), IS_FAULTY
     )
     # Equipment that is locked is most likely receiving a reading; the next run checks it again.
     result = await session.scalars(

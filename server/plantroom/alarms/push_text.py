@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 
-from plantroom.alarms.messages import format_fault, format_location
+from plantroom.alarms.messages import format_fault
 from plantroom.alarms.models import Alarm
 from plantroom.alarms.transitions import Severity
+from plantroom.equipment.location import format_location
 from plantroom.language import Language
 from plantroom.notifications.service import PushText
 

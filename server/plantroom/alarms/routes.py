@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Query
 
@@ -18,7 +17,7 @@ from plantroom.alarms.schemas import (
     AlarmSelectionResult,
 )
 from plantroom.auth.dependencies import AnyStaff
-from plantroom.routing import PathId, RequestSession, create_router
+from plantroom.routing import PathId, ProjectFilter, RequestSession, create_router
 
 router = create_router("alarms")
 router.include_router(maintenance_router)
@@ -34,9 +33,7 @@ async def list_alarms(
 
 @router.get("/alarms/counts")
 async def count_alarms(
-    principal: AnyStaff,
-    session: RequestSession,
-    project_id: Annotated[UUID | None, Query(alias="projectId")] = None,
+    principal: AnyStaff, session: RequestSession, project_id: ProjectFilter = None
 ) -> AlarmCounts:
     return await service.count_alarms(session, principal, project_id=project_id)
 

@@ -65,3 +65,11 @@ async def get_scoped(
     if record is None:
         raise NotFoundError(model.__name__, record_id)
     return record
+
+
+async def lock_owning_project(
+    session: AsyncSession, principal: Principal, model: type[ProjectRecord], record_id: UUID
+) -> Project:
+    """Lock and return the project of a record. Read the record after this, as it can change."""
+    record = await get_scoped(session, principal, model, record_id)
+    return await get_scoped(session, principal, Project, record.project_id, lock=True)

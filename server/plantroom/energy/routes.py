@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Query
 
@@ -21,7 +20,7 @@ from plantroom.energy.schemas import (
     PeriodQuery,
 )
 from plantroom.pagination import Page
-from plantroom.routing import PathId, RequestSession, create_router
+from plantroom.routing import PathId, ProjectFilter, RequestSession, create_router
 
 router = create_router("energy")
 
@@ -36,9 +35,7 @@ async def get_energy(
 
 @router.get("/energy/today")
 async def get_energy_today(
-    principal: AnyStaff,
-    session: RequestSession,
-    project_id: Annotated[UUID | None, Query(alias="projectId")] = None,
+    principal: AnyStaff, session: RequestSession, project_id: ProjectFilter = None
 ) -> EnergyToday:
     """Return today's electricity in kWh, each project in its own time zone."""
     return await portfolio.get_energy_today(session, principal, project_id=project_id)

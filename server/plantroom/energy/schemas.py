@@ -11,7 +11,7 @@ from plantroom.energy.models import RateKind
 from plantroom.energy.periods import BucketInterval
 from plantroom.equipment.models import EnergyType
 from plantroom.pagination import PageQuery
-from plantroom.schemas import Note, Schema
+from plantroom.schemas import LocalDate, Note, Schema
 from plantroom.staff.schemas import StaffReference
 from plantroom.versioning import VersionedUpdate
 
@@ -24,7 +24,6 @@ Amount = Annotated[
     Field(ge=0, le=10**12),
     AfterValidator(lambda value: round(value, SHARE_DECIMAL_PLACES)),
 ]
-LocalDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]
 MinuteOfDay = Annotated[int, Field(ge=0, le=1440, multiple_of=15)]
 Weekday = Annotated[int, Field(ge=1, le=7, description="1 is Monday, and 7 is Sunday.")]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$", description="An ISO 4217 code.")]

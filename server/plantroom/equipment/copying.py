@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped, select_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project, select_scoped
 from plantroom.equipment.models import Equipment, Point
 from plantroom.equipment.point_service import unlink_deleted_parents
 from plantroom.equipment.schemas import (
@@ -28,8 +28,7 @@ from plantroom.versioning import apply_update
 async def duplicate_equipment(
     session: AsyncSession, principal: Principal, *, equipment_id: UUID, values: EquipmentDuplicate
 ) -> Equipment:
-    source = await get_scoped(session, principal, Equipment, equipment_id)
-    await get_scoped(session, principal, Project, source.project_id, lock=True)
+    await lock_owning_project(session, principal, Equipment, equipment_id)
     source = await get_scoped(session, principal, Equipment, equipment_id)
     overrides = values.model_dump() | {"plan_x": None, "plan_y": None}
     equipment = await create_equipment(

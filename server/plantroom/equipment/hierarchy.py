@@ -25,6 +25,14 @@ async def load_parent_links(
     return {row.id: row.parent_id for row in await session.execute(select(links))}
 
 
+async def load_ancestor_path(
+    session: AsyncSession, parent_column: InstrumentedAttribute[UUID | None], node_id: UUID
+) -> set[UUID]:
+    """Return `node_id` and its ancestors. Making it the parent of one of them forms a cycle."""
+    links = await load_parent_links(session, parent_column, [node_id])
+    return {node_id} | find_ancestors(node_id, links)
+
+
 def find_ancestors(node: NodeT, parents: Mapping[NodeT, NodeT | None]) -> set[NodeT]:
     """Return the ancestors of `node`. They include `node` itself only if it is on a cycle."""
     ancestors: set[NodeT] = set()

@@ -2,15 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from plantroom.clock import get_current_time
-from plantroom.database import ProjectRecord, SoftDeleted
+from plantroom.database import IS_UNDELETED, ProjectRecord, Record, SoftDeleted
 from plantroom.projects.models import Building
+from plantroom.staff.models import Staff
 from plantroom.versioning import Versioned
-
-IS_UNDELETED = text("deleted_at IS NULL")
 
 
 class SystemType(StrEnum):
@@ -93,6 +93,7 @@ class Point(ProjectRecord, Versioned, SoftDeleted):
     __table_args__ = (
         Index("uq_points_key", "equipment_id", "key", unique=True, postgresql_where=IS_UNDELETED),
         Index(None, "project_id", "kind"),
+        Index(None, "key", "series_id"),
     )
 
     # The key of the point's readings: half the size of `id`, and in creation order.
@@ -122,3 +123,19 @@ class Point(ProjectRecord, Versioned, SoftDeleted):
     # Loaded by `latest_readings.add_latest_reading`; None otherwise.
     last_value: Mapped[float | None] = query_expression()
     last_at: Mapped[datetime | None] = query_expression()
+
+
+class ThresholdChange(Record):
+    """One edit of a point's thresholds. Both JSON columns hold the fields of `Thresholds`."""
+
+    __tablename__ = "threshold_changes"
+    __table_args__ = (UniqueConstraint("point_id", "point_version"),)
+
+    point_id: Mapped[UUID] = mapped_column(ForeignKey("points.id", ondelete="CASCADE"))
+    # The version that the edit produced, which orders a point's changes.
+    point_version: Mapped[int]
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
+    old_thresholds: Mapped[dict[str, float | None]] = mapped_column(JSONB)
+    new_thresholds: Mapped[dict[str, float | None]] = mapped_column(JSONB)
+
+    actor: Mapped[Staff | None] = relationship(lazy="raise")

@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload
 
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped, select_scoped
-from plantroom.equipment.hierarchy import find_ancestors, load_parent_links
+from plantroom.equipment.hierarchy import load_ancestor_path
 from plantroom.equipment.latest_readings import add_latest_reading
 from plantroom.equipment.models import Equipment, Point, PointKind
 from plantroom.equipment.point_rules import validate_energy_type, validate_thresholds
@@ -123,8 +123,7 @@ async def validate_parent_meter(session: AsyncSession, principal: Principal, poi
             f"Point {parent_id} is not a meter of energyType {point.energy_type} in this project",
             field="parentPointId",
         )
-    links = await load_parent_links(session, Point.parent_point_id, [parent_id])
-    if point.id in {parent_id} | find_ancestors(parent_id, links):
+    if point.id in await load_ancestor_path(session, Point.parent_point_id, parent_id):
         raise InvalidInputError(
             "meter_cycle",
             f"parentPointId {parent_id} would make the meter its own sub-meter",

@@ -9,10 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped, select_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project, select_scoped
 from plantroom.clock import get_current_time
-from plantroom.equipment.hierarchy import find_ancestors, load_parent_links
+from plantroom.equipment.hierarchy import load_ancestor_path
 from plantroom.equipment.latest_readings import add_latest_reading
+from plantroom.equipment.location import PlanPosition, clear_stale_position
 from plantroom.equipment.models import Equipment, EquipmentStatus, Point
 from plantroom.equipment.schemas import (
     EquipmentCreate,
@@ -24,8 +25,8 @@ from plantroom.equipment.schemas import (
 from plantroom.errors import ConflictError, InvalidInputError, flush_unique
 from plantroom.filters import match_any, match_search, match_values
 from plantroom.pagination import RowPage, SortKey, fetch_page
-from plantroom.projects.models import Building, Project
-from plantroom.projects.service import extend_floor_range
+from plantroom.projects.floors import extend_floor_range, has_floor
+from plantroom.projects.models import Building
 from plantroom.versioning import apply_update
 
 
@@ -83,8 +84,7 @@ async def lock_for_setup(
     session: AsyncSession, principal: Principal, *, equipment_id: UUID
 ) -> Equipment:
     """Lock equipment and its project before a change to the equipment or its points."""
-    equipment = await get_scoped(session, principal, Equipment, equipment_id)
-    await get_scoped(session, principal, Project, equipment.project_id, lock=True)
+    await lock_owning_project(session, principal, Equipment, equipment_id)
     equipment = await get_scoped(session, principal, Equipment, equipment_id, lock=True)
     equipment.points_version += 1
     return equipment
@@ -106,11 +106,10 @@ def get_initial_status(*, is_monitored: bool) -> EquipmentStatus:
 async def create_equipment(
     session: AsyncSession, principal: Principal, *, values: EquipmentCreate
 ) -> Equipment:
-    building = await get_scoped(session, principal, Building, values.building_id)
-    await get_scoped(session, principal, Project, building.project_id, lock=True)
+    project = await lock_owning_project(session, principal, Building, values.building_id)
     equipment = Equipment(
         **values.model_dump(),
-        project_id=building.project_id,
+        project_id=project.id,
         status=get_initial_status(is_monitored=values.is_monitored),
     )
     session.add(equipment)
@@ -122,16 +121,12 @@ async def update_equipment(
     session: AsyncSession, principal: Principal, *, equipment_id: UUID, update: EquipmentUpdate
 ) -> None:
     equipment = await lock_for_setup(session, principal, equipment_id=equipment_id)
-    previous_floor = (equipment.building_id, equipment.floor)
-    previous_position = (equipment.plan_x, equipment.plan_y)
+    previous_position = PlanPosition.model_validate(equipment)
     if update.is_monitored and not equipment.is_monitored:
         equipment.offline_timer_reset_at = get_current_time()
     apply_update(equipment, update)
 
-    # A position on one floor's plan means nothing on another's.
-    has_moved = (equipment.building_id, equipment.floor) != previous_floor
-    if has_moved and (equipment.plan_x, equipment.plan_y) == previous_position:
-        equipment.plan_x = equipment.plan_y = None
+    clear_stale_position(equipment, previous_position)
     await save_equipment(session, principal, equipment)
 
 
@@ -144,12 +139,12 @@ async def save_equipment(session: AsyncSession, principal: Principal, equipment:
     )
     # The foreign keys are checked before the flush, which would otherwise fail on them.
     with session.no_autoflush:
-        await validate_building(session, principal, equipment)
+        await attach_to_building(session, principal, equipment)
         await validate_upstream(session, principal, equipment)
     await flush_unique(session, index_name="uq_equipment_code", error=error)
 
 
-async def validate_building(
+async def attach_to_building(
     session: AsyncSession, principal: Principal, equipment: Equipment
 ) -> None:
     building = await get_scoped(session, principal, Building, equipment.building_id, lock=True)
@@ -157,7 +152,9 @@ async def validate_building(
         raise InvalidInputError(
             "invalid_building", f"Building {building.id} is in another project", field="buildingId"
         )
-    extend_floor_range(building, floor=equipment.floor)
+    if not has_floor(building, equipment.floor):
+        extend_floor_range(building, equipment.floor)
+        building.version += 1
 
 
 async def validate_upstream(
@@ -175,8 +172,9 @@ async def validate_upstream(
             f"Equipment {upstream_id} is not in this project",
             field="upstreamEquipmentId",
         )
-    links = await load_parent_links(session, Equipment.upstream_equipment_id, [upstream_id])
-    if equipment.id in {upstream_id} | find_ancestors(upstream_id, links):
+    if equipment.id in await load_ancestor_path(
+        session, Equipment.upstream_equipment_id, upstream_id
+    ):
         raise InvalidInputError(
             "supply_cycle",
             f"upstreamEquipmentId {upstream_id} would make the equipment supply itself",

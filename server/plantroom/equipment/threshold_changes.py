@@ -8,9 +8,8 @@ from sqlalchemy.orm import joinedload
 
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
-from plantroom.equipment.models import Point
+from plantroom.equipment.models import Point, ThresholdChange
 from plantroom.equipment.schemas import Thresholds
-from plantroom.equipment.threshold_models import ThresholdChange
 from plantroom.pagination import PageQuery, RowPage, SortKey, fetch_page
 
 

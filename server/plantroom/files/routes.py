@@ -11,7 +11,7 @@ from plantroom.files.models import Image
 from plantroom.files.schemas import ImageRead, ImageSize
 from plantroom.files.storage import get_image_path
 from plantroom.projects.models import Project
-from plantroom.routing import AppSettings, PathId, RequestSession, create_router
+from plantroom.routing import AppSettings, PathId, QueryProjectId, RequestSession, create_router
 
 # An image never changes. `Vary` keeps a shared device's HTTP cache from serving it to another user.
 CACHE_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable", "Vary": "Authorization"}
@@ -22,7 +22,7 @@ router = create_router("files")
 @router.post("/images", status_code=201)
 async def upload_image(
     file: UploadFile,
-    project_id: Annotated[UUID, Query(alias="projectId")],
+    project_id: QueryProjectId,
     principal: AnyStaff,
     session: RequestSession,
     settings: AppSettings,

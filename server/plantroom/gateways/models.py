@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plantroom.database import Base, ProjectRecord
@@ -40,5 +40,5 @@ class GatewayRejection(Base):
     equipment_code: Mapped[str] = mapped_column(primary_key=True)
     point_key: Mapped[str] = mapped_column(primary_key=True)
     reason: Mapped[RejectionReason] = mapped_column(primary_key=True)
-    reading_count: Mapped[int]
+    reading_count: Mapped[int] = mapped_column(BigInteger)
     last_rejected_at: Mapped[datetime]

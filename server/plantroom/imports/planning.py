@@ -8,6 +8,7 @@ from uuid import UUID
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
+from plantroom.equipment.location import PlanPosition, clear_stale_position
 from plantroom.equipment.models import PointKind
 from plantroom.equipment.point_rules import validate_energy_type, validate_thresholds
 from plantroom.equipment.schemas import EquipmentCreate, PointCreate
@@ -20,6 +21,7 @@ from plantroom.imports.parsing import Entry, ParsedFile
 from plantroom.imports.references import References
 from plantroom.imports.snapshot import Snapshot, StoredRecord
 from plantroom.imports.text import normalize_text
+from plantroom.projects.floors import extend_floor_range
 from plantroom.projects.schemas import BuildingCreate
 
 Fields = Mapping[Column, str]
@@ -67,12 +69,8 @@ class Planner:
         except ValidationError as error:
             self.report_error(entry, EQUIPMENT_FIELDS, error)
             return
-        # A position on one floor's plan means nothing on another's.
-        if stored and (stored.building_id, stored.floor) != (
-            equipment.building_id,
-            equipment.floor,
-        ):
-            equipment.plan_x = equipment.plan_y = None
+        if stored:
+            clear_stale_position(equipment, PlanPosition.model_validate(stored))
         self.plan.equipment.add_record(equipment_id, equipment)
         self.add_building(entry, equipment)
 
@@ -90,9 +88,7 @@ class Planner:
             except ValidationError as error:
                 self.report_error(entry, BUILDING_FIELDS, error)
                 return
-        building = self.buildings[building_id]
-        building.floors = max(building.floors, equipment.floor)
-        building.basement_floor_count = max(building.basement_floor_count, -equipment.floor)
+        extend_floor_range(self.buildings[building_id], equipment.floor)
 
     def add_point(self, code: str, key: str, entry: Entry) -> None:
         point_id = self.references.point_ids[code, key]

@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Query, Response, UploadFile
 
@@ -8,11 +7,10 @@ from plantroom.auth.scope import get_scoped
 from plantroom.imports import service
 from plantroom.imports.schemas import ImportErrorResponse, ImportResult
 from plantroom.projects.models import Project
-from plantroom.routing import RequestSession, create_router
+from plantroom.routing import QueryProjectId, RequestSession, create_router
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
-ProjectId = Annotated[UUID, Query(alias="projectId")]
 
 router = create_router("imports")
 
@@ -23,7 +21,7 @@ router = create_router("imports")
 )
 async def import_equipment(
     file: UploadFile,
-    project_id: ProjectId,
+    project_id: QueryProjectId,
     principal: Admin,
     session: RequestSession,
     dry_run: Annotated[bool, Query(alias="dryRun")] = False,
@@ -45,7 +43,7 @@ async def import_equipment(
     responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}},
 )
 async def export_equipment(
-    project_id: ProjectId, principal: Admin, session: RequestSession
+    project_id: QueryProjectId, principal: Admin, session: RequestSession
 ) -> Response:
     """Return a project's equipment and points in the columns of the import."""
     await get_scoped(session, principal, Project, project_id)

@@ -7,12 +7,9 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
-    ARRAY,
     Executable,
     TableValuedAlias,
-    func,
     insert,
-    literal,
     select,
     text,
     update,
@@ -21,12 +18,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.breaches import reevaluate_points
 from plantroom.alarms.offline import recover_offline_equipment
+from plantroom.bulk import unnest_rows
 from plantroom.clock import get_current_time
 from plantroom.database import Record
-from plantroom.equipment.models import Equipment, Point
+from plantroom.equipment.models import Equipment, Point, ThresholdChange
 from plantroom.equipment.schemas import Thresholds
 from plantroom.equipment.service import get_initial_status, invalidate_point_caches, lock_equipment
-from plantroom.equipment.threshold_models import ThresholdChange
 from plantroom.filters import match_any
 from plantroom.imports.changes import ChangeSet, ImportPlan, SchemaT
 from plantroom.projects.models import Building
@@ -152,11 +149,11 @@ def list_updated_rows(changes: ChangeSet[SchemaT]) -> list[RowValues]:
 
 def build_insert(model: type[Record], rows: Sequence[RowValues]) -> Executable:
     # Foreign keys are checked when the statement ends, so a row may precede its parent.
-    return insert(model).from_select(list(rows[0]), select(unnest_rows(model, rows)))
+    return insert(model).from_select(list(rows[0]), select(unnest_model_rows(model, rows)))
 
 
 def build_update(model: type[Record], rows: Sequence[RowValues]) -> Executable:
-    source = unnest_rows(model, rows)
+    source = unnest_model_rows(model, rows)
     return (
         update(model)
         .where(model.id == source.c.id)
@@ -165,10 +162,6 @@ def build_update(model: type[Record], rows: Sequence[RowValues]) -> Executable:
     )
 
 
-def unnest_rows(model: type[Record], rows: Sequence[RowValues]) -> TableValuedAlias:
-    """Return `rows` as a table expression with one array parameter per column."""
-    arrays = [
-        literal([row[name] for row in rows], ARRAY(model.__table__.c[name].type, dimensions=1))
-        for name in rows[0]
-    ]
-    return func.unnest(*arrays).table_valued(*rows[0]).render_derived()
+def unnest_model_rows(model: type[Record], rows: Sequence[RowValues]) -> TableValuedAlias:
+    column_types = {name: model.__table__.c[name].type for name in rows[0]}
+    return unnest_rows([[row[name] for name in column_types] for row in rows], **column_types)

@@ -5,11 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, declared_attr, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
-from plantroom.database import Base, ProjectRecord, SoftDeleted
+from plantroom.assignments.models import AssignableRecord
+from plantroom.database import Base, SoftDeleted
 from plantroom.equipment.models import Equipment
-from plantroom.projects.models import Project
 from plantroom.staff.models import Staff
 from plantroom.versioning import Versioned
 
@@ -27,24 +27,6 @@ class RoundState(StrEnum):
     IN_PROGRESS = "in_progress"
     SUBMITTED = "submitted"
     OVERDUE = "overdue"
-
-
-class AssignableRecord(ProjectRecord):
-    """A round or a work order, or the template or plan that gives one its first assignee."""
-
-    __abstract__ = True
-
-    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff.user_id"))
-
-    @declared_attr
-    @classmethod
-    def assignee(cls) -> Mapped[Staff | None]:
-        return relationship(lazy="raise", foreign_keys=lambda: [cls.assignee_id])
-
-    @declared_attr
-    @classmethod
-    def project(cls) -> Mapped[Project]:
-        return relationship(lazy="raise", innerjoin=True)
 
 
 class InspectionTemplate(AssignableRecord, Versioned, SoftDeleted):

@@ -6,16 +6,17 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
+from plantroom.assignments.device_time import clamp_device_time
+from plantroom.assignments.schemas import WorkChange
+from plantroom.assignments.service import authorize_assignee_change, lock_for_assignment
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
 from plantroom.clock import get_current_time
 from plantroom.errors import ConflictError, ForbiddenError
 from plantroom.files.service import validate_image_ids
-from plantroom.inspections.assignment import authorize_assignee_change, lock_for_assignment
-from plantroom.inspections.device_time import clamp_device_time
 from plantroom.inspections.models import InspectionRound, RoundState, RoundStop
 from plantroom.inspections.project_dates import get_day_start
-from plantroom.inspections.schemas import RoundSubmission, WorkChange
+from plantroom.inspections.schemas import RoundSubmission
 from plantroom.inspections.submission import record_submission, validate_submission
 from plantroom.projects.models import Project
 from plantroom.realtime.events import publish_project_event

@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import Query
 
+from plantroom.assignments.device_time import DeviceAction
+from plantroom.assignments.schemas import Assignment
 from plantroom.auth.dependencies import Admin, AnyStaff, Manager
 from plantroom.inspections import round_actions, round_queries, template_service
-from plantroom.inspections.device_time import DeviceAction
 from plantroom.inspections.schemas import (
-    Assignment,
     RoundDetail,
     RoundQuery,
     RoundRead,

@@ -7,8 +7,8 @@ from uuid import uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from plantroom.assignments.service import lock_records
 from plantroom.filters import match_any
-from plantroom.inspections.assignment import lock_records
 from plantroom.inspections.models import InspectionRound, InspectionTemplate, RoundState, RoundStop
 from plantroom.inspections.periods import Period, list_periods
 from plantroom.inspections.project_dates import (

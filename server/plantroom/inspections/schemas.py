@@ -4,13 +4,13 @@ from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, AliasPath, Field, Strict, StrictBool, model_validator
+from pydantic import AfterValidator, Field, Strict, StrictBool, model_validator
 from pydantic_core import PydanticCustomError
 
+from plantroom.assignments.device_time import DeviceAction, DeviceTime
+from plantroom.assignments.schemas import AssignableQuery, AssignableRead
 from plantroom.equipment.schemas import EquipmentReference, Limit, Unit
-from plantroom.inspections.device_time import DeviceAction, DeviceTime
 from plantroom.inspections.models import Frequency, RoundState
-from plantroom.pagination import ProjectPageQuery
 from plantroom.schemas import OMITTED, LongText, Name, Note, Schema
 from plantroom.staff.schemas import StaffReference
 from plantroom.versioning import VersionedUpdate
@@ -23,35 +23,6 @@ MAX_RESULT_PHOTO_COUNT = 20
 ItemId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 AnswerInput = StrictBool | Annotated[Limit, Strict()] | LongText
 Answer = bool | float | str
-
-
-class WorkChange(Schema):
-    """The data of the `round:update` and `workOrder:update` events."""
-
-    id: UUID
-    project_id: UUID
-
-
-class AssignableRead(WorkChange):
-    """Load the model with its project and assignee."""
-
-    project_name: str = Field(validation_alias=AliasPath("project", "name"))
-    time_zone: str = Field(validation_alias=AliasPath("project", "time_zone"))
-    assignee_id: UUID | None
-    assignee: StaffReference | None
-    created_at: datetime
-
-
-class AssignableQuery(ProjectPageQuery):
-    assignee_id: UUID | None = None
-    is_unassigned: bool = False
-    equipment_id: UUID | None = None
-
-
-class Assignment(Schema):
-    assignee_id: UUID | None = Field(
-        description="Null unassigns. A technician can only claim: their own id, when unassigned."
-    )
 
 
 class CheckItemType(StrEnum):

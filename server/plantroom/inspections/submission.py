@@ -5,9 +5,9 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from plantroom.assignments.device_time import clamp_device_time
 from plantroom.errors import FieldError, InvalidInputError
 from plantroom.inspections.answers import build_result, format_result_field
-from plantroom.inspections.device_time import clamp_device_time
 from plantroom.inspections.models import InspectionRound, RoundState
 from plantroom.inspections.project_dates import get_day_start, get_local_date
 from plantroom.inspections.schemas import CheckItem, RoundResult, RoundResultInput, RoundSubmission

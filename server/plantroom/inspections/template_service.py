@@ -8,19 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from sqlalchemy.sql.base import ExecutableOption
 
+from plantroom.assignments.service import lock_assignee, lock_for_assignment, lock_records
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped, match_scope, select_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project, match_scope, select_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment
 from plantroom.equipment.schemas import EquipmentReference
 from plantroom.errors import InvalidInputError
 from plantroom.filters import match_any
-from plantroom.inspections.assignment import (
-    lock_assignee,
-    lock_for_assignment,
-    lock_owning_project,
-    lock_records,
-)
 from plantroom.inspections.models import InspectionRound, InspectionTemplate, RoundStop
 from plantroom.inspections.project_dates import get_local_date
 from plantroom.inspections.round_actions import publish_round_change

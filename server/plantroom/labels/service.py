@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from plantroom.alarms.messages import format_location
 from plantroom.auth.models import User
 from plantroom.auth.principal import Principal
 from plantroom.auth.rate_limits import RateLimit, count_attempt
 from plantroom.auth.scope import get_scoped, select_scoped
+from plantroom.equipment.location import format_location
 from plantroom.equipment.models import Equipment
 from plantroom.errors import InvalidInputError, NotFoundError
 from plantroom.filters import match_any, match_values

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.clock import get_current_time
@@ -14,9 +14,9 @@ from plantroom.config import Settings
 from plantroom.mail.models import OutgoingMail
 from plantroom.mail.smtp import send_mail
 from plantroom.metrics import MAIL_DELIVERIES
+from plantroom.outbox import schedule_retry, select_due_records
 
 DEFAULT_LIFETIME = timedelta(days=7)
-MAX_RETRY_DELAY_SEC = 60
 
 logger = structlog.get_logger()
 
@@ -58,12 +58,7 @@ def enqueue_mail(
 async def deliver_next_mail(session: AsyncSession, now: datetime, *, settings: Settings) -> bool:
     """Send one due mail, new mail before retries. Return whether to continue with the next."""
     await session.execute(delete(OutgoingMail).where(OutgoingMail.expires_at <= now))
-    mail = await session.scalar(
-        select(OutgoingMail)
-        .where(OutgoingMail.next_attempt_at <= now)
-        .order_by(OutgoingMail.attempt_count, OutgoingMail.next_attempt_at)
-        .limit(1)
-    )
+    mail = await session.scalar(select_due_records(OutgoingMail, now).limit(1))
     if mail is None:
         return False
 
@@ -73,9 +68,7 @@ async def deliver_next_mail(session: AsyncSession, now: datetime, *, settings: S
         MAIL_DELIVERIES.labels("failed").inc()
         logger.warning("mail_delivery_failed", mail_id=str(mail.id), error=repr(error))
         if not is_recipient_unknown(error):
-            retry_delay_sec = min(2**mail.attempt_count, MAX_RETRY_DELAY_SEC)
-            mail.attempt_count += 1
-            mail.next_attempt_at = now + timedelta(seconds=retry_delay_sec)
+            schedule_retry(mail, get_current_time())
             return False
     else:
         MAIL_DELIVERIES.labels("sent").inc()

@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from plantroom.assignments.models import AssignableRecord
 from plantroom.database import SoftDeleted
 from plantroom.equipment.models import Equipment
-from plantroom.inspections.models import AssignableRecord
 from plantroom.maintenance_plans.recurrence import IntervalUnit, Recurrence
 from plantroom.versioning import Versioned
 from plantroom.work_orders.models import WorkOrder, WorkOrderPriority

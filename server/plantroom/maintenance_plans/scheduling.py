@@ -7,8 +7,8 @@ from uuid import uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from plantroom.assignments.service import lock_records
 from plantroom.filters import match_any
-from plantroom.inspections.assignment import lock_records
 from plantroom.inspections.project_dates import get_day_end, get_local_date, lock_next_due_project
 from plantroom.maintenance_plans.models import MaintenancePlan
 from plantroom.maintenance_plans.recurrence import find_next_occurrence

@@ -4,22 +4,19 @@ from uuid import UUID
 
 from pydantic import Field
 
+from plantroom.assignments.schemas import AssignableRead
 from plantroom.equipment.schemas import EquipmentReference
-from plantroom.inspections.schemas import AssignableRead, WorkOrderReference
+from plantroom.inspections.schemas import WorkOrderReference
 from plantroom.maintenance_plans.recurrence import IntervalUnit
 from plantroom.pagination import ProjectPageQuery
-from plantroom.schemas import OMITTED, LongText, Schema
+from plantroom.schemas import OMITTED, LocalDate, LongText, Schema
 from plantroom.versioning import VersionedUpdate
 from plantroom.work_orders.models import WorkOrderPriority
 from plantroom.work_orders.schemas import Title
 
 FirstDate = Annotated[
-    date,
-    Field(
-        ge=date(2000, 1, 1),
-        le=date(2100, 12, 31),
-        description="A local date. Dates of the plan that are already past raise no order.",
-    ),
+    LocalDate,
+    Field(description="A local date. Dates of the plan that are already past raise no order."),
 ]
 IntervalCount = Annotated[int, Field(ge=1, le=999)]
 DueAfterDays = Annotated[

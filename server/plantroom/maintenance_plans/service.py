@@ -8,17 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 from sqlalchemy.sql.base import ExecutableOption
 
+from plantroom.assignments.service import lock_assignee, lock_for_assignment, lock_records
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped, select_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project, select_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment
 from plantroom.filters import match_any, match_values
-from plantroom.inspections.assignment import (
-    lock_assignee,
-    lock_for_assignment,
-    lock_owning_project,
-    lock_records,
-)
 from plantroom.inspections.project_dates import get_local_date
 from plantroom.maintenance_plans.models import MaintenancePlan
 from plantroom.maintenance_plans.recurrence import find_next_occurrence

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -6,7 +5,8 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from plantroom.database import Base, Record
+from plantroom.database import Base
+from plantroom.outbox import OutboxRecord
 
 
 class PushToken(Base):
@@ -23,7 +23,7 @@ class PushToken(Base):
     )
 
 
-class RelayPush(Record):
+class RelayPush(OutboxRecord):
     """A push that waits for the relay. The row is deleted once it is accepted or has expired."""
 
     __tablename__ = "relay_outbox"
@@ -32,5 +32,3 @@ class RelayPush(Record):
     user_id: Mapped[UUID]
     project_id: Mapped[UUID]
     message: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(index=True)

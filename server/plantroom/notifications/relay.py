@@ -16,11 +16,11 @@ from plantroom.clock import get_current_time
 from plantroom.notifications.models import PushToken, RelayPush
 from plantroom.notifications.schemas import RelayRequest
 from plantroom.notifications.service import IS_PUSH_RECIPIENT
+from plantroom.outbox import schedule_retry, select_due_records
 from plantroom.staff.models import Staff, StaffProject
 
 BATCH_SIZE = 20
 TIMEOUT_SEC = 10
-MAX_RETRY_DELAY_SEC = 60
 PUSH_LIFETIME = timedelta(hours=1)
 
 logger = structlog.get_logger()
@@ -40,9 +40,7 @@ async def deliver_relay_pushes(session: AsyncSession, now: datetime, *, relay_ur
         if is_accepted:
             await session.delete(push)
         else:
-            retry_delay_sec = min(2**push.attempt_count, MAX_RETRY_DELAY_SEC)
-            push.attempt_count += 1
-            push.next_attempt_at = get_current_time() + timedelta(seconds=retry_delay_sec)
+            schedule_retry(push, get_current_time())
     return any(results)
 
 
@@ -63,9 +61,8 @@ async def load_due_requests(session: AsyncSession, now: datetime) -> dict[RelayP
         PushToken.user_id == RelayPush.user_id
     )
     rows = await session.execute(
-        select(RelayPush, user_tokens.scalar_subquery())
-        .where(RelayPush.next_attempt_at <= now)
-        .order_by(RelayPush.attempt_count, RelayPush.next_attempt_at)
+        select_due_records(RelayPush, now)
+        .add_columns(user_tokens.scalar_subquery())
         .limit(BATCH_SIZE)
     )
     return {

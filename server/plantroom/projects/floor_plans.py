@@ -7,9 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.errors import InvalidInputError
 from plantroom.files.service import validate_image_ids
-from plantroom.projects.floor_plan_models import FloorPlan
-from plantroom.projects.models import Building
-from plantroom.projects.service import has_floor
+from plantroom.projects.floors import has_floor
+from plantroom.projects.models import Building, FloorPlan
 
 
 async def set_floor_plan(

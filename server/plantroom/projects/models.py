@@ -1,8 +1,10 @@
-from sqlalchemy import Index, text
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, attribute_keyed_dict, mapped_column, relationship
 
-from plantroom.database import ProjectRecord, Record, SoftDeleted
-from plantroom.projects.floor_plan_models import FloorPlan
+from plantroom.database import IS_UNDELETED, Base, ProjectRecord, Record, SoftDeleted
+from plantroom.files.models import Image
 from plantroom.versioning import Versioned
 
 DEFAULT_ESCALATION_TIMEOUT_SEC = 900
@@ -22,16 +24,24 @@ class Project(Record, Versioned):
     )
 
 
+class FloorPlan(Base):
+    __tablename__ = "floor_plans"
+
+    building_id: Mapped[UUID] = mapped_column(
+        ForeignKey("buildings.id", ondelete="CASCADE"), primary_key=True
+    )
+    floor: Mapped[int] = mapped_column(primary_key=True)
+    image_id: Mapped[UUID] = mapped_column(ForeignKey("images.id", ondelete="CASCADE"), index=True)
+
+    image: Mapped[Image] = relationship(lazy="raise", innerjoin=True)
+
+
 class Building(ProjectRecord, Versioned, SoftDeleted):
     __tablename__ = "buildings"
     __table_args__ = (
         Index(None, "project_id"),
         Index(
-            "uq_buildings_name",
-            "project_id",
-            "name",
-            unique=True,
-            postgresql_where=text("deleted_at IS NULL"),
+            "uq_buildings_name", "project_id", "name", unique=True, postgresql_where=IS_UNDELETED
         ),
     )
 

@@ -6,13 +6,13 @@ from plantroom.auth.dependencies import Admin, AnyStaff
 from plantroom.auth.scope import get_scoped
 from plantroom.pagination import Page, ProjectPageQuery
 from plantroom.projects import floor_plans, service
-from plantroom.projects.floor_plan_schemas import FloorPlanUpdate
 from plantroom.projects.models import Building, Project
 from plantroom.projects.schemas import (
     BuildingCreate,
     BuildingRead,
     BuildingUpdate,
     Floor,
+    FloorPlanUpdate,
     ProjectCreate,
     ProjectRead,
     ProjectUpdate,

@@ -3,9 +3,8 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, AliasPath, Field
 
-from plantroom.projects.floor_plan_schemas import FloorPlanRead
 from plantroom.projects.models import DEFAULT_ESCALATION_TIMEOUT_SEC
 from plantroom.schemas import OMITTED, Name, Schema
 from plantroom.versioning import VersionedUpdate
@@ -58,6 +57,16 @@ class ProjectRead(ProjectCreate):
     id: UUID
     version: int
     created_at: datetime
+
+
+class FloorPlanUpdate(Schema):
+    image_id: UUID = Field(description="An image of the building's project, from `POST /images`.")
+
+
+class FloorPlanRead(Schema):
+    image_id: UUID
+    width: int = Field(validation_alias=AliasPath("image", "width"))
+    height: int = Field(validation_alias=AliasPath("image", "height"))
 
 
 class BuildingCreate(Schema):

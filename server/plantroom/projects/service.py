@@ -6,12 +6,11 @@ from sqlalchemy.orm import selectinload
 from sqlalchemy.sql.base import ExecutableOption
 
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped, select_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project, select_scoped
 from plantroom.equipment.models import Equipment
 from plantroom.errors import ConflictError, flush_unique
 from plantroom.pagination import ProjectPageQuery, RowPage, SortKey, fetch_page
-from plantroom.projects.floor_plan_models import FloorPlan
-from plantroom.projects.models import Building, Project
+from plantroom.projects.models import Building, FloorPlan, Project
 from plantroom.projects.schemas import BuildingCreate, BuildingUpdate, ProjectCreate, ProjectUpdate
 from plantroom.versioning import apply_update
 
@@ -56,8 +55,7 @@ async def lock_building(
     session: AsyncSession, principal: Principal, *, building_id: UUID
 ) -> Building:
     """Lock a building and its project before a change to the building or its floor plans."""
-    building = await get_scoped(session, principal, Building, building_id)
-    await get_scoped(session, principal, Project, building.project_id, lock=True)
+    await lock_owning_project(session, principal, Building, building_id)
     return await get_scoped(session, principal, Building, building_id, lock=True)
 
 
@@ -106,15 +104,3 @@ async def flush_building(session: AsyncSession, building: Building) -> None:
         "duplicate_name", f"name {building.name!r} is in use in this project", field="name"
     )
     await flush_unique(session, index_name="uq_buildings_name", error=error)
-
-
-def has_floor(building: Building, floor: int) -> bool:
-    return -building.basement_floor_count <= floor <= building.floors
-
-
-def extend_floor_range(building: Building, *, floor: int) -> None:
-    """Make `building`, whose row the caller has locked, include `floor`."""
-    if not has_floor(building, floor):
-        building.floors = max(building.floors, floor)
-        building.basement_floor_count = max(building.basement_floor_count, -floor)
-        building.version += 1

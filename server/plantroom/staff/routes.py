@@ -1,11 +1,10 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import Depends, Path, Query, Request
+from fastapi import Depends, Query, Request
 
 from plantroom.auth.dependencies import Admin, AnyStaff
 from plantroom.pagination import Page
-from plantroom.routing import RequestSession, create_router
+from plantroom.routing import PathUserId, RequestSession, create_router
 from plantroom.staff import service
 from plantroom.staff.schemas import ProfileUpdate, StaffCreate, StaffQuery, StaffRead, StaffUpdate
 from plantroom.workflows import staff_changes
@@ -19,7 +18,6 @@ async def get_server_url(request: Request) -> str:
 
 
 ServerUrl = Annotated[str, Depends(get_server_url)]
-UserId = Annotated[UUID, Path(alias="userId")]
 
 
 @router.get("/me")
@@ -52,13 +50,13 @@ async def invite_staff(
 
 
 @router.get("/staff/{userId}")
-async def get_staff(user_id: UserId, _principal: Admin, session: RequestSession) -> StaffRead:
+async def get_staff(user_id: PathUserId, _principal: Admin, session: RequestSession) -> StaffRead:
     return StaffRead.model_validate(await service.get_staff(session, user_id=user_id))
 
 
 @router.patch("/staff/{userId}")
 async def update_staff(
-    user_id: UserId, body: StaffUpdate, _principal: Admin, session: RequestSession
+    user_id: PathUserId, body: StaffUpdate, _principal: Admin, session: RequestSession
 ) -> StaffRead:
     staff = await staff_changes.update_staff(session, user_id=user_id, update=body)
     return StaffRead.model_validate(staff)
@@ -66,7 +64,7 @@ async def update_staff(
 
 @router.post("/staff/{userId}/invitation")
 async def resend_invitation(
-    user_id: UserId, _principal: Admin, session: RequestSession, server_url: ServerUrl
+    user_id: PathUserId, _principal: Admin, session: RequestSession, server_url: ServerUrl
 ) -> StaffRead:
     staff = await service.get_staff(session, user_id=user_id)
     service.send_invitation(session, staff=staff, server_url=server_url)

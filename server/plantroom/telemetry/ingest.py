@@ -17,6 +17,7 @@ from plantroom.alarms.point_configs import PointConfig
 from plantroom.alarms.thresholds import Sample
 from plantroom.clock import get_current_time
 from plantroom.database import SessionFactory
+from plantroom.database_errors import get_sqlstate
 from plantroom.energy.refresh import queue_meter_readings
 from plantroom.equipment.models import PointKind
 from plantroom.filters import match_any
@@ -152,6 +153,6 @@ async def insert_readings(session: AsyncSession, batch: ReadingBatch) -> None:
         await session.execute(INSERT_READINGS_STATEMENT, parameters)
     except IntegrityError as error:
         # `readings` has no CHECK constraint, so this state means that a row has no partition.
-        if getattr(error.orig, "sqlstate", None) == CheckViolationError.sqlstate:
+        if get_sqlstate(error) == CheckViolationError.sqlstate:
             raise MissingPartitionError(batch.timestamps) from error
         raise

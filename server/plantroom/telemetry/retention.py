@@ -15,6 +15,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.bulk import unnest_rows
+from plantroom.database_errors import get_sqlstate
 from plantroom.energy.consumption import INTERVAL_SPAN, LOOKAHEAD
 from plantroom.energy.models import MeterDay, MeterInterval, MeterMonth, MeterState
 from plantroom.equipment.models import Equipment, Point
@@ -51,7 +52,7 @@ async def compact_readings(session: AsyncSession, now: datetime) -> bool:
                 async with session.begin_nested():
                     return await drop_partition(session, week_start, now)
             except DBAPIError as error:
-                if getattr(error.orig, "sqlstate", None) != LockNotAvailableError.sqlstate:
+                if get_sqlstate(error) != LockNotAvailableError.sqlstate:
                     raise
                 logger.info("compaction_postponed", week_start=str(week_start))
                 break

@@ -10,15 +10,15 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.actions import lock_alarms, resolve_alarms
+from plantroom.assignments.device_time import DeviceAction
+from plantroom.assignments.schemas import WorkChange
+from plantroom.assignments.service import authorize_assignee_change, lock_for_assignment
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
 from plantroom.clock import get_current_time
 from plantroom.errors import ForbiddenError, InvalidInputError
 from plantroom.files.models import Image
 from plantroom.files.service import validate_image_ids
-from plantroom.inspections.assignment import authorize_assignee_change, lock_for_assignment
-from plantroom.inspections.device_time import DeviceAction
-from plantroom.inspections.schemas import WorkChange
 from plantroom.realtime.events import publish_project_event
 from plantroom.versioning import apply_update
 from plantroom.work_orders.lifecycle import Transition, apply_transition, require_unfinished

@@ -9,14 +9,14 @@ from sqlalchemy.orm import selectinload
 from plantroom.alarms.actions import lock_alarms
 from plantroom.alarms.models import Alarm
 from plantroom.alarms.recording import publish_alarm_change
+from plantroom.assignments.device_time import clamp_device_time
+from plantroom.assignments.service import lock_assignee, lock_records
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment
 from plantroom.errors import ConflictError, InvalidInputError, flush_unique
 from plantroom.inspections.answers import parse_answer
-from plantroom.inspections.assignment import lock_assignee, lock_records
-from plantroom.inspections.device_time import clamp_device_time
 from plantroom.inspections.models import InspectionRound
 from plantroom.inspections.round_actions import publish_round_change
 from plantroom.inspections.schemas import RoundResult

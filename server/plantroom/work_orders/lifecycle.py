@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from plantroom.assignments.device_time import clamp_device_time
 from plantroom.errors import ConflictError
-from plantroom.inspections.device_time import clamp_device_time
 from plantroom.work_orders.models import WorkOrder, WorkOrderEvent
 from plantroom.work_orders.models import WorkOrderEventKind as EventKind
 from plantroom.work_orders.models import WorkOrderState as State

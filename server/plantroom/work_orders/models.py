@@ -8,9 +8,10 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plantroom.alarms.models import Alarm
+from plantroom.assignments.models import AssignableRecord
 from plantroom.database import Base
 from plantroom.equipment.models import Equipment
-from plantroom.inspections.models import AssignableRecord, InspectionRound
+from plantroom.inspections.models import InspectionRound
 from plantroom.staff.models import Staff
 from plantroom.versioning import Versioned
 

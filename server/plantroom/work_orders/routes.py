@@ -3,11 +3,10 @@ from uuid import UUID
 
 from fastapi import Path, Query
 
+from plantroom.assignments.device_time import DeviceAction
 from plantroom.auth.dependencies import Admin, AnyStaff, Manager
-from plantroom.inspections.device_time import DeviceAction
 from plantroom.pagination import Page, PageQuery, ProjectPageQuery
-from plantroom.routing import PathId, RequestSession, create_router
-from plantroom.staff.routes import UserId
+from plantroom.routing import PathId, PathUserId, ProjectFilter, RequestSession, create_router
 from plantroom.staff.schemas import StaffUpdate
 from plantroom.work_orders import actions, creation, my_work, queries, workload
 from plantroom.work_orders.schemas import (
@@ -160,9 +159,7 @@ async def get_my_work(principal: AnyStaff, session: RequestSession) -> MyWork:
 
 @router.get("/work-summary")
 async def get_work_summary(
-    principal: AnyStaff,
-    session: RequestSession,
-    project_id: Annotated[UUID | None, Query(alias="projectId")] = None,
+    principal: AnyStaff, session: RequestSession, project_id: ProjectFilter = None
 ) -> WorkSummary:
     return await workload.get_work_summary(session, principal, project_id=project_id)
 
@@ -188,7 +185,7 @@ async def list_assignees(
 
 @router.post("/staff/{userId}/unassignment-preview")
 async def preview_unassignment(
-    user_id: UserId, body: StaffUpdate, _principal: Admin, session: RequestSession
+    user_id: PathUserId, body: StaffUpdate, _principal: Admin, session: RequestSession
 ) -> AssignmentCounts:
     """Count what `PATCH /staff/{userId}` with this body would unassign. Nothing changes."""
     return await staff_changes.count_lost_assignments(session, user_id=user_id, update=body)

@@ -6,14 +6,12 @@ from pydantic import AliasPath, Field, model_validator
 
 from plantroom.alarms.models import AlarmState
 from plantroom.alarms.transitions import AlarmCode, Severity
+from plantroom.assignments.device_time import DeviceAction
+from plantroom.assignments.schemas import AssignableQuery, AssignableRead, Assignment
 from plantroom.equipment.schemas import EquipmentReference
-from plantroom.inspections.device_time import DeviceAction
 from plantroom.inspections.schemas import (
     Answer,
     AnswerInput,
-    AssignableQuery,
-    AssignableRead,
-    Assignment,
     CheckItem,
     ItemId,
     RoundDetail,

@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from plantroom.assignments.service import match_assignable_staff
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped, match_scope
 from plantroom.clock import get_current_time
 from plantroom.filters import match_any
-from plantroom.inspections.assignment import match_assignable_staff
 from plantroom.inspections.models import InspectionRound, RoundState
 from plantroom.inspections.project_dates import build_today_column
 from plantroom.inspections.round_queries import IS_PENDING_ROUND, match_todays_rounds

@@ -10,7 +10,7 @@ from plantroom.alarms.actions import resolve_alarms
 from plantroom.alarms.equipment_status import refresh_equipment_status
 from plantroom.alarms.models import Alarm, PointBreach
 from plantroom.auth.principal import Principal
-from plantroom.auth.scope import get_scoped
+from plantroom.auth.scope import get_scoped, lock_owning_project
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment, Point
 from plantroom.equipment.point_service import lock_point
@@ -43,8 +43,8 @@ async def delete_project(
 async def delete_building(
     session: AsyncSession, principal: Principal, *, building_id: UUID
 ) -> None:
+    await lock_owning_project(session, principal, Building, building_id)
     building = await get_scoped(session, principal, Building, building_id)
-    await get_scoped(session, principal, Project, building.project_id, lock=True)
     await delete_matching_equipment(session, Equipment.building_id == building_id)
     building.deleted_at = get_current_time()
 
@@ -52,8 +52,7 @@ async def delete_building(
 async def delete_equipment(
     session: AsyncSession, principal: Principal, *, equipment_id: UUID
 ) -> None:
-    equipment = await get_scoped(session, principal, Equipment, equipment_id)
-    await get_scoped(session, principal, Project, equipment.project_id, lock=True)
+    await lock_owning_project(session, principal, Equipment, equipment_id)
     await delete_matching_equipment(session, Equipment.id == equipment_id)
 
 

@@ -7,8 +7,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from plantroom.inspections.assignment import AssignableT, lock_records
-from plantroom.inspections.models import AssignableRecord, InspectionRound, InspectionTemplate
+from plantroom.assignments.models import AssignableRecord
+from plantroom.assignments.service import AssignableT, lock_records
+from plantroom.inspections.models import InspectionRound, InspectionTemplate
 from plantroom.inspections.round_actions import change_round_assignee
 from plantroom.inspections.round_queries import IS_PENDING_ROUND
 from plantroom.maintenance_plans.models import MaintenancePlan

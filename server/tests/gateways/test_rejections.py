@@ -42,3 +42,11 @@ async def test_unknown_key_is_not_listed_once_it_exists(admin, gateway, equipmen
 async def test_invalid_value_of_an_existing_point_is_listed(admin, gateway, equipment):
     await gateway.send_value("high")
     assert await list_rejections(admin, gateway) == [("invalid_value", equipment["id"])]
+
+
+async def test_reading_count_exceeds_32_bits(admin, gateway, execute_sql):
+    await gateway.send_value(1)
+    await execute_sql("UPDATE gateway_rejections SET reading_count = :count", count=2**31 - 1)
+    await gateway.send_value(1)
+    [rejection] = (await admin.get_json(f"/gateways/{gateway.gateway_id}"))["rejections"]
+    assert rejection["readingCount"] == 2**31

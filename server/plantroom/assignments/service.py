@@ -1,4 +1,4 @@
-"""Assignment rules, shared by rounds, templates, work orders and maintenance plans."""
+"""Who may assign work to whom, and the locks that an assignment takes."""
 
 from collections.abc import Sequence
 from typing import TypeVar
@@ -7,12 +7,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from plantroom.assignments.models import AssignableRecord
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
-from plantroom.database import ProjectRecord
 from plantroom.errors import ConflictError, ForbiddenError, InvalidInputError
-from plantroom.inspections.models import AssignableRecord
-from plantroom.projects.models import Project
 from plantroom.staff.models import Role, Staff, StaffProject
 
 AssignableT = TypeVar("AssignableT", bound=AssignableRecord)
@@ -69,13 +67,6 @@ def authorize_assignee_change(
         raise ForbiddenError("forbidden", "role must be manager or admin to clear assigneeId")
     if record.assignee_id is not None:
         raise ConflictError(conflict_code, f"assigneeId is already {record.assignee_id}")
-
-
-async def lock_owning_project(
-    session: AsyncSession, principal: Principal, model: type[ProjectRecord], record_id: UUID
-) -> Project:
-    record = await get_scoped(session, principal, model, record_id)
-    return await get_scoped(session, principal, Project, record.project_id, lock=True)
 
 
 async def lock_records(

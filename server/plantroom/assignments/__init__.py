@@ -1,0 +1,1 @@
+"""What rounds, work orders, templates and plans share: an assignee, and device time."""
