@@ -13,7 +13,6 @@ from asyncpg import PostgresError
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 
-from plantroom.app import create_api
 from plantroom.auth.schemas import PasswordUpdate
 from plantroom.auth.service import set_password
 from plantroom.config import DatabaseSettings, Settings, SettingsError, load_settings
@@ -110,6 +109,9 @@ def export_openapi(
     output: Annotated[Path | None, typer.Option(help="Defaults to standard output.")] = None,
 ) -> None:
     """Write the OpenAPI description of the HTTP API."""
+    # Imported here, because building the routes would delay the start of every command.
+    from plantroom.app import create_api
+
     description = json.dumps(create_api().openapi(), indent=2) + "\n"
     if output:
         output.write_text(description)

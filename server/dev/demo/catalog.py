@@ -29,15 +29,15 @@ class EquipmentKind:
     points: tuple[PointSpec, ...]
 
 
-def limit_above(warning: float, alarm: float, hysteresis: float = 0) -> Thresholds:
+def define_high_limits(warning: float, alarm: float, hysteresis: float = 0) -> Thresholds:
     return Thresholds(warn_high=warning, alarm_high=alarm, hysteresis=hysteresis)
 
 
-def limit_below(warning: float, alarm: float, hysteresis: float = 0) -> Thresholds:
+def define_low_limits(warning: float, alarm: float, hysteresis: float = 0) -> Thresholds:
     return Thresholds(warn_low=warning, alarm_low=alarm, hysteresis=hysteresis)
 
 
-def limit_range(
+def define_limits(
     alarm_low: float, warn_low: float, warn_high: float, alarm_high: float
 ) -> Thresholds:
     return Thresholds(
@@ -81,8 +81,8 @@ FAULT = PointSpec(
     Thresholds(alarm_high=0, delay_sec=0),
     PointKind.BINARY,
 )
-ROOM_TEMPERATURE = define_point("room_temp", "°C", (21, 25, 0.3), limit_above(32, 38, 1))
-VOLTAGE = define_point("voltage", "V", (404, 395, 1.5), limit_range(360, 375, 420, 435))
+ROOM_TEMPERATURE = define_point("room_temp", "°C", (21, 25, 0.3), define_high_limits(32, 38, 1))
+VOLTAGE = define_point("voltage", "V", (404, 395, 1.5), define_limits(360, 375, 420, 435))
 PUMP_ROOM = choose_text("Pump room", "水泵房")
 ROOF = choose_text("Roof", "屋面")
 
@@ -92,9 +92,9 @@ CHILLER = EquipmentKind(
     SystemType.HVAC,
     choose_text("Chiller room", "制冷机房"),
     (
-        define_point("leaving_temp", "°C", (6.8, 7.4, 0.25), limit_range(3, 4.5, 10, 12)),
-        define_point("current", "A", (120, 235, 6), limit_above(280, 320, 5)),
-        define_point("oil_pressure", "kPa", (305, 322, 4), limit_range(200, 240, 400, 440)),
+        define_point("leaving_temp", "°C", (6.8, 7.4, 0.25), define_limits(3, 4.5, 10, 12)),
+        define_point("current", "A", (120, 235, 6), define_high_limits(280, 320, 5)),
+        define_point("oil_pressure", "kPa", (305, 322, 4), define_limits(200, 240, 400, 440)),
     ),
 )
 CHILLED_WATER_PUMP = EquipmentKind(
@@ -103,8 +103,8 @@ CHILLED_WATER_PUMP = EquipmentKind(
     SystemType.HVAC,
     PUMP_ROOM,
     (
-        define_point("flow", "m³/h", (74, 80, 1.8), limit_below(55, 40, 2)),
-        define_point("vibration", "mm/s", (2.1, 2.8, 0.2), limit_above(4.5, 7.1, 0.2)),
+        define_point("flow", "m³/h", (74, 80, 1.8), define_low_limits(55, 40, 2)),
+        define_point("vibration", "mm/s", (2.1, 2.8, 0.2), define_high_limits(4.5, 7.1, 0.2)),
     ),
 )
 COOLING_TOWER = EquipmentKind(
@@ -113,7 +113,7 @@ COOLING_TOWER = EquipmentKind(
     SystemType.HVAC,
     ROOF,
     (
-        define_point("leaving_temp", "°C", (24, 29.5, 0.4), limit_above(33, 36, 0.5)),
+        define_point("leaving_temp", "°C", (24, 29.5, 0.4), define_high_limits(33, 36, 0.5)),
         FAULT,
     ),
 )
@@ -123,9 +123,9 @@ AIR_HANDLER = EquipmentKind(
     SystemType.HVAC,
     choose_text("Plant room", "空调机房"),
     (
-        define_point("supply_temp", "°C", (17, 14.5, 0.3), limit_above(20, 23, 0.5)),
-        define_point("filter_pressure", "Pa", (118, 126, 2), limit_above(200, 250, 5)),
-        define_point("co2", "ppm", (450, 780, 18), limit_above(1000, 1500, 50)),
+        define_point("supply_temp", "°C", (17, 14.5, 0.3), define_high_limits(20, 23, 0.5)),
+        define_point("filter_pressure", "Pa", (118, 126, 2), define_high_limits(200, 250, 5)),
+        define_point("co2", "ppm", (450, 780, 18), define_high_limits(1000, 1500, 50)),
     ),
 )
 TRANSFORMER = EquipmentKind(
@@ -134,8 +134,8 @@ TRANSFORMER = EquipmentKind(
     SystemType.POWER,
     choose_text("Switch room", "配电室"),
     (
-        define_point("winding_temp", "°C", (52, 74, 1), limit_above(95, 120, 3)),
-        define_point("load", "%", (24, 66, 2), limit_above(85, 100, 2)),
+        define_point("winding_temp", "°C", (52, 74, 1), define_high_limits(95, 120, 3)),
+        define_point("load", "%", (24, 66, 2), define_high_limits(85, 100, 2)),
         VOLTAGE,
     ),
 )
@@ -144,7 +144,7 @@ WATER_TANK = EquipmentKind(
     choose_text("Roof tank {}", "{}号屋顶水箱"),
     SystemType.WATER,
     ROOF,
-    (define_point("level", "%", (84, 62, 2), limit_range(15, 35, 94, 98)),),
+    (define_point("level", "%", (84, 62, 2), define_limits(15, 35, 94, 98)),),
 )
 BOOSTER_PUMP = EquipmentKind(
     "BP",
@@ -152,7 +152,7 @@ BOOSTER_PUMP = EquipmentKind(
     SystemType.WATER,
     PUMP_ROOM,
     (
-        define_point("pressure", "kPa", (625, 590, 7), limit_range(400, 480, 720, 800)),
+        define_point("pressure", "kPa", (625, 590, 7), define_limits(400, 480, 720, 800)),
         FAULT,
     ),
 )
@@ -169,7 +169,7 @@ FIRE_PUMP = EquipmentKind(
     SystemType.FIRE,
     choose_text("Fire pump room", "消防泵房"),
     (
-        define_point("pressure", "kPa", (905, 900, 5), limit_below(750, 600, 20)),
+        define_point("pressure", "kPa", (905, 900, 5), define_low_limits(750, 600, 20)),
         FAULT,
     ),
 )
@@ -185,7 +185,7 @@ LIGHTING_PANEL = EquipmentKind(
     choose_text("Lighting panel {}", "照明配电箱 {}"),
     SystemType.LIGHTING,
     choose_text("Riser", "强电井"),
-    (define_point("load", "%", (8, 58, 1.5), limit_above(85, 100, 2)),),
+    (define_point("load", "%", (8, 58, 1.5), define_high_limits(85, 100, 2)),),
 )
 ACCESS_CONTROLLER = EquipmentKind(
     "AC",

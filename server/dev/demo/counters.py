@@ -3,7 +3,6 @@
 import math
 import zlib
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 import numpy as np
 from dateutil.relativedelta import relativedelta
@@ -12,12 +11,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo import catalog
 from dev.demo.faults import DAY_SEC, HOUR_SEC, RESET_DAY_OF_MONTH, RESET_METER
 from dev.demo.signals import UTC_OFFSET_SEC, Series, compute_occupancy
-from dev.demo.sites import BAY, CITY_WALL, EAST_LAKE, JINJIANG, NORTH_GATE, RIVERSIDE, EquipmentSpec
+from dev.demo.sites import (
+    BAY,
+    CITY_WALL,
+    EAST_LAKE,
+    JINJIANG,
+    NORTH_GATE,
+    RIVERSIDE,
+    ZONE,
+    EquipmentSpec,
+)
 from dev.demo.staff import ADMIN
 from plantroom.auth.models import User
 
 HISTORY_MONTH_COUNT = 25
-ZONE = ZoneInfo("Asia/Shanghai")
 INITIAL_COUNTER_VALUE = 10_000
 YEAR_SEC = 365.25 * DAY_SEC
 HOTTEST_TIME_SEC = 205 * DAY_SEC
@@ -38,8 +45,8 @@ async def load_creation_time(session: AsyncSession) -> datetime:
     return (await session.get_one(User, ADMIN.id)).created_at
 
 
-def get_month_start(moment: datetime, *, months_ago: int) -> datetime:
-    local_time = moment.astimezone(ZONE)
+def get_month_start(instant: datetime, *, months_ago: int) -> datetime:
+    local_time = instant.astimezone(ZONE)
     month_start: datetime = datetime(
         local_time.year, local_time.month, 1, tzinfo=ZONE
     ) - relativedelta(months=months_ago)

@@ -4,12 +4,14 @@ from collections import Counter
 from dataclasses import dataclass
 from functools import cache
 from uuid import NAMESPACE_URL, UUID, uuid5
+from zoneinfo import ZoneInfo
 
 from dev.demo import catalog
 from dev.demo.catalog import EquipmentKind
 from dev.demo.language import choose_text
 
 BASEMENT_FLOOR_COUNT = 2
+ZONE = ZoneInfo("Asia/Shanghai")
 
 
 def derive_id(*parts: str) -> UUID:

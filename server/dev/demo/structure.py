@@ -7,6 +7,7 @@ from dev.demo.language import choose_text
 from dev.demo.sites import (
     BASEMENT_FLOOR_COUNT,
     SITES,
+    ZONE,
     EquipmentSpec,
     Site,
     derive_id,
@@ -52,7 +53,7 @@ def build_project(site: Site) -> Project:
         lat=site.lat,
         lng=site.lng,
         floor_area=site.floor_area,
-        time_zone="Asia/Shanghai",
+        time_zone=ZONE.key,
     )
 
 

@@ -9,7 +9,6 @@ from dev.demo.language import choose_text
 from dev.demo.staff import ELECTRICIAN, PLUMBER, TECHNICIAN, StaffSpec
 from plantroom.maintenance_plans.recurrence import IntervalUnit
 
-TIME_ZONE = "Asia/Shanghai"
 # Covers all of the previous calendar month on any day.
 HISTORY_SPAN = timedelta(days=62)
 

@@ -6,21 +6,13 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.sites import RIVERSIDE, SITES, EquipmentSpec, Site, derive_id, list_equipment
+from dev.demo.sites import RIVERSIDE, SITES, ZONE, EquipmentSpec, Site, derive_id, list_equipment
 from dev.demo.staff import PLUMBER
-from dev.demo.work_catalog import (
-    CHECKED_NOTE,
-    HISTORY_SPAN,
-    PLANS,
-    REPAIRS,
-    TIME_ZONE,
-    PlanSpec,
-    RepairSpec,
-)
+from dev.demo.work_catalog import CHECKED_NOTE, HISTORY_SPAN, PLANS, REPAIRS, PlanSpec, RepairSpec
 from plantroom.alarms import lifecycle as alarm_lifecycle
 from plantroom.alarms.models import Alarm
 from plantroom.alarms.transitions import AlarmCode, AlarmSource, Breach, Recovery, Severity
-from plantroom.inspections.project_dates import get_day_start, get_local_date
+from plantroom.local_time import get_day_start, get_local_day
 from plantroom.maintenance_plans.models import MaintenancePlan
 from plantroom.maintenance_plans.recurrence import find_next_occurrence
 from plantroom.maintenance_plans.scheduling import build_planned_order
@@ -47,8 +39,8 @@ async def seed_finished_orders(session: AsyncSession, now: datetime) -> None:
         fault_count = RIVERSIDE_FAULT_COUNT if site is RIVERSIDE else OTHER_SITE_FAULT_COUNT
         # At most one fault a day, so that the alarms of a point never overlap.
         for age_days in random.sample(range(1, HISTORY_SPAN.days + 1), fault_count):
-            day = get_local_date(now, TIME_ZONE) - timedelta(days=age_days)
-            started_at = get_day_start(day, TIME_ZONE) + timedelta(hours=random.uniform(7, 16))
+            day = get_local_day(now, ZONE) - timedelta(days=age_days)
+            started_at = get_day_start(day, ZONE) + timedelta(hours=random.uniform(7, 16))
             if work_order := add_fault(session, site, started_at, random):
                 work_orders.append(work_order)
     await session.flush()
@@ -66,7 +58,7 @@ def add_plan(
     session: AsyncSession, spec: PlanSpec, random: Random, now: datetime
 ) -> list[WorkOrder]:
     """Add a plan, and return the finished orders of its past dates."""
-    today = get_local_date(now, TIME_ZONE)
+    today = get_local_day(now, ZONE)
     first_date = today - timedelta(days=spec.age_days)
     plan = MaintenancePlan(
         id=uuid4(),
@@ -85,8 +77,8 @@ def add_plan(
     session.add(plan)
     work_orders = []
     while plan.next_date < today:
-        raised_at = get_day_start(plan.next_date, TIME_ZONE)
-        work_order = build_planned_order(plan, time_zone=TIME_ZONE, now=raised_at)
+        raised_at = get_day_start(plan.next_date, ZONE)
+        work_order = build_planned_order(plan, zone=ZONE, now=raised_at)
         started_at = raised_at + timedelta(hours=random.uniform(9, 14))
         perform_order(work_order, spec.note, started_at, timedelta(minutes=random.uniform(25, 90)))
         work_orders.append(work_order)

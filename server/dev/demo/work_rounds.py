@@ -7,15 +7,14 @@ from random import Random
 from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.sites import RIVERSIDE, Site, derive_id
+from dev.demo.sites import RIVERSIDE, ZONE, Site, derive_id
 from dev.demo.staff import TECHNICIAN
-from dev.demo.work_catalog import HISTORY_SPAN, TIME_ZONE
+from dev.demo.work_catalog import HISTORY_SPAN
 from dev.demo.work_templates import REMARK_TEXTS, TEMPLATES, TemplateSpec
 from plantroom.config import Settings
 from plantroom.files.service import store_image
 from plantroom.inspections.models import InspectionRound, InspectionTemplate
 from plantroom.inspections.periods import list_periods
-from plantroom.inspections.project_dates import get_day_start, get_local_date
 from plantroom.inspections.scheduling import build_round, mark_overdue_rounds
 from plantroom.inspections.schemas import (
     Answer,
@@ -26,6 +25,7 @@ from plantroom.inspections.schemas import (
     StopScan,
 )
 from plantroom.inspections.submission import build_results, record_submission
+from plantroom.local_time import get_day_start, get_local_day
 
 PANEL_IMAGE_ID = derive_id("images", "control-panel")
 FLAG_PROBABILITY = 0.012
@@ -56,7 +56,7 @@ async def seed_rounds(session: AsyncSession, settings: Settings, now: datetime) 
 def build_template(
     spec: TemplateSpec, site: Site, now: datetime
 ) -> tuple[InspectionTemplate, list[InspectionRound]]:
-    today = get_local_date(now, TIME_ZONE)
+    today = get_local_day(now, ZONE)
     periods = list_periods(spec.frequency, first_date=today - HISTORY_SPAN, today=today)
     template = InspectionTemplate(
         id=derive_id(site.key, "templates", spec.name),
@@ -76,7 +76,7 @@ def perform_round(
 ) -> None:
     is_late = random.random() < LATE_PROBABILITY
     day = inspection_round.due_date + timedelta(days=1) if is_late else inspection_round.start_date
-    submitted_at = min(get_day_start(day, TIME_ZONE) + timedelta(hours=random.uniform(8, 11)), now)
+    submitted_at = min(get_day_start(day, ZONE) + timedelta(hours=random.uniform(8, 11)), now)
     submission = RoundSubmission(
         results=[
             RoundResultInput(
@@ -93,7 +93,7 @@ def perform_round(
         ],
     )
     inspection_round.started_at = max(
-        submission.scans[-1].scanned_at, get_day_start(inspection_round.start_date, TIME_ZONE)
+        submission.scans[-1].scanned_at, get_day_start(inspection_round.start_date, ZONE)
     )
     results = build_results({item.id: item for item in spec.items}, submission.results)
     record_submission(
@@ -101,7 +101,7 @@ def perform_round(
         submission,
         results,
         actor_id=spec.performer.id,
-        time_zone=TIME_ZONE,
+        zone=ZONE,
         now=submitted_at,
     )
 

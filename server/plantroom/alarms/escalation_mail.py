@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from zoneinfo import ZoneInfo
 
 from plantroom.alarms.messages import format_fault
 from plantroom.alarms.models import Alarm
@@ -85,5 +84,5 @@ def render_alarm(alarm: Alarm, language: Language) -> str:
         code=alarm.equipment.code,
         fault=format_fault(alarm, language),
         location=format_location(alarm.equipment, language),
-        started_at=alarm.last_breach_started_at.astimezone(ZoneInfo(alarm.project.time_zone)),
+        started_at=alarm.last_breach_started_at.astimezone(alarm.project.zone),
     )

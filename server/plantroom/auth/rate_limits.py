@@ -44,7 +44,7 @@ async def count_attempt(session: AsyncSession, *limits: RateLimit) -> None:
             raise RateLimitError(math.ceil((expires_at - now).total_seconds()))
 
 
-async def refund_attempt(session: AsyncSession, *limits: RateLimit) -> None:
+async def revert_attempt(session: AsyncSession, *limits: RateLimit) -> None:
     """Undo `count_attempt`, for limits that apply to failed attempts only."""
     for limit in limits:
         await session.execute(

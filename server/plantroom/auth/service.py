@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from plantroom.auth.codes import consume_code, send_code
 from plantroom.auth.models import AuthSession, RateLimitWindow, SignInCode, User
 from plantroom.auth.passwords import hash_password, verify_password
-from plantroom.auth.rate_limits import RateLimit, count_attempt, refund_attempt
+from plantroom.auth.rate_limits import RateLimit, count_attempt, revert_attempt
 from plantroom.auth.schemas import CodeSignIn, PasswordSignIn
 from plantroom.auth.tokens import issue_token, revoke_user_tokens
 from plantroom.clock import get_current_time
@@ -60,7 +60,7 @@ async def sign_in_with_password(
     verified_hash = user.password_hash if user else None
     if not await verify_password(credentials.password, verified_hash):
         raise InvalidCredentialsError
-    await refund_attempt(session, *limits)
+    await revert_attempt(session, *limits)
     user = await find_user(session, email=credentials.email, lock=True)
     # The password can have changed while bcrypt ran.
     if user is None or user.password_hash != verified_hash:
@@ -93,7 +93,7 @@ async def sign_in_with_code(
         )
     if not is_valid:
         raise UnauthorizedError("invalid_code", "code is incorrect, used or expired")
-    await refund_attempt(session, *limits)
+    await revert_attempt(session, *limits)
     user = await find_user(session, email=credentials.email, lock=True)
     return await complete_sign_in(session, user=user, secret=secret)
 

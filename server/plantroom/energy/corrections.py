@@ -15,13 +15,13 @@ from plantroom.auth.scope import get_scoped, match_scope, select_scoped
 from plantroom.clock import get_current_time
 from plantroom.energy.meters import convert_multiplier
 from plantroom.energy.models import EnergyCorrection, MeterInterval, MeterState
-from plantroom.energy.periods import DAY, get_day_start, get_local_day
 from plantroom.energy.refresh import apply_pending_readings
 from plantroom.energy.schemas import EnergyCorrectionCreate, EnergyCorrectionQuery
 from plantroom.energy.totals import load_calendars, store_totals
 from plantroom.equipment.models import Point, PointKind
 from plantroom.errors import ConflictError, InvalidInputError, NotFoundError
 from plantroom.filters import match_values
+from plantroom.local_time import DAY, get_day_start, get_local_day
 from plantroom.pagination import RowPage, SortKey, fetch_page
 from plantroom.projects.models import Project
 

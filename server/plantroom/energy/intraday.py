@@ -30,17 +30,11 @@ from plantroom.energy.arithmetic import allocate_total
 from plantroom.energy.flags import FLAG_BITS, EnergyFlag
 from plantroom.energy.meters import Meter
 from plantroom.energy.models import MeterDay, MeterInterval
-from plantroom.energy.periods import (
-    DAY,
-    DayCutoff,
-    Period,
-    get_day_start,
-    get_local_day,
-    list_hour_starts,
-)
+from plantroom.energy.periods import DayCutoff, Period, list_hour_starts
 from plantroom.energy.queries import Portion
 from plantroom.energy.totals import build_interval_flags, match_intervals
 from plantroom.filters import match_any
+from plantroom.local_time import DAY, get_day_start, get_local_day
 
 
 async def load_hourly_portions(

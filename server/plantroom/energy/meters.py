@@ -6,17 +6,16 @@ from dataclasses import dataclass, replace
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.energy.models import MeterState
-from plantroom.energy.periods import DAY, get_local_day
 from plantroom.equipment.hierarchy import find_ancestors
 from plantroom.equipment.models import EnergyType, Equipment, Point, PointKind
 from plantroom.errors import NotFoundError
 from plantroom.filters import match_any
+from plantroom.local_time import DAY, get_local_day
 from plantroom.projects.models import Project
 
 # Bounds the ratio of two totals to what a JSON number can hold.
@@ -41,7 +40,7 @@ async def load_meters(
     session: AsyncSession, projects: Collection[Project], energy_type: EnergyType
 ) -> list[Meter]:
     """Return the meters of `projects`, including deleted ones, whose past still counts."""
-    zones = {project.id: ZoneInfo(project.time_zone) for project in projects}
+    zones = {project.id: project.zone for project in projects}
     result = await session.execute(
         select(
             Point.id,

@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 
-DAY = timedelta(days=1)
+from plantroom.local_time import DAY, get_day_start, get_local_day
 
 
 class BucketInterval(StrEnum):
@@ -56,31 +56,18 @@ class DayCutoff(NamedTuple):
     ends_at: datetime
 
 
-def get_day_start(day: date, zone: ZoneInfo) -> datetime:
-    return get_time_of_day(day, 0, zone)
-
-
-def get_time_of_day(day: date, minute: int, zone: ZoneInfo) -> datetime:
-    """Return the time at which local clocks show `minute` minutes past the midnight of `day`."""
-    return (datetime.combine(day, time(), zone) + timedelta(minutes=minute)).astimezone(UTC)
-
-
-def get_local_day(moment: datetime, zone: ZoneInfo) -> date:
-    return moment.astimezone(zone).date()
-
-
-def get_local_period(first_moment: datetime, last_moment: datetime, zone: ZoneInfo) -> Period:
-    return Period(get_local_day(first_moment, zone), get_local_day(last_moment, zone))
+def get_local_period(first_instant: datetime, last_instant: datetime, zone: ZoneInfo) -> Period:
+    return Period(get_local_day(first_instant, zone), get_local_day(last_instant, zone))
 
 
 def list_hour_starts(period: Period, zone: ZoneInfo) -> list[datetime]:
     starts = []
-    moment = get_day_start(period.first_day, zone)
+    instant = get_day_start(period.first_day, zone)
     ends_at = get_day_start(period.last_day + DAY, zone)
-    while moment < ends_at:
-        starts.append(moment)
+    while instant < ends_at:
+        starts.append(instant)
         # A daylight-saving change of 30 minutes leaves a short hour.
-        moment += timedelta(minutes=60 - moment.astimezone(zone).minute)
+        instant += timedelta(minutes=60 - instant.astimezone(zone).minute)
     return starts
 
 
@@ -128,10 +115,10 @@ def get_comparison_cutoff(period: Period, zone: ZoneInfo, now: datetime) -> DayC
     """Return the time in the previous period that matches `now`, which is in `period`."""
     local_now = now.astimezone(zone)
     length = get_period_length(period)
-    moment: datetime = local_now - length
-    if moment + length != local_now:  # The earlier month is too short to have today's date.
-        moment = datetime.combine(moment.date() + DAY, time(), zone)
-    day = moment.date()
+    instant: datetime = local_now - length
+    if instant + length != local_now:  # The earlier month is too short to have today's date.
+        instant = datetime.combine(instant.date() + DAY, time(), zone)
+    day = instant.date()
     return DayCutoff(
-        day, get_day_start(day, zone), moment.astimezone(UTC), get_day_start(day + DAY, zone)
+        day, get_day_start(day, zone), instant.astimezone(UTC), get_day_start(day + DAY, zone)
     )

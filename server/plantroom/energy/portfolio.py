@@ -3,7 +3,6 @@
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -58,7 +57,7 @@ async def get_energy_today(
     now = get_current_time()
     periods, cutoffs = {}, {}
     for project in projects:
-        zone = ZoneInfo(project.time_zone)
+        zone = project.zone
         periods[project.id] = get_local_period(now, now, zone)
         cutoffs[project.id] = get_comparison_cutoff(periods[project.id], zone, now)
 

@@ -10,7 +10,8 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.energy.meters import Meter
-from plantroom.energy.periods import Period, get_day_start, split_period
+from plantroom.energy.periods import Period, split_period
+from plantroom.local_time import get_day_start
 
 TOTALS_SQL = """
     SELECT series_id, starts_on, flag_bits,

@@ -12,12 +12,12 @@ from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped, select_scoped
 from plantroom.energy.arithmetic import sum_known
 from plantroom.energy.models import EnergyRate, RateKind
-from plantroom.energy.periods import get_day_start
 from plantroom.energy.queries import Portion
 from plantroom.energy.schemas import EnergyRateCreate, EnergyRateQuery, RatedTotal
 from plantroom.equipment.models import EnergyType
 from plantroom.errors import ConflictError, InvalidInputError, flush_unique
 from plantroom.filters import match_values
+from plantroom.local_time import get_day_start
 from plantroom.pagination import RowPage, SortKey, fetch_page
 from plantroom.projects.models import Project
 

@@ -24,12 +24,9 @@ from plantroom.energy.intraday import load_hourly_portions, load_partial_days
 from plantroom.energy.meters import Meter, isolate_meter, load_meters
 from plantroom.energy.models import RateKind
 from plantroom.energy.periods import (
-    DAY,
     BucketInterval,
     Period,
     get_comparison_cutoff,
-    get_day_start,
-    get_local_day,
     get_previous_period,
     list_bucket_starts,
 )
@@ -47,6 +44,7 @@ from plantroom.energy.schemas import (
 )
 from plantroom.equipment.models import EnergyType
 from plantroom.errors import InvalidInputError
+from plantroom.local_time import DAY, get_day_start, get_local_day
 from plantroom.projects.models import Project
 
 MAX_DAY_COUNTS = {BucketInterval.HOUR: 400, BucketInterval.DAY: 4000}
@@ -60,7 +58,7 @@ async def get_energy_report(
     now = get_current_time()
     await refresh_meters(session, now, project.id)
 
-    zone = ZoneInfo(project.time_zone)
+    zone = project.zone
     meters = await load_meters(session, [project], query.type)
     if query.point_id:
         meters = isolate_meter(meters, query.point_id)
@@ -145,7 +143,7 @@ async def load_same_span_total(
     now: datetime,
 ) -> Decimal | None:
     """Return the consumption of the period before `period`, up to the time that matches `now`."""
-    zone = ZoneInfo(project.time_zone)
+    zone = project.zone
     cutoff = get_comparison_cutoff(period, zone, now)
     # A portion can be a whole month, so only those before the cutoff's month are of use.
     first_day = max(get_previous_period(period).first_day, cutoff.day.replace(day=1))

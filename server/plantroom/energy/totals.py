@@ -37,9 +37,10 @@ from plantroom.energy.models import (
     OpeningHours,
 )
 from plantroom.energy.opening_hours import build_default_opening_hours
-from plantroom.energy.periods import DAY, get_day_start, get_local_period, get_time_of_day
+from plantroom.energy.periods import get_local_period
 from plantroom.equipment.models import Point
 from plantroom.filters import match_any
+from plantroom.local_time import DAY, get_day_start, get_time_of_day
 from plantroom.projects.models import Project
 
 

@@ -5,7 +5,6 @@ from collections.abc import Iterator
 from io import BytesIO
 
 from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.utils import get_column_letter
@@ -15,6 +14,7 @@ from plantroom.imports.columns import EQUIPMENT_FIELDS, POINT_FIELDS, Column
 from plantroom.imports.snapshot import Snapshot, StoredRecord
 from plantroom.imports.text import normalize_text
 from plantroom.imports.values import NUMERIC_COLUMNS
+from plantroom.xlsx import build_text_cell
 
 ExportRow = dict[Column, object]
 
@@ -84,11 +84,3 @@ def convert_value(sheet: Worksheet, value: object) -> object:
     if isinstance(value, str) or is_inexact:
         return build_text_cell(sheet, normalize_text(str(value)))
     return value
-
-
-def build_text_cell(sheet: Worksheet, text: str) -> Cell:
-    """Return a cell that is never a formula, also after it is edited."""
-    cell = WriteOnlyCell(sheet, text)
-    cell.data_type = "s"
-    cell.number_format = FORMAT_TEXT
-    return cell

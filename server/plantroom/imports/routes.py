@@ -8,9 +8,7 @@ from plantroom.imports import service
 from plantroom.imports.schemas import ImportErrorResponse, ImportResult
 from plantroom.projects.models import Project
 from plantroom.routing import QueryProjectId, RequestSession, create_router
-
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
-
+from plantroom.xlsx import XLSX_MEDIA_TYPE
 
 router = create_router("imports")
 

@@ -15,9 +15,9 @@ from plantroom.clock import get_current_time
 from plantroom.errors import ConflictError, ForbiddenError
 from plantroom.files.service import validate_image_ids
 from plantroom.inspections.models import InspectionRound, RoundState, RoundStop
-from plantroom.inspections.project_dates import get_day_start
 from plantroom.inspections.schemas import RoundSubmission
 from plantroom.inspections.submission import record_submission, validate_submission
+from plantroom.local_time import get_day_start
 from plantroom.projects.models import Project
 from plantroom.realtime.events import publish_project_event
 
@@ -90,7 +90,7 @@ async def start_round(
         publish_round_change(session, inspection_round)
 
     project = await session.get_one(Project, inspection_round.project_id)
-    period_start = get_day_start(inspection_round.start_date, project.time_zone)
+    period_start = get_day_start(inspection_round.start_date, project.zone)
     inspection_round.started_at = clamp_device_time(
         performed_at, now=get_current_time(), earliest=period_start
     )
@@ -121,7 +121,7 @@ async def submit_round(
         submission,
         results,
         actor_id=principal.user_id,
-        time_zone=inspection_round.project.time_zone,
+        zone=inspection_round.project.zone,
         now=get_current_time(),
     )
     publish_round_change(session, inspection_round)

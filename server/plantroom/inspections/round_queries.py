@@ -16,7 +16,6 @@ from plantroom.equipment.models import Equipment
 from plantroom.errors import NotFoundError
 from plantroom.filters import match_any, match_values
 from plantroom.inspections.models import InspectionRound, RoundState, RoundStop
-from plantroom.inspections.project_dates import build_today_column
 from plantroom.inspections.schemas import (
     RoundDetail,
     RoundQuery,
@@ -26,6 +25,7 @@ from plantroom.inspections.schemas import (
     WorkOrderReference,
 )
 from plantroom.pagination import Page, SortKey, fetch_page
+from plantroom.projects.local_dates import build_today_column
 from plantroom.work_orders.models import WorkOrder
 
 RoundSelect = Select[tuple[InspectionRound]]

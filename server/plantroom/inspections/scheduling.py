@@ -11,13 +11,10 @@ from plantroom.assignments.service import lock_records
 from plantroom.filters import match_any
 from plantroom.inspections.models import InspectionRound, InspectionTemplate, RoundState, RoundStop
 from plantroom.inspections.periods import Period, list_periods
-from plantroom.inspections.project_dates import (
-    build_today_column,
-    get_local_date,
-    lock_next_due_project,
-)
 from plantroom.inspections.round_actions import publish_round_change
 from plantroom.inspections.round_queries import IS_PENDING_ROUND
+from plantroom.local_time import get_local_day
+from plantroom.projects.local_dates import build_today_column, lock_next_due_project
 from plantroom.projects.models import Project
 
 
@@ -73,7 +70,7 @@ async def generate_due_rounds(session: AsyncSession, now: datetime) -> bool:
     project = await lock_next_due_project(session, InspectionTemplate.next_round_date, now)
     if project is None:
         return False
-    today = get_local_date(now, project.time_zone)
+    today = get_local_day(now, project.zone)
     templates = await lock_records(
         session,
         InspectionTemplate,

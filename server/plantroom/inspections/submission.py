@@ -4,13 +4,14 @@ from collections import Counter
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from plantroom.assignments.device_time import clamp_device_time
 from plantroom.errors import FieldError, InvalidInputError
 from plantroom.inspections.answers import build_result, format_result_field
 from plantroom.inspections.models import InspectionRound, RoundState
-from plantroom.inspections.project_dates import get_day_start, get_local_date
 from plantroom.inspections.schemas import CheckItem, RoundResult, RoundResultInput, RoundSubmission
+from plantroom.local_time import get_day_start, get_local_day
 
 MAX_REPORTED_MISSING_COUNT = 200
 
@@ -96,15 +97,15 @@ def record_submission(
     results: Sequence[RoundResult],
     *,
     actor_id: UUID,
-    time_zone: str,
+    zone: ZoneInfo,
     now: datetime,
 ) -> None:
-    period_start = get_day_start(inspection_round.start_date, time_zone)
+    period_start = get_day_start(inspection_round.start_date, zone)
     submitted_at = clamp_device_time(submission.performed_at, now=now, earliest=period_start)
     inspection_round.state = RoundState.SUBMITTED
     inspection_round.started_at = min(inspection_round.started_at or submitted_at, submitted_at)
     inspection_round.submitted_at = submitted_at
-    inspection_round.submitted_date = get_local_date(submitted_at, time_zone)
+    inspection_round.submitted_date = get_local_day(submitted_at, zone)
     inspection_round.submitted_by = actor_id
     inspection_round.assignee_id = inspection_round.assignee_id or actor_id
     inspection_round.withdrawn_at = None

@@ -17,11 +17,11 @@ from plantroom.equipment.schemas import EquipmentReference
 from plantroom.errors import InvalidInputError
 from plantroom.filters import match_any
 from plantroom.inspections.models import InspectionRound, InspectionTemplate, RoundStop
-from plantroom.inspections.project_dates import get_local_date
 from plantroom.inspections.round_actions import publish_round_change
 from plantroom.inspections.round_queries import IS_PENDING_ROUND
 from plantroom.inspections.scheduling import generate_rounds
 from plantroom.inspections.schemas import TemplateCreate, TemplateDetail, TemplateUpdate
+from plantroom.local_time import get_local_day
 from plantroom.pagination import ProjectPageQuery, RowPage, SortKey, fetch_page
 from plantroom.projects.models import Project
 from plantroom.versioning import apply_update
@@ -64,7 +64,7 @@ async def create_template(
     project = await get_scoped(session, principal, Project, values.project_id, lock=True)
     await validate_route(session, principal, values.equipment_ids, project_id=project.id)
     await lock_assignee(session, principal, assignee_id=values.assignee_id, project_id=project.id)
-    today = get_local_date(get_current_time(), project.time_zone)
+    today = get_local_day(get_current_time(), project.zone)
     template = InspectionTemplate(**values.model_dump(), next_round_date=today)
     session.add(template)
     await session.flush()
@@ -85,7 +85,7 @@ async def update_template(
     await validate_route(session, principal, template.equipment_ids, project_id=project.id)
 
     # The current period lacks a round if the frequency is new, or if the route was empty.
-    today = get_local_date(get_current_time(), project.time_zone)
+    today = get_local_day(get_current_time(), project.zone)
     template.next_round_date = min(template.next_round_date, today)
     await generate_rounds(session, [template], today=today)
 

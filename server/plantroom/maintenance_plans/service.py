@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -14,7 +15,7 @@ from plantroom.auth.scope import get_scoped, lock_owning_project, select_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Equipment
 from plantroom.filters import match_any, match_values
-from plantroom.inspections.project_dates import get_local_date
+from plantroom.local_time import get_local_day
 from plantroom.maintenance_plans.models import MaintenancePlan
 from plantroom.maintenance_plans.recurrence import find_next_occurrence
 from plantroom.maintenance_plans.scheduling import raise_planned_orders
@@ -64,7 +65,7 @@ async def create_plan(
     await lock_assignee(session, principal, assignee_id=values.assignee_id, project_id=project.id)
     plan = MaintenancePlan(id=uuid4(), project_id=project.id, **values.model_dump())
     session.add(plan)
-    await schedule_plan(session, plan, time_zone=project.time_zone)
+    await schedule_plan(session, plan, zone=project.zone)
     return plan
 
 
@@ -78,17 +79,17 @@ async def update_plan(
     previous_recurrence = plan.recurrence
     apply_update(plan, update)
     if plan.recurrence != previous_recurrence:
-        await schedule_plan(session, plan, time_zone=project.time_zone)
+        await schedule_plan(session, plan, zone=project.zone)
 
 
-async def schedule_plan(session: AsyncSession, plan: MaintenancePlan, *, time_zone: str) -> None:
+async def schedule_plan(session: AsyncSession, plan: MaintenancePlan, *, zone: ZoneInfo) -> None:
     """Set the next date of `plan`, and raise its order at once if that date is today."""
     now = get_current_time()
-    today = get_local_date(now, time_zone)
+    today = get_local_day(now, zone)
     earliest_date = today + timedelta(days=1) if plan.last_raised_date == today else today
     plan.next_date = find_next_occurrence(plan.recurrence, earliest_date=earliest_date)
     if plan.next_date == today:
-        await raise_planned_orders(session, [plan], time_zone=time_zone, now=now)
+        await raise_planned_orders(session, [plan], zone=zone, now=now)
 
 
 async def delete_plan(session: AsyncSession, principal: Principal, *, plan_id: UUID) -> None:

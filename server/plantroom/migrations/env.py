@@ -2,10 +2,12 @@
 
 import asyncio
 from importlib import import_module
+from pathlib import Path
 
 from alembic import context
 from sqlalchemy import Connection, func, select
 
+import plantroom
 from plantroom.config import DatabaseSettings, load_settings
 from plantroom.database import Base, run_with_connection
 from plantroom.telemetry.partitions import PARTITION_PREFIX
@@ -23,8 +25,9 @@ def run_migrations(connection: Connection) -> None:
     context.run_migrations()
 
 
-# Importing the commands registers every model with `Base.metadata`.
-import_module("plantroom.cli")
+# Importing a model registers it with `Base.metadata`.
+for models_path in sorted(Path(plantroom.__file__).parent.glob("*/models.py")):
+    import_module(f"plantroom.{models_path.parent.name}.models")
 
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])

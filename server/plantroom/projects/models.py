@@ -1,4 +1,5 @@
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, attribute_keyed_dict, mapped_column, relationship
@@ -22,6 +23,10 @@ class Project(Record, Versioned):
     escalation_timeout_sec: Mapped[int] = mapped_column(
         server_default=str(DEFAULT_ESCALATION_TIMEOUT_SEC)
     )
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
 
 
 class FloorPlan(Base):

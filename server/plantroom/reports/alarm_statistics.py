@@ -16,8 +16,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.models import Alarm, AlarmEvent, AlarmEventKind
 from plantroom.alarms.transitions import Severity
-from plantroom.energy.periods import DAY
 from plantroom.equipment.models import Equipment
+from plantroom.local_time import DAY
 from plantroom.reports.months import LocalMonth
 from plantroom.reports.schemas import AlarmStatistics, EquipmentOccurrences, SystemAlarmCounts
 

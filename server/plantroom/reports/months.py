@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import ColumnElement, SQLColumnExpression
 
-from plantroom.energy.periods import DAY, get_day_start
+from plantroom.local_time import DAY, get_day_start
 
 
 @dataclass(frozen=True)

@@ -29,8 +29,8 @@ class HourlyValue(NamedTuple):
 ROLLUP_COLUMNS = [HourlyRollup.__table__.c[name] for name in HourlyValue._fields]
 
 
-def floor_to_hour(moment: datetime) -> datetime:
-    return moment.replace(minute=0, second=0, microsecond=0)
+def floor_to_hour(instant: datetime) -> datetime:
+    return instant.replace(minute=0, second=0, microsecond=0)
 
 
 def select_hourly_aggregates() -> Select[Any]:

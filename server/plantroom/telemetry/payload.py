@@ -107,12 +107,12 @@ def parse_timestamp(ts: object, received_at: float) -> float | RejectionReason:
     timestamp = parse_number(ts) / 1000
     if math.isnan(timestamp):
         try:
-            moment = datetime.fromisoformat(str(ts))
+            instant = datetime.fromisoformat(str(ts))
         except ValueError:
             return RejectionReason.INVALID_TIMESTAMP
-        if moment.tzinfo is None:
+        if instant.tzinfo is None:
             return RejectionReason.INVALID_TIMESTAMP
-        timestamp = moment.timestamp()
+        timestamp = instant.timestamp()
 
     if timestamp > received_at + MAX_CLOCK_LEAD_SEC:
         return RejectionReason.TIMESTAMP_IN_FUTURE

@@ -1,6 +1,6 @@
 """Queries of stored readings."""
 
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -13,6 +13,7 @@ from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
 from plantroom.clock import get_current_time
 from plantroom.equipment.models import Point
+from plantroom.local_time import get_day_start, get_local_day
 from plantroom.pagination import RowPage, SortKey, fetch_page
 from plantroom.projects.models import Project
 from plantroom.telemetry.hourly_series import HOUR, select_hourly_series
@@ -52,7 +53,7 @@ async def get_trend(
         if bucket_span < HOUR
         else select_hourly_series(point, starts_at=starts_at)
     )
-    origin = get_bucket_origin(now, ZoneInfo(project.time_zone))
+    origin = get_bucket_origin(now, project.zone)
     rows = await session.execute(select_buckets(source, bucket_span, origin))
     bucket_sec = int(bucket_span.total_seconds())
     return Trend(
@@ -66,7 +67,7 @@ async def get_trend(
 
 def get_bucket_origin(now: datetime, zone: ZoneInfo) -> datetime:
     """Return the first whole UTC hour of the local day, so that daily buckets match local dates."""
-    midnight = datetime.combine(now.astimezone(zone).date(), time(), zone).astimezone(UTC)
+    midnight = get_day_start(get_local_day(now, zone), zone)
     return midnight + timedelta(minutes=-midnight.minute % 60)
 
 

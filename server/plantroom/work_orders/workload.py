@@ -12,9 +12,9 @@ from plantroom.auth.scope import get_scoped, match_scope
 from plantroom.clock import get_current_time
 from plantroom.filters import match_any
 from plantroom.inspections.models import InspectionRound, RoundState
-from plantroom.inspections.project_dates import build_today_column
 from plantroom.inspections.round_queries import IS_PENDING_ROUND, match_todays_rounds
 from plantroom.pagination import Page, PageQuery, ProjectPageQuery, SortKey, fetch_page
+from plantroom.projects.local_dates import build_today_column
 from plantroom.projects.models import Project
 from plantroom.staff.models import Role, Staff, StaffProject
 from plantroom.work_orders.models import WorkOrder, WorkOrderState

@@ -21,11 +21,11 @@ async def create_metered_project(admin, **fields):
 
 def parse_time(value):
     """A time without an offset is in Shanghai."""
-    moment = datetime.fromisoformat(str(value))
-    return moment if moment.tzinfo else moment.replace(tzinfo=SHANGHAI)
+    instant = datetime.fromisoformat(str(value))
+    return instant if instant.tzinfo else instant.replace(tzinfo=SHANGHAI)
 
 
-def space_values(first_time, values, minutes=15):
+def build_timed_values(first_time, values, minutes=15):
     step = timedelta(minutes=minutes)
     return {parse_time(first_time) + index * step: value for index, value in enumerate(values)}
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.energy.support import list_consumption, list_flags, send_counter, space_values
+from tests.energy.support import build_timed_values, list_consumption, list_flags, send_counter
 
 
 @pytest.mark.parametrize(
@@ -26,7 +26,7 @@ from tests.energy.support import list_consumption, list_flags, send_counter, spa
 async def test_counter_read_every_15_minutes(
     gateway, get_report, values, expected_consumption, expected_flags
 ):
-    await send_counter(gateway, space_values("2026-06-09 08:00", values))
+    await send_counter(gateway, build_timed_values("2026-06-09 08:00", values))
     [bucket] = (await get_report("2026-06-09"))["buckets"]
     assert (bucket["consumption"], bucket["flags"]) == (expected_consumption, expected_flags)
 

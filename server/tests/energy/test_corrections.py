@@ -1,6 +1,6 @@
 import pytest
 
-from tests.energy.support import list_consumption, list_flags, send_counter, space_values
+from tests.energy.support import build_timed_values, list_consumption, list_flags, send_counter
 from tests.support.api import get_refusal
 
 PATH = "/energy/corrections"
@@ -9,7 +9,7 @@ PATH = "/energy/corrections"
 @pytest.fixture
 async def fields(gateway, meter):
     """A correction to 20 of 9 June, which measured 10 before 10:00 and 30 after."""
-    await send_counter(gateway, space_values("2026-06-09 09:00", [0, 10, 40], minutes=60))
+    await send_counter(gateway, build_timed_values("2026-06-09 09:00", [0, 10, 40], minutes=60))
     return {"pointId": meter["id"], "day": "2026-06-09", "consumption": 20, "reason": "Test run"}
 
 

@@ -2,10 +2,10 @@ import pytest
 
 from plantroom.telemetry.retention import MIN_IDLE_TIME, SERIES_ID_COLUMNS
 from tests.energy.support import (
+    build_timed_values,
     create_metered_project,
     list_consumption,
     send_counter,
-    space_values,
 )
 
 
@@ -17,7 +17,7 @@ async def test_late_reading_finds_its_compacted_neighbours(gateway, get_report, 
 
 
 async def test_partition_waits_for_its_energy(clock, gateway, get_report, run_job):
-    await send_counter(gateway, space_values("2026-01-05 12:00", [100, 150]))
+    await send_counter(gateway, build_timed_values("2026-01-05 12:00", [100, 150]))
     await run_job("roll_up_readings")
     clock.shift(MIN_IDLE_TIME)
     await run_job("compact_readings")
@@ -27,7 +27,7 @@ async def test_partition_waits_for_its_energy(clock, gateway, get_report, run_jo
 async def test_time_zone_change_rebooks_compacted_history(
     admin, project, gateway, get_report, compact_history
 ):
-    await send_counter(gateway, space_values("2026-01-31T18:00Z", [0, 1, 3, 7, 15]))
+    await send_counter(gateway, build_timed_values("2026-01-31T18:00Z", [0, 1, 3, 7, 15]))
     await compact_history()
     await admin.patch_json(f"/projects/{project['id']}", timeZone="Asia/Kolkata")
     report = await get_report("2026-01-01", "2026-02-28", interval="month")
@@ -40,7 +40,7 @@ async def test_only_the_history_of_a_deleted_project_is_deleted(
 ):
     deleted_project, deleted_gateway = await create_metered_project(admin)
     for client in (gateway, deleted_gateway):
-        await send_counter(client, space_values("2026-06-09 12:00", [1, 2]))
+        await send_counter(client, build_timed_values("2026-06-09 12:00", [1, 2]))
     await run_job("refresh_meters")
     await run_job("roll_up_readings")
     await execute_sql("DELETE FROM projects WHERE id = :id", id=deleted_project["id"])

@@ -1,14 +1,14 @@
 import pytest
 
-from tests.energy.support import create_meter, list_consumption, send_counter, space_values
+from tests.energy.support import build_timed_values, create_meter, list_consumption, send_counter
 
 
 @pytest.fixture
 async def sub_meter(admin, equipment, gateway, meter):
     """On 9 June the main meter measures 100, and this sub-meter 40."""
     point = await create_meter(admin, equipment, key="sub", parentPointId=meter["id"])
-    await send_counter(gateway, space_values("2026-06-09 08:00", [0, 100]))
-    await send_counter(gateway, space_values("2026-06-09 08:00", [0, 40]), key="sub")
+    await send_counter(gateway, build_timed_values("2026-06-09 08:00", [0, 100]))
+    await send_counter(gateway, build_timed_values("2026-06-09 08:00", [0, 40]), key="sub")
     return point
 
 
@@ -48,7 +48,7 @@ async def test_meter_unlinked_from_a_live_parent_counts(admin, get_report, sub_m
 
 async def test_water_is_separate_and_has_no_intensity(admin, equipment, gateway, get_report):
     await create_meter(admin, equipment, key="water", energyType="water")
-    await send_counter(gateway, space_values("2026-06-09 08:00", [0, 3]), key="water")
+    await send_counter(gateway, build_timed_values("2026-06-09 08:00", [0, 3]), key="water")
     report = await get_report("2026-06-09", type="water")
     assert (report["totalConsumption"], report["intensity"]) == (3, None)
 

@@ -28,17 +28,17 @@ CALENDAR_CASES = [
 
 
 def generate_counter(generator, first_day, *, defect_rate=0.2, count=150):
-    moment = datetime.fromisoformat(f"{first_day}T00:00Z")
+    instant = datetime.fromisoformat(f"{first_day}T00:00Z")
     value = 5000
     readings = {}
     for _ in range(count):
-        moment += timedelta(minutes=generator.choice([1, 4, 5, 15, 15, 20, 60, 75, 600]))
+        instant += timedelta(minutes=generator.choice([1, 4, 5, 15, 15, 20, 60, 75, 600]))
         value = round(value + generator.uniform(0, 9), 2)
-        readings[moment] = value
+        readings[instant] = value
         if generator.random() < defect_rate:
-            readings[moment] = generator.choice([0, 3, 999999, round(value * 0.995, 2)])
+            readings[instant] = generator.choice([0, 3, 999999, round(value * 0.995, 2)])
         elif generator.random() < defect_rate / 8:
-            value = readings[moment] = round(value / 3, 2)
+            value = readings[instant] = round(value / 3, 2)
     return readings
 
 
@@ -117,8 +117,8 @@ async def test_each_step_is_booked_to_the_local_day_of_its_end(admin, time_zone,
     project, gateway = await create_metered_project(admin, timeZone=time_zone)
     await send_counter(gateway, readings)
     expected_totals = Counter()
-    for (_, previous_value), (moment, value) in pairwise(readings.items()):
-        day = (moment - timedelta.resolution).astimezone(ZoneInfo(time_zone)).date()
+    for (_, previous_value), (instant, value) in pairwise(readings.items()):
+        day = (instant - timedelta.resolution).astimezone(ZoneInfo(time_zone)).date()
         expected_totals[str(day)] += Decimal(str(value)) - Decimal(str(previous_value))
     report = await fetch_report(admin, project, *get_surrounding_days(readings))
     assert sum_buckets(report, "day") == expected_totals

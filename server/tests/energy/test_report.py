@@ -6,10 +6,10 @@ from plantroom.energy.periods import Period, get_comparison_cutoff
 from tests.energy.support import (
     SHANGHAI,
     build_query,
+    build_timed_values,
     list_consumption,
     parse_time,
     send_counter,
-    space_values,
 )
 from tests.support.api import get_refusal
 
@@ -75,7 +75,7 @@ async def test_comparison_with_zero_or_no_data_is_null(gateway, get_report, earl
 
 
 async def test_previous_buckets_cover_the_whole_previous_period(gateway, get_report):
-    await send_counter(gateway, space_values("2026-06-09 23:00", [0, 4]))
+    await send_counter(gateway, build_timed_values("2026-06-09 23:00", [0, 4]))
     buckets = (await get_report("2026-06-10", interval="hour"))["previousBuckets"]
     assert [bucket["consumption"] for bucket in buckets] == [None] * 23 + [4]
 

@@ -83,7 +83,7 @@ class Deployment:
             yield lambda: wait_until(lambda: self.fetch_column(statement))
 
     @asynccontextmanager
-    async def cut_database(self):
+    async def disconnect_database(self):
         """End every connection to this deployment's database, and refuse new ones."""
         database_url = self.environment["DATABASE_URL"]
         name = quote_database_name(database_url)

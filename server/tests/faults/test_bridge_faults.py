@@ -58,7 +58,7 @@ async def test_remaining_bridge_takes_over_from_a_killed_one(deployment, admin, 
 
 async def test_bridge_loses_nothing_in_a_database_outage(deployment, admin, gateway, broker):
     await deployment.start_bridge()
-    async with deployment.cut_database():
+    async with deployment.disconnect_database():
         await broker.publish_payloads(gateway.gateway_id, *build_payloads(BREACHING_VALUES))
         await deployment.wait_for_log("mqtt_bridge_interrupted")
     await assert_stored_with_one_alarm(deployment, admin)

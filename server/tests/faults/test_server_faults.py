@@ -45,7 +45,7 @@ async def test_database_outage_answers_503_and_loses_nothing(deployment, admin, 
     server = await deployment.start_server()
     client = await deployment.open_client(server.url, admin)
     async with run_sender(await deployment.open_client(server.url, gateway)) as sender:
-        async with deployment.cut_database():
+        async with deployment.disconnect_database():
             await wait_until(lambda: 503 in sender.status_codes)
             refusals = {get_refusal(await client.get(path)) for path in ("/health", "/alarms")}
         await sender.wait_for_acknowledgements()

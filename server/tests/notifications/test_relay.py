@@ -6,7 +6,7 @@ from fastapi import FastAPI, Request, Response
 from pydantic import HttpUrl
 
 from plantroom.jobs import runner
-from plantroom.jobs.alerting import build_alerting_jobs
+from plantroom.jobs.schedule import build_jobs
 from plantroom.notifications.relay import PUSH_LIFETIME
 from tests.support.server import serve_app, wait_until
 from tests.support.sockets import connect_socket
@@ -42,7 +42,7 @@ def relay(running_relay):
 @pytest.fixture
 def run_job(app, settings, relay):
     relay_settings = settings.model_copy(update={"push_relay_url": relay.url})
-    jobs = {job.name: job for job in build_alerting_jobs(relay_settings)}
+    jobs = {job.name: job for job in build_jobs(relay_settings)}
     return lambda name: runner.run_job(jobs[name], app.state.session_factory)
 
 

@@ -30,9 +30,9 @@ def upgrade() -> None:
         sa.Column("attachment_name", sa.Text(), nullable=True),
         sa.Column("attachment_media_type", sa.Text(), nullable=True),
         sa.Column("attachment_content", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_outbox")),
     )
@@ -413,7 +413,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("reading_count", sa.Integer(), nullable=False),
+        sa.Column("reading_count", sa.BigInteger(), nullable=False),
         sa.Column("last_rejected_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["gateway_id"],
@@ -795,6 +795,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("series_id", name=op.f("uq_points_series_id")),
     )
     op.create_index(op.f("ix_points_equipment_id"), "points", ["equipment_id"], unique=False)
+    op.create_index(op.f("ix_points_key_series_id"), "points", ["key", "series_id"], unique=False)
     op.create_index(op.f("ix_points_parent_point_id"), "points", ["parent_point_id"], unique=False)
     op.create_index(
         op.f("ix_points_project_id_kind"), "points", ["project_id", "kind"], unique=False

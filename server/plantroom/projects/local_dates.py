@@ -1,26 +1,14 @@
-"""Dates in a project's time zone."""
+"""Each project's local date, in SQL."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, case, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from plantroom.local_time import get_local_day
 from plantroom.projects.models import Project
-
-
-def get_local_date(instant: datetime, time_zone: str) -> date:
-    return instant.astimezone(ZoneInfo(time_zone)).date()
-
-
-def get_day_start(local_date: date, time_zone: str) -> datetime:
-    return datetime.combine(local_date, time.min, ZoneInfo(time_zone)).astimezone(UTC)
-
-
-def get_day_end(local_date: date, time_zone: str) -> datetime:
-    """Return the last second of `local_date`."""
-    return get_day_start(local_date + timedelta(days=1), time_zone) - timedelta(seconds=1)
 
 
 async def build_today_column(session: AsyncSession, now: datetime) -> ColumnElement[date]:
@@ -29,7 +17,7 @@ async def build_today_column(session: AsyncSession, now: datetime) -> ColumnElem
     The dates are computed here because PostgreSQL may lack a zone that a project uses.
     """
     time_zones = await session.scalars(select(Project.time_zone).distinct())
-    dates = {time_zone: get_local_date(now, time_zone) for time_zone in time_zones}
+    dates = {time_zone: get_local_day(now, ZoneInfo(time_zone)) for time_zone in time_zones}
     return case(dates, value=Project.time_zone) if dates else literal(now.date())
 
 
