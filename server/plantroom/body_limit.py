@@ -4,6 +4,8 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from plantroom.media_types import MULTIPART_MEDIA_TYPE, get_media_type
+
 MAX_BODY_BYTES = 4 * 1024 * 1024
 MAX_MULTIPART_BODY_BYTES = 20 * 1024 * 1024
 
@@ -18,7 +20,7 @@ class BodyLimitMiddleware:
             return
 
         headers = Headers(scope=scope)
-        is_multipart = headers.get("content-type", "").startswith("multipart/")
+        is_multipart = get_media_type(headers) == MULTIPART_MEDIA_TYPE
         max_bytes = MAX_MULTIPART_BODY_BYTES if is_multipart else MAX_BODY_BYTES
         declared_bytes = int(headers.get("content-length", 0))
         received_bytes = 0

@@ -3,16 +3,27 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from datetime import UTC, datetime
+from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_
+from sqlalchemy import BigInteger, ColumnElement, Select, SQLColumnExpression, and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.types import TypeEngine
 
 from plantroom.errors import InvalidInputError
-from plantroom.schemas import Schema
+from plantroom.schemas import STORABLE_TEXT_PATTERN, Schema
+
+BOUNDED_TYPES: dict[type, object] = {
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    str: Annotated[str, Field(pattern=STORABLE_TEXT_PATTERN)],
+    # Converting a time of the first or last year to UTC can overflow.
+    datetime: Annotated[
+        AwareDatetime, Field(ge=datetime(2, 1, 1, tzinfo=UTC), le=datetime(9999, 1, 1, tzinfo=UTC))
+    ],
+}
 
 ItemT = TypeVar("ItemT")
 
@@ -78,13 +89,21 @@ def decode_cursor(cursor: str, order: Sequence[SortKey]) -> list[object]:
     try:
         values = TypeAdapter(list[object]).validate_json(base64.urlsafe_b64decode(cursor))
         return [
-            TypeAdapter(key.column.label(None).type.python_type).validate_python(value)
+            TypeAdapter(get_value_type(key)).validate_python(value)
             for key, value in zip(order, values, strict=True)
         ]
     except ValueError:
         raise InvalidInputError(
             "invalid_cursor", "cursor is not a nextCursor of this list", field="cursor"
         ) from None
+
+
+def get_value_type(key: SortKey) -> object:
+    """Return the type of the values that PostgreSQL can compare with the column of `key`."""
+    column_type: TypeEngine[Any] = key.column.label(None).type
+    if isinstance(column_type, BigInteger):
+        return Annotated[int, Field(ge=-(2**63), lt=2**63)]
+    return BOUNDED_TYPES.get(column_type.python_type, column_type.python_type)
 
 
 def build_cursor_condition(

@@ -22,6 +22,7 @@ from plantroom.database_errors import (
 )
 from plantroom.errors import ErrorResponse, ServiceUnavailableError
 from plantroom.idempotency.service import ReplayedRequestError, store_response
+from plantroom.media_types import MULTIPART_MEDIA_TYPE, get_media_type
 
 logger = structlog.get_logger()
 
@@ -44,7 +45,7 @@ class TransactionRoute(APIRoute):
         async def handle_with_retry(request: Request) -> Response:
             with convert_database_errors():
                 # The first attempt consumes the uploaded files, so only the client can retry.
-                if request.headers.get("content-type", "").lower().startswith("multipart/"):
+                if get_media_type(request.headers) == MULTIPART_MEDIA_TYPE:
                     return await handle_in_transaction(request)
                 return await retry_on_conflict(partial(handle_in_transaction, request))
 

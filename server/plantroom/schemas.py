@@ -20,12 +20,17 @@ class Schema(BaseModel):
 # The default of an update field that may be absent but not null. Pydantic does not validate
 # defaults, and `model_dump(exclude_unset=True)` leaves the field out.
 OMITTED: Any = None
+# PostgreSQL cannot store the NUL character.
+STORABLE_TEXT_PATTERN = r"^[^\x00]*$"
 
 
 def constrain_text(*, min_length: int = 0, max_length: int) -> StringConstraints:
-    """Return the constraints of trimmed text. PostgreSQL cannot store the NUL character."""
+    """Return the constraints of trimmed text."""
     return StringConstraints(
-        strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
+        strip_whitespace=True,
+        min_length=min_length,
+        max_length=max_length,
+        pattern=STORABLE_TEXT_PATTERN,
     )
 
 

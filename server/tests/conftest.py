@@ -1,6 +1,7 @@
 """Every test runs against real PostgreSQL, with a second project that must stay invisible."""
 
 import asyncio
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import text
@@ -8,11 +9,12 @@ from sqlalchemy import text
 from dev.databases import create_temporary_database
 from plantroom.app import create_app
 from plantroom.config import Settings
-from plantroom.database import Base
 from plantroom.jobs import runner
 from plantroom.jobs.schedule import build_jobs
 from tests.support import factories
 from tests.support.api import ApiClient, create_signed_in_client
+from tests.support.clock import START_TIME
+from tests.support.database import delete_all_rows
 from tests.support.server import serve_app
 from tests.support.smtp import SmtpServer
 
@@ -45,14 +47,17 @@ async def running_app(settings):
         yield app
 
 
+@pytest.fixture(scope="session", autouse=True)
+def reduce_bcrypt_cost():
+    with patch("plantroom.auth.passwords.BCRYPT_COST", 4):
+        yield
+
+
 @pytest.fixture
-async def app(running_app, smtp_server, monkeypatch):
+async def app(running_app, smtp_server):
     """The application on an empty database. Jobs run only through the `run_job` fixture."""
-    monkeypatch.setattr("plantroom.auth.passwords.BCRYPT_COST", 4)
     smtp_server.reset_state()
-    deletes = "".join(f"DELETE FROM {table};" for table in reversed(Base.metadata.sorted_tables))
-    async with running_app.state.session_factory.begin() as session:
-        await session.execute(text(f"DO $$ BEGIN {deletes} END $$"))
+    await delete_all_rows(running_app.state.session_factory)
     return running_app
 
 
@@ -83,8 +88,8 @@ def deliver_mail(run_job, smtp_server):
 
 @pytest.fixture
 def clock(time_machine):
-    """A frozen clock, at 10:00 on a Wednesday in Shanghai. `clock.shift(seconds)` advances it."""
-    time_machine.move_to("2026-06-10T02:00:00+00:00", tick=False)
+    """A clock frozen at `START_TIME`. `clock.shift(seconds)` advances it."""
+    time_machine.move_to(START_TIME, tick=False)
     return time_machine
 
 

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.errors import InvalidInputError
 from plantroom.idempotency.models import IdempotencyRecord
+from plantroom.media_types import FORM_MEDIA_TYPES, get_media_type
 
 MAX_KEY_LENGTH = 200
 RETENTION = timedelta(days=90)
@@ -62,12 +63,12 @@ async def claim_key(session: AsyncSession, request: Request, *, user_id: UUID) -
 
 async def compute_request_digest(request: Request) -> bytes:
     digest = hashlib.sha256(f"{request.method} {request.url.path}?{request.url.query}\n".encode())
-    if request.headers.get("content-type", "").startswith("multipart/"):
-        # The multipart boundary changes between retries, so hash the parts instead of the body.
+    if get_media_type(request.headers) in FORM_MEDIA_TYPES:
+        # Parsing a form consumes the body, and a multipart boundary changes between retries.
         for name, part in (await request.form()).multi_items():
-            digest.update(name.encode())
+            digest.update(ascii(name).encode())
             if isinstance(part, str):
-                digest.update(part.encode())
+                digest.update(ascii(part).encode())
             else:
                 digest.update(await part.read())
                 await part.seek(0)
