@@ -1,32 +1,17 @@
 """Points' history by UTC hour."""
 
-from collections.abc import Collection
 from datetime import datetime, timedelta
-from typing import Any, NamedTuple
+from typing import Any
 
 from sqlalchemy import Select, Subquery, func, literal_column, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.equipment.models import Point
-from plantroom.filters import match_any
 from plantroom.telemetry.models import HourlyRollup, Reading
 
 HOUR = timedelta(hours=1)
 HOUR_SEC = 3600
-
-
-class HourlyValue(NamedTuple):
-    starts_at: datetime
-    average: float
-    minimum: float
-    maximum: float
-    last_value: float
-    last_at: datetime
-    reading_count: int
-
-
-ROLLUP_COLUMNS = [HourlyRollup.__table__.c[name] for name in HourlyValue._fields]
+ROLLUP_COLUMNS = [column for column in HourlyRollup.__table__.c if column.name != "series_id"]
 
 
 def floor_to_hour(instant: datetime) -> datetime:
@@ -34,7 +19,7 @@ def floor_to_hour(instant: datetime) -> datetime:
 
 
 def select_hourly_aggregates() -> Select[Any]:
-    """Select the fields of `HourlyValue` from `readings`. The caller narrows it to one series."""
+    """Select `ROLLUP_COLUMNS` from `readings`. The caller narrows it to one series."""
     hour = func.date_bin(literal_column("'1 hour'"), Reading.ts, literal_column("'epoch'"))
     return select(
         hour.label("starts_at"),
@@ -59,22 +44,3 @@ def select_hourly_series(point: Point, *, starts_at: datetime) -> Subquery:
         Reading.series_id == point.series_id, Reading.ts >= max(pending_from, starts_at)
     )
     return union_all(rollups.where(HourlyRollup.starts_at < pending_from), pending_hours).subquery()
-
-
-async def load_hourly_series(
-    session: AsyncSession, series_ids: Collection[int], *, starts_at: datetime, ends_at: datetime
-) -> dict[int, list[HourlyValue]]:
-    """Return each series' rolled-up hours that start in [`starts_at`, `ends_at`), oldest first."""
-    rows = await session.execute(
-        select(HourlyRollup.series_id, *ROLLUP_COLUMNS)
-        .where(
-            match_any(HourlyRollup.series_id, series_ids),
-            HourlyRollup.starts_at >= starts_at,
-            HourlyRollup.starts_at < ends_at,
-        )
-        .order_by(HourlyRollup.series_id, HourlyRollup.starts_at)
-    )
-    series: dict[int, list[HourlyValue]] = {series_id: [] for series_id in series_ids}
-    for row in rows:
-        series[row[0]].append(HourlyValue._make(row[1:]))
-    return series

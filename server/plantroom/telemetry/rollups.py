@@ -19,7 +19,6 @@ from plantroom.filters import match_any
 from plantroom.telemetry.hourly_series import (
     HOUR,
     HOUR_SEC,
-    HourlyValue,
     floor_to_hour,
     select_hourly_aggregates,
 )
@@ -137,12 +136,12 @@ async def store_rollups(session: AsyncSession, hour_ranges: Collection[Sequence[
         .lateral()
     )
     statement = insert(HourlyRollup).from_select(
-        ["series_id", *HourlyValue._fields],
+        ["series_id", *hours.c.keys()],
         select(ranges.c.series_id, hours).join_from(ranges, hours, true()),
     )
     await session.execute(
         statement.on_conflict_do_update(
             constraint="pk_hourly_rollups",
-            set_={name: statement.excluded[name] for name in HourlyValue._fields},
+            set_={column.name: statement.excluded[column.name] for column in hours.c},
         )
     )

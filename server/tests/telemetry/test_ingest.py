@@ -1,14 +1,15 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
 from plantroom.gateways.contact import MAX_REJECTION_COUNT
 from tests.support.api import get_refusal
+from tests.support.clock import START_TIME
 from tests.support.factories import create_gateway_client
 
 pytestmark = pytest.mark.usefixtures("clock", "point")
 
-NOW_MS = datetime(2026, 6, 10, 2, tzinfo=UTC).timestamp() * 1000
+NOW_MS = START_TIME.timestamp() * 1000
 
 
 async def list_values(client, point):

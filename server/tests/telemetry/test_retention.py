@@ -43,7 +43,7 @@ async def compacted_reading(expired_reading, run_job):
 
 @pytest.mark.usefixtures("compacted_reading")
 class TestAfterCompaction:
-    async def test_full_detail_is_gone(self, list_values):
+    async def test_readings_are_deleted(self, list_values):
         assert await list_values() == []
 
     async def test_trend_survives_a_rerun_of_the_jobs(self, admin, point, run_job):
@@ -63,7 +63,7 @@ class TestAfterCompaction:
     async def test_reading_for_the_same_hour_is_rejected(self, gateway):
         assert await send_reading(gateway, "2026-01-07T10:00:00Z", 1) == ["hour_compacted"]
 
-    async def test_rejection_spares_the_rest_of_the_request(self, gateway, list_values):
+    async def test_rest_of_the_request_is_stored(self, gateway, list_values):
         entries = [
             {"ts": "2026-01-07T10:59:59Z", "values": {"temperature": 1}},
             {"ts": "2026-01-07T11:00:00Z", "values": {"temperature": 2}},
@@ -75,7 +75,7 @@ class TestAfterCompaction:
         await create_point(admin, equipment, key="pressure")
         assert await send_reading(gateway, EXPIRED_TS, 1, key="pressure") == []
 
-    async def test_late_readings_around_the_hour_leave_it_alone(
+    async def test_late_readings_in_adjacent_hours_do_not_change_its_rollup(
         self, gateway, run_job, execute_sql
     ):
         await send_reading(gateway, "2026-01-07T09:30:00Z", 1)
@@ -94,7 +94,9 @@ async def test_reading_is_kept_for_90_days(clock, gateway, run_job, list_values)
 
 
 @pytest.mark.parametrize("age_sec", [0, 86_400])
-async def test_partition_waits_for_its_rollups(clock, gateway, run_job, list_values, age_sec):
+async def test_partition_is_kept_until_it_is_rolled_up(
+    clock, gateway, run_job, list_values, age_sec
+):
     await gateway.send_value(7, age_sec=age_sec)
     clock.shift(100 * 86_400)
     await run_job("compact_readings")
