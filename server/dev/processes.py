@@ -15,7 +15,7 @@ from typing import IO
 import httpx
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-STARTUP_TIMEOUT_SEC = 60
+STARTUP_TIMEOUT_SEC = 120
 MOSQUITTO_PATH = shutil.which("mosquitto") or shutil.which("mosquitto", path="/usr/sbin")
 
 

@@ -4,7 +4,7 @@ import asyncio
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import Engine, event, text
 
 from dev.databases import create_temporary_database
 from plantroom.app import create_app
@@ -72,6 +72,19 @@ def execute_sql(app):
 
 
 @pytest.fixture
+def statements():
+    """The SQL statements that this process has run during the test."""
+    recorded_statements = []
+
+    def record_statement(statement, **_details):
+        recorded_statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
+    yield recorded_statements
+    event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
 def run_job(app, settings):
     jobs = {job.name: job for job in build_jobs(settings)}
     return lambda name: runner.run_job(jobs[name], app.state.session_factory)
@@ -127,6 +140,12 @@ async def manager(app, project):
 
 @pytest.fixture
 async def technician(app, project):
+    return await create_signed_in_client(app, "technician", project)
+
+
+@pytest.fixture
+async def colleague(app, project):
+    """A second technician of `project`."""
     return await create_signed_in_client(app, "technician", project)
 
 

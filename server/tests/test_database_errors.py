@@ -1,11 +1,14 @@
 import asyncio
 
 import httpx
-from fastapi import UploadFile
+from fastapi import FastAPI, UploadFile
+from fastapi.middleware import Middleware
 from sqlalchemy import func, select, text
 
-from plantroom.app import create_api
+from plantroom import health
 from plantroom.database import open_database
+from plantroom.error_handlers import add_error_handlers
+from plantroom.request_tracking import RequestTrackingMiddleware
 from plantroom.routing import RequestSession, create_router
 from tests.support.api import get_refusal
 
@@ -13,8 +16,10 @@ SERIALIZATION_FAILURE = text("DO $$ BEGIN RAISE serialization_failure; END $$")
 
 
 def create_client(session_factory, handle_request=None):
-    """Return a client of an application that also has `handle_request` at POST /example."""
-    app = create_api()
+    """Return a client of an app with GET /health, and `handle_request` at POST /example."""
+    app = FastAPI(middleware=[Middleware(RequestTrackingMiddleware)])
+    add_error_handlers(app)
+    app.include_router(health.router)
     app.state.session_factory = session_factory
     if handle_request:
         router = create_router("example")

@@ -60,7 +60,7 @@ async def test_idempotency_key_with_another_body_is_refused(admin):
     assert get_refusal(response) == (422, "idempotency_key_reused")
 
 
-async def test_refused_request_does_not_use_up_its_idempotency_key(admin):
+async def test_refused_request_does_not_consume_its_idempotency_key(admin):
     await admin.post("/projects", json={}, headers=KEY_HEADER)
     response = await admin.post("/projects", json=PROJECT_FIELDS, headers=KEY_HEADER)
     assert response.status_code == 201

@@ -73,7 +73,9 @@ async def test_backfilled_alarm_gets_the_full_timeout(manager, gateway, list_rec
     assert await list_recipients(899, 1) == [[], [manager.email]]
 
 
-async def test_risen_warning_gets_the_full_timeout(clock, manager, send_values, list_recipients):
+async def test_warning_that_becomes_an_alarm_gets_the_full_timeout(
+    clock, manager, send_values, list_recipients
+):
     await send_values(27)
     clock.shift(500)
     await send_values(32)

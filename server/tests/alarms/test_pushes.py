@@ -1,7 +1,6 @@
 from unittest.mock import ANY
 
 import pytest
-from sqlalchemy import Engine, event
 
 from tests.support.factories import create_building, create_equipment, create_point
 
@@ -11,18 +10,6 @@ pytestmark = pytest.mark.usefixtures("clock")
 @pytest.fixture
 async def point(admin, equipment):
     return await create_point(admin, equipment, warnHigh=26, alarmHigh=30, delaySec=0)
-
-
-@pytest.fixture
-def statements():
-    recorded_statements = []
-
-    def record_statement(statement, **_details):
-        recorded_statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
-    yield recorded_statements
-    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

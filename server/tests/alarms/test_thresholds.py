@@ -75,7 +75,7 @@ CASES = {
 
 
 @pytest.mark.parametrize(("settings", "values", "expected"), CASES.values(), ids=CASES.keys())
-def test_transitions(settings, values, expected):
+def test_readings_produce_the_expected_transitions(settings, values, expected):
     transitions = evaluate_values(values, **settings)
     assert [
         item.severity if isinstance(item, Breach) else "recovery" for item in transitions

@@ -4,11 +4,10 @@ from dataclasses import dataclass
 
 from plantroom.early_warnings.models import EarlyWarning
 from tests.energy.support import create_meter, send_counter
-from tests.support import factories
+from tests.support import factories, work_factories
 from tests.support.api import create_signed_in_client
 from tests.support.clock import START_TIME
 from tests.support.images import upload_image
-from tests.work_orders import factories as work_factories
 
 
 @dataclass(frozen=True)

@@ -8,7 +8,7 @@ from tests.api.openapi import list_parameters
 from tests.imports.spreadsheets import build_csv
 from tests.support.factories import PROJECT_FIELDS, build_equipment_fields, build_point_fields
 from tests.support.images import encode_image
-from tests.work_orders.factories import build_plan_fields, build_result, build_template_fields
+from tests.support.work_factories import build_plan_fields, build_result, build_template_fields
 
 EQUIPMENT = {"id": "$equipment", "projectId": "$project"}
 PROJECT = {"projectId": "$project"}

@@ -17,13 +17,13 @@ LOCK_WAITS_QUERY = (
 
 
 @pytest.fixture
-async def owner(app, technician):
+async def account_owner(app, technician):
     response = await technician.put_json("/auth/password", password=PASSWORD)
     return ApiClient(app, response["accessToken"])
 
 
 @pytest.fixture
-def sign_in(anonymous, technician, owner):
+def sign_in(anonymous, technician, account_owner):
     credentials = {"email": technician.email, "password": PASSWORD}
     return lambda: anonymous.post("/auth/login", json=credentials)
 
@@ -40,11 +40,11 @@ def start_until_blocked(execute_sql):
     return start_task
 
 
-async def test_password_changed_during_sign_in_is_refused(owner, sign_in, monkeypatch):
+async def test_password_changed_during_sign_in_is_refused(account_owner, sign_in, monkeypatch):
     verify_password = service.verify_password
 
     async def change_and_verify_password(*arguments):
-        await owner.put_json("/auth/password", password="another password")
+        await account_owner.put_json("/auth/password", password="another password")
         return await verify_password(*arguments)
 
     monkeypatch.setattr(service, "verify_password", change_and_verify_password)
@@ -67,15 +67,17 @@ async def test_deactivation_during_sign_in_revokes_its_token(
     assert (await client.get("/me")).status_code == 401
 
 
-async def test_token_revoked_during_a_password_change_changes_nothing(owner, sign_in, monkeypatch):
+async def test_token_revoked_during_a_password_change_changes_nothing(
+    account_owner, sign_in, monkeypatch
+):
     hash_password = service.hash_password
 
     async def sign_out_and_hash_password(password):
-        await owner.post_json("/auth/logout")
+        await account_owner.post_json("/auth/logout")
         return await hash_password(password)
 
     monkeypatch.setattr(service, "hash_password", sign_out_and_hash_password)
-    response = await owner.put("/auth/password", json={"password": "another password"})
+    response = await account_owner.put("/auth/password", json={"password": "another password"})
     assert (response.status_code, (await sign_in()).status_code) == (401, 200)
 
 

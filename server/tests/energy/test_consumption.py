@@ -60,7 +60,7 @@ async def test_step_that_ends_at_midnight_belongs_to_the_day_before(gateway, get
     assert (list_consumption(report), list_flags(report)) == ([None, 10, 20, None], [[]] * 4)
 
 
-async def test_day_that_catches_up_is_flagged_as_a_gap(gateway, get_report):
+async def test_day_after_missing_data_is_flagged_as_a_gap(gateway, get_report):
     await send_counter(gateway, {"2026-06-07 08:00": 0, "2026-06-08": 5, "2026-06-09 00:30": 50})
     report = await get_report("2026-06-07", "2026-06-09")
     assert (list_consumption(report), list_flags(report)) == ([5, None, 45], [[], [], ["gap"]])

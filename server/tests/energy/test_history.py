@@ -16,7 +16,7 @@ async def test_late_reading_finds_its_compacted_neighbours(gateway, get_report, 
     assert list_consumption(await get_report("2026-01-06", "2026-01-07")) == [20, 30]
 
 
-async def test_partition_waits_for_its_energy(clock, gateway, get_report, run_job):
+async def test_partition_is_kept_until_its_energy_is_computed(clock, gateway, get_report, run_job):
     await send_counter(gateway, build_timed_values("2026-01-05 12:00", [100, 150]))
     await run_job("roll_up_readings")
     clock.shift(MIN_IDLE_TIME)

@@ -65,7 +65,7 @@ async def test_sub_meter_counts_from_the_day_after_its_parent_is_deleted(
     ] == 107
 
 
-async def test_unlinking_from_a_deleted_parent_leaves_the_past_alone(
+async def test_unlinking_from_a_deleted_parent_does_not_change_past_totals(
     admin, get_report, meter, sub_meter
 ):
     await get_report("2026-06-09")

@@ -30,11 +30,13 @@ async def test_deleted_point_is_not_copied(admin, equipment, point):
 
 
 async def test_parent_meter_is_remapped_only_within_the_equipment(admin, building, equipment):
-    incomer = await create_point(admin, await create_equipment(admin, building), **METER)
-    total = await create_point(admin, equipment, key="total", parentPointId=incomer["id"], **METER)
+    main_meter = await create_point(admin, await create_equipment(admin, building), **METER)
+    total = await create_point(
+        admin, equipment, key="total", parentPointId=main_meter["id"], **METER
+    )
     await create_point(admin, equipment, key="motor", parentPointId=total["id"], **METER)
     points = (await duplicate_equipment(admin, equipment))["points"]
-    assert [point["parentPointId"] for point in points] == [incomer["id"], points[0]["id"]]
+    assert [point["parentPointId"] for point in points] == [main_meter["id"], points[0]["id"]]
 
 
 async def test_code_in_use_is_refused(admin, equipment):

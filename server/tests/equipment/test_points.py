@@ -6,7 +6,7 @@ from tests.support.factories import build_point_fields, create_point
 METER = {"kind": "meter", "energyType": "electricity"}
 
 
-async def test_point_defaults(admin, equipment):
+async def test_omitted_fields_get_their_defaults(admin, equipment):
     point = await create_point(admin, equipment)
     assert (point["name"], point["delaySec"], point["hysteresis"]) == ("temperature", 60, 0)
 

@@ -1,10 +1,6 @@
 """Real processes on a temporary database of their own."""
 
-import asyncio
-import itertools
-import json
-import time
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 from functools import partial
 from uuid import uuid4
 
@@ -19,57 +15,56 @@ from tests.support import server as server_support
 # A busy machine only delays a test; the timeout is reached when a test fails.
 TIMEOUT_SEC = 120
 
-wait_until = partial(server_support.wait_until, timeout_sec=TIMEOUT_SEC)
+wait_until = partial(server_support.wait_until, timeout_sec=TIMEOUT_SEC, interval_sec=0.1)
 
 
 class Deployment:
     """`app` is not served and runs no jobs. Fixtures create and read records through it."""
 
-    def __init__(self, app, environment, log_directory, exit_stack):
+    def __init__(self, app, environment, log_directory):
         self.app = app
         self.environment = environment
         self.log_directory = log_directory
-        self.exit_stack = exit_stack
 
     def create_log_path(self):
         return self.log_directory / f"{uuid4().hex}.log"
 
-    def read_logs(self):
-        return "".join(path.read_text() for path in self.log_directory.glob("*.log"))
+    def read_log_lines(self):
+        """Return the lines of every process, without one that is still being written."""
+        paths = self.log_directory.glob("*.log")
+        return [line for path in paths for line in path.read_text().split("\n")[:-1]]
 
-    async def wait_for_log(self, event):
-        await wait_until(lambda: json.dumps(event) in self.read_logs())
+    def count_log_lines(self, substring):
+        return sum(substring in line for line in self.read_log_lines())
 
-    async def start_server(self, **options):
-        """Start `run-server`, and point `connect_socket` at it."""
-        log_file = self.exit_stack.enter_context(self.create_log_path().open("wb"))
-        server = await self.exit_stack.enter_async_context(
-            processes.start_server(self.environment, log_file=log_file, **options)
-        )
-        self.app.state.port = server.port
-        return server
+    @asynccontextmanager
+    async def expect_log_lines(self, substring, line_count=1):
+        """On exit, wait until `line_count` lines with `substring` are logged after entry."""
+        expected_count = self.count_log_lines(substring) + line_count
+        yield
+        await wait_until(lambda: self.count_log_lines(substring) >= expected_count)
 
-    async def start_bridge(self):
-        return await self.exit_stack.enter_async_context(
-            processes.start_bridge(self.environment, log_path=self.create_log_path())
-        )
+    @asynccontextmanager
+    async def start_server(self, *, worker_count=1, **settings):
+        with self.create_log_path().open("wb") as log_file:
+            async with processes.start_server(
+                self.environment | settings, worker_count=worker_count, log_file=log_file
+            ) as server:
+                yield server
 
-    async def open_client(self, url, user):
-        """Return a client with the credentials of `user`, which opens a connection per request."""
-        client = httpx.AsyncClient(
-            base_url=url,
-            headers={"Connection": "close", "Authorization": f"Bearer {user.token}"},
-            timeout=TIMEOUT_SEC,
-            trust_env=False,
-        )
-        return await self.exit_stack.enter_async_context(client)
+    def start_bridge(self, mqtt_url):
+        environment = self.environment | {"MQTT_URL": mqtt_url}
+        return processes.start_bridge(environment, log_path=self.create_log_path())
 
-    async def fetch_column(self, statement):
+    async def fetch_column(self, statement, **parameters):
         async with self.app.state.session_factory() as session:
-            return list(await session.scalars(text(statement)))
+            return list(await session.scalars(text(statement), parameters))
 
-    async def fetch_values(self):
-        return await self.fetch_column("SELECT value FROM readings ORDER BY ts")
+    async def fetch_values(self, point):
+        return await self.fetch_column(
+            "SELECT value FROM readings JOIN points USING (series_id) WHERE id = :id ORDER BY ts",
+            id=point["id"],
+        )
 
     @asynccontextmanager
     async def block_ingest(self):
@@ -100,45 +95,17 @@ class Deployment:
         await execute_on_server(database_url, f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
 
 
+def create_client(server, user):
+    """Return a client with the credentials of `user`, which keeps no connection open."""
+    return httpx.AsyncClient(
+        base_url=server.url,
+        headers={"Connection": "close", "Authorization": f"Bearer {user.token}"},
+        timeout=TIMEOUT_SEC,
+        trust_env=False,
+    )
+
+
 def kill_workers(server):
     for child in psutil.Process(server.process.pid).children():
         if "--multiprocessing-fork" in child.cmdline():
             child.kill()
-
-
-class Sender:
-    """Posts readings above the alarm limit from concurrent tasks, and never repeats one."""
-
-    def __init__(self, client):
-        self.client = client
-        self.values = itertools.count(100)
-        self.first_timestamp = int(time.time() * 1000)
-        self.acknowledged_values = set()
-        self.status_codes = set()
-        self.is_running = True
-
-    async def send_readings(self):
-        while self.is_running:
-            value = next(self.values)
-            entry = {"ts": self.first_timestamp + value, "values": {"temperature": value}}
-            with suppress(httpx.TransportError):
-                response = await self.client.post("/readings", json={"CH-01": [entry]})
-                self.status_codes.add(response.status_code)
-                if response.is_success:
-                    self.acknowledged_values.add(value)
-
-    async def wait_for_acknowledgements(self):
-        expected_count = len(self.acknowledged_values) + 10
-        await wait_until(lambda: len(self.acknowledged_values) >= expected_count)
-
-
-@asynccontextmanager
-async def run_sender(client):
-    sender = Sender(client)
-    tasks = [asyncio.create_task(sender.send_readings()) for _ in range(3)]
-    try:
-        await sender.wait_for_acknowledgements()
-        yield sender
-    finally:
-        sender.is_running = False
-        await asyncio.gather(*tasks)

@@ -46,7 +46,7 @@ def get_file_refusal(content):
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "gbk", "utf-16"])
-def test_encodings_read_alike(encoding):
+def test_encoding_does_not_change_the_values(encoding):
     assert parse_values(build_csv(ROW).decode().encode(encoding)) == EXPECTED_VALUES
 
 
@@ -54,7 +54,7 @@ def test_encodings_read_alike(encoding):
     "options",
     [{"delimiter": ";"}, {"delimiter": "\t"}, {"lineterminator": "\r"}, {"quoting": csv.QUOTE_ALL}],
 )
-def test_csv_dialects_read_alike(options):
+def test_csv_dialect_does_not_change_the_values(options):
     assert parse_values(build_csv(ROW, **options)) == EXPECTED_VALUES
 
 
@@ -68,7 +68,7 @@ def test_csv_dialects_read_alike(options):
         f"{HEADER_LINE}\n\n,,,\n  ",
     ],
 )
-def test_headers_read_alike(header):
+def test_header_spelling_and_position_do_not_change_the_values(header):
     assert parse_values(f"{header}\n{DATA_LINE}".encode()) == EXPECTED_VALUES
 
 
@@ -92,7 +92,7 @@ def test_xlsx_table_is_found_after_a_notes_sheet_and_a_margin():
         ("room", "Cafe\u0301\xa0（东）", "Café （东）"),
     ],
 )
-def test_spellings_of_a_value(column, text, expected):
+def test_each_spelling_of_a_value_is_parsed(column, text, expected):
     assert parse_values(build_csv(ROW | {column: text}))[column] == expected
 
 

@@ -4,14 +4,9 @@ import pytest
 
 from plantroom.inspections.models import Frequency
 from plantroom.inspections.periods import MAX_CATCH_UP, get_period, list_periods
+from tests.support.clock import DAY_SEC
 from tests.support.sockets import connect_socket
-from tests.work_orders.factories import (
-    DAY_SEC,
-    build_result,
-    create_round,
-    create_template,
-    submit_round,
-)
+from tests.support.work_factories import build_result, create_round, create_template, submit_round
 
 pytestmark = pytest.mark.usefixtures("clock")
 

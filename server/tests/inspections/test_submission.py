@@ -4,10 +4,10 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api import get_refusal
+from tests.support.clock import DAY_SEC
 from tests.support.factories import create_equipment
 from tests.support.images import upload_image
-from tests.work_orders.factories import (
-    DAY_SEC,
+from tests.support.work_factories import (
     NUMBER_ITEM,
     PHOTO_ITEM,
     build_result,

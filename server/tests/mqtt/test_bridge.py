@@ -105,7 +105,7 @@ async def test_malformed_message_is_recorded_and_blocks_nothing(
     assert await wait_until(fetch_rejections, TIMEOUT_SEC) == [("malformed_message", 1)]
 
 
-async def test_message_that_fails_ingest_spares_its_batch(
+async def test_message_that_fails_ingest_does_not_fail_its_batch(
     gateway, broker, run_bridge, wait_for_values, monkeypatch
 ):
     async def ingest_or_fail(session_factory, gateway, entries):

@@ -4,9 +4,9 @@ import pytest
 
 from tests.energy.support import create_meter, send_counter
 from tests.support.api import get_refusal, parse_success
+from tests.support.clock import DAY_SEC
 from tests.support.factories import create_equipment, create_point
-from tests.work_orders.factories import (
-    DAY_SEC,
+from tests.support.work_factories import (
     apply_action,
     build_result,
     create_round,

@@ -5,14 +5,14 @@ from contextlib import asynccontextmanager, nullcontext
 import uvicorn
 
 
-async def wait_until(predicate, timeout_sec=10):
+async def wait_until(predicate, timeout_sec=10, interval_sec=0.02):
     """Poll `predicate`, which may be a coroutine function, and return its first true result."""
     async with asyncio.timeout(timeout_sec):
         while True:
             result = predicate()
             if result := await result if asyncio.iscoroutine(result) else result:
                 return result
-            await asyncio.sleep(0.02)
+            await asyncio.sleep(interval_sec)
 
 
 class EmbeddedServer(uvicorn.Server):

@@ -1,13 +1,7 @@
 import pytest
 
-from tests.support.api import create_signed_in_client
 from tests.support.images import upload_image
-from tests.work_orders.factories import create_work_order
-
-
-@pytest.fixture
-async def colleague(app, project):
-    return await create_signed_in_client(app, "technician", project)
+from tests.support.work_factories import create_work_order
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.api import create_signed_in_client
-from tests.work_orders.factories import (
+from tests.support.work_factories import (
     apply_action,
     build_result,
     create_plan,

@@ -2,7 +2,6 @@
 
 from tests.support.api import parse_success
 
-DAY_SEC = 86_400
 NUMBER_ITEM = {"id": "vibration", "label": "Vibration", "type": "number", "min": 0, "max": 10}
 PHOTO_ITEM = {"id": "panel", "label": "Control panel", "type": "photo"}
 
