@@ -60,6 +60,18 @@ async def test_idempotency_key_with_another_body_is_refused(admin):
     assert get_refusal(response) == (422, "idempotency_key_reused")
 
 
+async def test_idempotency_key_on_another_route_is_refused(admin, building, equipment):
+    await admin.delete(f"/equipment/{equipment['id']}", headers=KEY_HEADER)
+    response = await admin.delete(f"/buildings/{building['id']}", headers=KEY_HEADER)
+    assert get_refusal(response) == (422, "idempotency_key_reused")
+
+
+async def test_idempotency_key_of_another_user_is_not_replayed(manager, technician):
+    await manager.patch("/me", json={}, headers=KEY_HEADER)
+    response = await technician.patch("/me", json={}, headers=KEY_HEADER)
+    assert response.json()["userId"] == technician.user_id
+
+
 async def test_refused_request_does_not_consume_its_idempotency_key(admin):
     await admin.post("/projects", json={}, headers=KEY_HEADER)
     response = await admin.post("/projects", json=PROJECT_FIELDS, headers=KEY_HEADER)

@@ -25,6 +25,11 @@ async def test_mailed_code_signs_in(code, verify_code):
     assert (await verify_code(code)).json()["accessToken"]
 
 
+async def test_code_is_stored_hashed(code, execute_sql):
+    [(digest,)] = await execute_sql("SELECT code_digest FROM sign_in_codes")
+    assert code.encode() not in digest
+
+
 async def test_code_is_single_use(code, verify_code):
     await verify_code(code)
     assert get_refusal(await verify_code(code)) == (401, "invalid_code")

@@ -41,6 +41,11 @@ async def test_scope_change_applies_to_the_next_request(admin, technician, proje
     assert {item["id"] for item in await technician.list_items("/projects")} == set(project_ids)
 
 
+async def test_role_change_applies_to_the_next_request(admin, manager):
+    await admin.patch_json(f"/staff/{manager.user_id}", role="technician")
+    assert get_refusal(await manager.get("/workloads")) == (403, "forbidden")
+
+
 async def test_user_sets_their_own_language(technician):
     await technician.patch_json("/me", language="zh")
     assert (await technician.get_json("/me"))["language"] == "zh"
