@@ -28,6 +28,8 @@ def replace_value(container, location, value):
 
 def is_refused_by_schema(response, field):
     """A `value_error` comes from a validator, which the field's schema does not describe."""
+    if field.location[0] == "path":
+        return response.status_code == 404 and "Path parameter" in response.text
     errors = response.json()["fieldErrors"] if response.status_code == 422 else []
     name = ".".join(map(str, field.location[1:]))
     return any(
