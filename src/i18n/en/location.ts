@@ -1,3 +1,71 @@
-export const location = {};
+export const location = {
+  title: 'Fault location',
+  building: 'Building',
+  floor: 'Floor',
+  room: 'Room',
+  suppliedBy: 'Supplied by',
+  otherAlarms: 'Other alarms on this floor',
+  noOtherAlarms: 'No other alarms on this floor',
+  noPlan: 'This floor has no plan yet.',
+  notPlaced: 'Not placed on the floor plan yet.',
+  planLabel: 'Floor plan of {{name}}',
+  planNotSaved: 'The plan will load when you are back online.',
+  zoom: {
+    in: 'Zoom in',
+    out: 'Zoom out',
+    fit: 'Show the whole plan',
+  },
+  plans: {
+    title: 'Floor plans',
+    summary_one: '{{planCount}} of {{count}} floor with a plan',
+    summary_other: '{{planCount}} of {{count}} floors with a plan',
+    withPlan: 'Plan added',
+    withoutPlan: 'No plan yet',
+    emptyTitle: 'No plan for {{floor}} yet',
+    emptyMessage:
+      'Add a picture of the floor, then mark the equipment on it, so that technicians go straight to a fault.',
+    add: 'Add floor plan',
+    added: 'Floor plan added',
+    replace: 'Replace plan',
+    replaceTitle: 'Replace the plan of {{name}}?',
+    replaceMessage:
+      'Equipment keeps its position. If the new picture is cropped or turned differently, the positions will need checking.',
+    chooseImage: 'Choose picture',
+    replaced: 'Plan replaced. Check the equipment’s positions.',
+    remove: 'Remove plan',
+    removeTitle: 'Remove the plan of {{name}}?',
+    removeMessage:
+      'Faults on this floor will be shown without a plan. The equipment’s positions are kept for the next one.',
+    removed: 'Floor plan removed',
+  },
+  placement: {
+    unplaced: 'Not placed yet',
+    placed: 'On the plan',
+    progress: '{{placed}} of {{total}} placed',
+    start: 'Start placing',
+    moveHint: 'Choose equipment to move it.',
+    tapToPlace: 'Tap the plan to place',
+    tapToMove: 'Tap the plan to move',
+    undo: 'Undo',
+    emptyTitle: 'No equipment on this floor',
+    emptyMessage: 'Once you add equipment to this floor, you can place it here.',
+  },
+  position: {
+    place: 'Place on plan',
+    move: 'Move pin',
+    hint: 'Tap the plan where the equipment is. Zoom in to be exact.',
+    saved: 'Position saved',
+    remove: 'Remove pin',
+    removeTitle: 'Remove the pin of {{name}}?',
+    removeMessage: 'Its location will show only the building, floor and room.',
+    removed: 'Pin removed',
+  },
+  actions: {
+    setPlan: 'Save floor plan',
+    setPosition: 'Change position on plan',
+  },
+};
 
-export const locationErrors = {};
+export const locationErrors = {
+  invalid_floor: 'This building no longer has that floor.',
+};

@@ -1,6 +1,70 @@
 import type * as en from '../en/location';
 import type { Translation } from '../translation';
 
-export const location: Translation<typeof en.location> = {};
+export const location: Translation<typeof en.location> = {
+  title: '故障定位',
+  building: '楼栋',
+  floor: '楼层',
+  room: '房间',
+  suppliedBy: '上游设备',
+  otherAlarms: '本层其他告警',
+  noOtherAlarms: '本层没有其他告警',
+  noPlan: '该楼层尚未上传平面图。',
+  notPlaced: '尚未在平面图上标注位置。',
+  planLabel: '{{name}} 平面图',
+  planNotSaved: '恢复联网后将加载平面图。',
+  zoom: {
+    in: '放大',
+    out: '缩小',
+    fit: '显示全图',
+  },
+  plans: {
+    title: '楼层平面图',
+    summary_other: '共 {{count}} 层，{{planCount}} 层已有平面图',
+    withPlan: '已有平面图',
+    withoutPlan: '暂无平面图',
+    emptyTitle: '{{floor}} 暂无平面图',
+    emptyMessage: '上传楼层图片并标注设备位置，技术员即可直达故障现场。',
+    add: '添加平面图',
+    added: '平面图已添加',
+    replace: '更换平面图',
+    replaceTitle: '更换 {{name}} 的平面图？',
+    replaceMessage: '已标注的设备位置会保留。如果新图片的范围或方向不同，需要重新核对位置。',
+    chooseImage: '选择图片',
+    replaced: '平面图已更换，请核对设备位置。',
+    remove: '移除平面图',
+    removeTitle: '移除 {{name}} 的平面图？',
+    removeMessage: '该楼层的故障将不再显示平面图。设备位置会保留，供下一张平面图使用。',
+    removed: '平面图已移除',
+  },
+  placement: {
+    unplaced: '待标注',
+    placed: '已标注',
+    progress: '已标注 {{placed}}/{{total}} 台',
+    start: '开始标注',
+    moveHint: '选择设备即可调整位置。',
+    tapToPlace: '点按平面图以标注',
+    tapToMove: '点按平面图以移动',
+    undo: '撤销',
+    emptyTitle: '该楼层暂无设备',
+    emptyMessage: '为该楼层添加设备后，即可在此标注位置。',
+  },
+  position: {
+    place: '标注位置',
+    move: '调整位置',
+    hint: '在平面图上点按设备所在位置，放大后更精确。',
+    saved: '位置已保存',
+    remove: '移除标注',
+    removeTitle: '移除“{{name}}”的标注？',
+    removeMessage: '移除后仅显示其所在的楼栋、楼层和房间。',
+    removed: '标注已移除',
+  },
+  actions: {
+    setPlan: '保存平面图',
+    setPosition: '修改设备位置',
+  },
+};
 
-export const locationErrors: Translation<typeof en.locationErrors> = {};
+export const locationErrors: Translation<typeof en.locationErrors> = {
+  invalid_floor: '该楼栋已没有这一楼层。',
+};
