@@ -26,7 +26,7 @@ RAMPS: dict[tuple[Site, str, str], Ramp] = {
     (RIVERSIDE, "AHU-03", "supply_temp"): Ramp(-5 * MINUTE_SEC, 3 * MINUTE_SEC, 25.2),
     (RIVERSIDE, "AHU-06", "supply_temp"): Ramp(0, MINUTE_SEC, 24.6),
     # A filter clogs slowly, and stays below its warning limit for about three more days.
-    (RIVERSIDE, "AHU-02", "filter_pressure"): Ramp(-7 * DAY_SEC, 11 * DAY_SEC, 208),
+    (RIVERSIDE, "AHU-02", "filter_pressure"): Ramp(-7 * DAY_SEC, 11 * DAY_SEC, 202),
     (RIVERSIDE, "WT-01", "level"): Ramp(-5 * HOUR_SEC, 2.5 * HOUR_SEC, 27),
     (RIVERSIDE, "TR-04", "winding_temp"): Ramp(-8 * HOUR_SEC, 3 * HOUR_SEC, 101),
     (BAY, "BP-01", "fault"): Ramp(-42 * MINUTE_SEC, 1, 1),
