@@ -20,6 +20,8 @@ function createProject(platform) {
     // Screens run under both presets. Logic does not depend on the platform, and runs once.
     testMatch: [platform === 'ios' ? '**/*.test.ts?(x)' : '**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // d3 is published as .mjs files, which the preset does not transform.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
     // The tests use real sockets, so these resolve to their Node builds.
     moduleNameMapper: {

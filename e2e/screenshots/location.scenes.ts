@@ -49,3 +49,44 @@ defineScene('location-position', 'admin', async (app) => {
   await app.getButton(app.texts.common.save).waitFor();
   await app.pressButton(app.texts.location.zoom.in);
 });
+
+/** Shows the map. With `sites`, the demo's projects are replaced by one at each of them. */
+async function openMap(app: AppPage, sites?: { city: string; lat: number; lng: number }[]) {
+  if (sites) {
+    await app.page.route(/\/projects\?/, async (route) => {
+      const response = await route.fetch();
+      const json = await response.json();
+      json.items = sites.map((site, index) => ({ ...json.items[index], ...site }));
+      await route.fulfill({ response, json });
+    });
+    await app.page.reload();
+    await app.getRow(sites[0].city).waitFor();
+  }
+  if (app.isPhone) await app.chooseRadio(app.texts.portfolio.map);
+}
+
+const LONDON = { city: 'London', lat: 51.5, lng: -0.1 };
+
+defineScene('map-demo', 'admin', (app) => openMap(app));
+defineScene('map-single', 'admin', (app) => openMap(app, [LONDON]));
+
+defineScene('map-world', 'admin', (app) =>
+  openMap(app, [
+    LONDON,
+    { city: 'Paris', lat: 48.9, lng: 2.4 },
+    { city: 'Singapore', lat: 1.3, lng: 103.8 },
+    { city: 'Sydney', lat: -33.9, lng: 151.2 },
+    { city: 'New York', lat: 40.7, lng: -74 },
+    { city: 'São Paulo', lat: -23.6, lng: -46.6 },
+  ]),
+);
+
+defineScene('map-shared-pin', 'admin', async (app) => {
+  await openMap(app, [LONDON, LONDON, LONDON]);
+  await app.getRow(/^London/).click();
+});
+
+defineScene('map-no-match', 'admin', async (app) => {
+  await openMap(app);
+  await app.fillField(app.texts.portfolio.search, 'zzz');
+});

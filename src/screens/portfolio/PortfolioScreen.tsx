@@ -115,7 +115,7 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
         <Column gap="lg" grow style={{ paddingHorizontal: gutter }}>
           {summary}
           <Row gap="lg" align="stretch" grow>
-            <View style={styles.listColumn}>
+            <View style={isWide ? styles.listColumn : styles.fill}>
               <ScreenScroll layout="pane" onRefresh={query.refetch}>
                 {cards}
               </ScreenScroll>
@@ -135,7 +135,11 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
               onChange={setView}
             />
           </Row>
-          {view === 'list' ? cards : <View style={styles.phoneMap}>{map}</View>}
+          {view === 'list' || matches.length === 0 ? (
+            cards
+          ) : (
+            <View style={styles.phoneMap}>{map}</View>
+          )}
         </ScreenScroll>
       )}
     </Screen>
