@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { EquipmentFilters } from '../hooks/equipment/useEquipment';
+import type { EnergyType } from '../types/api';
 import type { WorkOrderFormParams } from '../types/workOrderForm';
 
 type TabParams = {
@@ -38,11 +39,11 @@ type StackParams = {
   PlanPosition: { equipmentId: string };
   EquipmentSetup: { equipmentId: string };
   EquipmentForm: { projectId?: string; equipmentId?: string; code?: string };
-  PointForm: { equipmentId: string; pointId?: string; pointKey?: string };
+  PointForm: { equipmentId: string; pointId?: string; pointKey?: string; energyType?: EnergyType };
   Thresholds: { pointId: string };
   GatewayDetail: { gatewayId: string };
   StaffDetail: { userId: string };
-  StaffForm: { userId?: string };
+  StaffForm: { userId?: string; projectId?: string };
 };
 
 /** Every screen of the app, with its parameters. */

@@ -1,6 +1,5 @@
+import { DEFAULT_TIME_ZONE } from './time';
 import type { Language } from '../types/api';
-
-export const CHINA_TIME_ZONE = 'Asia/Shanghai';
 
 export interface City {
   names: Record<Language, string>;
@@ -14,7 +13,7 @@ function defineCity(
   zh: string,
   lat: number,
   lng: number,
-  timeZone = CHINA_TIME_ZONE,
+  timeZone = DEFAULT_TIME_ZONE,
 ): City {
   return { names: { en, zh }, lat, lng, timeZone };
 }

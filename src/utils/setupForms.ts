@@ -1,10 +1,11 @@
 // The rules of the set-up forms, which mirror the server's, and the values that they start with.
 import BigNumber from 'bignumber.js';
 
-import { CHINA_TIME_ZONE } from './cities';
 import { formatDecimalInput } from './numbers';
 import { nameRule, numberRule, shortTextRule, yup } from './validation';
 import { i18n } from '../i18n';
+import { ENERGY_UNITS } from './energyFormats';
+import { DEFAULT_TIME_ZONE } from './time';
 import {
   EnergyType,
   PointKind,
@@ -59,7 +60,7 @@ export function getProjectFormValues(project?: ProjectRead): ProjectFormValues {
     city: project?.city ?? '',
     lat: formatDecimalInput(project?.lat),
     lng: formatDecimalInput(project?.lng),
-    timeZone: project?.timeZone ?? CHINA_TIME_ZONE,
+    timeZone: project?.timeZone ?? DEFAULT_TIME_ZONE,
     escalationTimeoutMinutes: formatMinutesInput(
       project?.escalationTimeoutSec ?? DEFAULT_ESCALATION_TIMEOUT_SEC,
     ),
@@ -133,6 +134,12 @@ export function getPointFormValues(point: Partial<PointRead>): PointFormValues {
     multiplier: formatDecimalInput(point.multiplier ?? 1),
     parentPointId: point.parentPointId ?? null,
   };
+}
+
+export function getMeterDefaults(
+  energyType: EnergyType,
+): Pick<PointRead, 'kind' | 'energyType' | 'unit' | 'parentPointId'> {
+  return { kind: 'meter', energyType, unit: ENERGY_UNITS[energyType], parentPointId: null };
 }
 
 /** Suggests the name or code of a copy: "CH-09" gives "CH-10", and "Pump" gives "Pump-2". */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatisticCard } from './Statistic';
 import type { EnergyReport, RatedTotal, RateKind } from '../../types/api';
 import { formatCost, formatEmissions } from '../../utils/energyFormats';
 import { NO_VALUE } from '../../utils/numbers';
+import { StatisticCard } from '../ui';
 
 interface Props {
   report: EnergyReport;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHART_STYLES, EnergyChart, StatusMarker, type ChartStyle } from './EnergyChart';
-import { Legend, Swatch } from './Legend';
 import { NoMetersState } from './NoMetersState';
 import { PeriodStepper } from './PeriodStepper';
 import { useLayout } from '../../hooks/common/useLayout';
@@ -24,11 +23,13 @@ import {
   Card,
   ChipPill,
   EmptyState,
+  Legend,
   QueryView,
   Row,
   SegmentedControl,
   Select,
   Skeleton,
+  Swatch,
 } from '../ui';
 
 const CHART_HEIGHTS = { tablet: 260, phone: 210 };

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatisticCard, StatisticTiles, type StatisticProps } from './Statistic';
 import { useLayout } from '../../hooks/common/useLayout';
 import type { EnergySelection } from '../../hooks/energy/useEnergySelection';
 import { useOpeningHours } from '../../hooks/energy/useEnergySettings';
@@ -18,6 +17,7 @@ import {
 import { formatPeriodName, shiftPeriod } from '../../utils/energyPeriods';
 import { formatTimeRange } from '../../utils/energySettings';
 import { formatMeasurement, formatNumber } from '../../utils/numbers';
+import { StatisticCard, StatisticTiles, type StatisticProps } from '../ui';
 
 interface Props {
   selection: EnergySelection;

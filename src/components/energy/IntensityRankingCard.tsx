@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarRow } from './BarRow';
 import { useCollapsedList } from '../../hooks/energy/useCollapsedList';
 import { useIntensityRanking } from '../../hooks/energy/useEnergy';
 import type { EnergySelection } from '../../hooks/energy/useEnergySelection';
 import { setProjectFilter } from '../../stores/projectFilterStore';
 import { colors } from '../../theme';
 import { formatQuantityWithUnit, INTENSITY_UNIT } from '../../utils/energyFormats';
-import { Button, Card, QueryView, SectionHeader, Skeleton, Text } from '../ui';
+import { BarRow, Button, Card, QueryView, SectionHeader, Skeleton, Text } from '../ui';
 
 export function IntensityRankingCard({ selection }: { selection: EnergySelection }): ReactNode {
   const { t } = useTranslation();

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarRow } from './BarRow';
 import { useCollapsedList } from '../../hooks/energy/useCollapsedList';
 import type { EnergySelection } from '../../hooks/energy/useEnergySelection';
 import { colors } from '../../theme';
 import type { MeterConsumption } from '../../types/api';
 import { ENERGY_UNITS, formatQuantityWithUnit } from '../../utils/energyFormats';
-import { Button, Card, SectionHeader, Text } from '../ui';
+import { BarRow, Button, Card, SectionHeader, Text } from '../ui';
 
 interface Props {
   selection: EnergySelection;

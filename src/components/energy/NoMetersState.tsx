@@ -38,7 +38,9 @@ export function NoMetersState({
       {isPickerOpen && (
         <EquipmentPickerDialog
           projectId={projectId}
-          onSelect={({ id }) => navigation.navigate('PointForm', { equipmentId: id })}
+          onSelect={({ id }) =>
+            navigation.navigate('PointForm', { equipmentId: id, energyType: type })
+          }
           onClose={() => setIsPickerOpen(false)}
         />
       )}

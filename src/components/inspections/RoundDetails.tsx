@@ -6,12 +6,11 @@ import { RoundBadge } from './RoundBadge';
 import { StopMarker } from './StopMarker';
 import { StopResults } from './StopResults';
 import { UnsentAnswers } from './UnsentAnswers';
-import { colors } from '../../theme';
 import type { RoundDetail } from '../../types/api';
 import type { LocalRound } from '../../utils/rounds';
 import { formatLocation, joinDetails } from '../../utils/text';
 import { formatDateTime, formatLocalDate } from '../../utils/time';
-import { Badge, Card, ListCard, ListRow, Notice, ProgressBar, Row, Text } from '../ui';
+import { Badge, Card, LabelledValue, ListCard, ListRow, Notice, ProgressBar, Row } from '../ui';
 
 interface Props {
   round: LocalRound<RoundDetail>;
@@ -65,40 +64,35 @@ function RoundFacts({ round }: Props): ReactNode {
         <Badge tone="offline" icon="repeat" label={t(`inspections.frequency.${round.frequency}`)} />
       </Row>
       {round.submitter ? (
-        <Fact label={t('inspections.facts.submitter')} value={round.submitter.name} />
+        <LabelledValue label={t('inspections.facts.submitter')} value={round.submitter.name} />
       ) : (
-        <Fact
+        <LabelledValue
           label={t('inspections.facts.assignee')}
           value={round.assignee?.name ?? t('common.unassigned')}
         />
       )}
-      <Fact label={t('inspections.facts.due')} value={formatLocalDate(round.dueDate, timeZone)} />
+      <LabelledValue
+        label={t('inspections.facts.due')}
+        value={formatLocalDate(round.dueDate, timeZone)}
+      />
       {startedAt && (
-        <Fact label={t('inspections.facts.started')} value={formatDateTime(startedAt, timeZone)} />
+        <LabelledValue
+          label={t('inspections.facts.started')}
+          value={formatDateTime(startedAt, timeZone)}
+        />
       )}
       {submittedAt && (
-        <Fact
+        <LabelledValue
           label={t('inspections.facts.submitted')}
           value={formatDateTime(submittedAt, timeZone)}
         />
       )}
       {!submittedAt && progress && (
         <>
-          <Fact label={t('inspections.facts.progress')} value={progress} />
+          <LabelledValue label={t('inspections.facts.progress')} value={progress} />
           <ProgressBar label={progress} value={completeStopCount} total={count} />
         </>
       )}
     </Card>
-  );
-}
-
-function Fact({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Row justify="space-between" align="flex-start">
-      <Text color={colors.textSecondary}>{label}</Text>
-      <Text variant="bodyStrong" align="right">
-        {value}
-      </Text>
-    </Row>
   );
 }

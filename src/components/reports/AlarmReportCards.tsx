@@ -7,10 +7,20 @@ import { colors, tones } from '../../theme';
 import { Severity, type AlarmStatistics } from '../../types/api';
 import { formatNumber, sumBy } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
-import { BarRow } from '../energy/BarRow';
-import { Legend, Swatch } from '../energy/Legend';
 import { SYSTEM_ICONS } from '../equipment/systemIcons';
-import { Card, Chevron, IconTile, ListCard, ListRow, Row, SectionHeader, Text } from '../ui';
+import {
+  BarRow,
+  Card,
+  Chevron,
+  IconTile,
+  Legend,
+  ListCard,
+  ListRow,
+  Row,
+  SectionHeader,
+  Swatch,
+  Text,
+} from '../ui';
 
 const SEVERITIES = Object.values(Severity);
 

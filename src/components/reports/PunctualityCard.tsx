@@ -5,9 +5,7 @@ import { StyleSheet } from 'react-native';
 import { colors, tones } from '../../theme';
 import type { Punctuality } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
-import { Legend, Swatch } from '../energy/Legend';
-import { Statistic } from '../energy/Statistic';
-import { Card, SegmentBar } from '../ui';
+import { Card, Legend, SegmentBar, Statistic, Swatch } from '../ui';
 
 const OUTCOMES = [
   { key: 'onTimeCount', color: tones.normal.indicator },

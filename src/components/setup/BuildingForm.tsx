@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormDeleteButton } from './DestructiveButton';
 import { useProject } from '../../hooks/projects/useProjects';
 import { useProjectActions } from '../../hooks/setup/useProjectActions';
 import type { BuildingRead } from '../../types/api';
 import { formatDecimalInput } from '../../utils/numbers';
 import { buildingSchema } from '../../utils/setupForms';
-import { FormScreen, FormSection, NumberField, TextField } from '../forms';
+import { FormDeleteButton, FormScreen, FormSection, NumberField, TextField } from '../forms';
 import { Row, Text } from '../ui';
 
 interface Props {

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryListCard } from './QueryListCard';
-import { SplitRow } from './SetupRows';
 import { useBuildings } from '../../hooks/projects/useProjects';
 import type { BuildingRead } from '../../types/api';
 import { formatFloor, joinDetails } from '../../utils/text';
 import { IconTile } from '../ui';
+import { SplitRow } from './SplitRow';
 
 function formatFloorRange({ floors, basementFloorCount }: BuildingRead): string {
   const lowestFloor = basementFloorCount > 0 ? -basementFloorCount : 1;

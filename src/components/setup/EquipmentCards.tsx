@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DuplicateEquipmentDialog } from './DuplicateEquipmentDialog';
 import { EmailLabelsRow } from './EmailLabelsRow';
-import { DetailRow, SplitRow } from './SetupRows';
 import { useLayout } from '../../hooks/common/useLayout';
 import type { EquipmentDetail, PointKind } from '../../types/api';
 import { formatMinutesInput } from '../../utils/setupForms';
@@ -19,6 +18,8 @@ import {
   type ButtonProps,
   type IconName,
 } from '../ui';
+import { DetailRow, DetailsCard } from './DetailsCard';
+import { SplitRow } from './SplitRow';
 
 const POINT_ICONS: Record<PointKind, IconName> = {
   analog: 'pulse',
@@ -34,14 +35,7 @@ export function EquipmentDetailsCard({ equipment }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ListCard
-      title={t('setup.details')}
-      action={{
-        icon: 'create-outline',
-        label: t('common.edit'),
-        onPress: () => navigation.navigate('EquipmentForm', { equipmentId: equipment.id }),
-      }}
-    >
+    <DetailsCard onEdit={() => navigation.navigate('EquipmentForm', { equipmentId: equipment.id })}>
       <DetailRow label={t('setup.equipment.code')} value={equipment.code} />
       <DetailRow
         label={t('equipment.filters.system')}
@@ -59,7 +53,7 @@ export function EquipmentDetailsCard({ equipment }: Props): ReactNode {
       ) : (
         <DetailRow label={t('setup.equipment.monitoring')} value={t('equipment.notMonitored')} />
       )}
-    </ListCard>
+    </DetailsCard>
   );
 }
 

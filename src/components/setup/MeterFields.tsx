@@ -4,16 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { usePoints } from '../../hooks/setup/usePoints';
 import { EnergyType, type PointDetail } from '../../types/api';
-import type { PointFormValues } from '../../utils/setupForms';
+import { ENERGY_UNITS } from '../../utils/energyFormats';
+import { getMeterDefaults, type PointFormValues } from '../../utils/setupForms';
 import { joinDetails } from '../../utils/text';
 import { FormSection, NumberField, SegmentedField, SelectField } from '../forms';
 import { QueryView, Skeleton, type Option } from '../ui';
-
-export const METER_UNITS: Record<EnergyType, string> = {
-  electricity: 'kWh',
-  water: 'm³',
-  gas: 'm³',
-};
 
 interface Props {
   projectId: string;
@@ -28,7 +23,7 @@ export function MeterFields({ projectId, pointId }: Props): ReactNode {
 
   function selectEnergyType(energyType: EnergyType): void {
     if (energyType !== values.energyType)
-      void setValues({ ...values, energyType, unit: METER_UNITS[energyType], parentPointId: null });
+      void setValues({ ...values, ...getMeterDefaults(energyType) });
   }
 
   function listParentOptions(meters: PointDetail[]): Option<string | null>[] {
@@ -45,7 +40,7 @@ export function MeterFields({ projectId, pointId }: Props): ReactNode {
         label={t('setup.point.energyType')}
         options={Object.values(EnergyType).map((value) => ({
           value,
-          label: t(`setup.point.energyTypes.${value}`),
+          label: t(`energy.types.${value}`),
         }))}
         onChange={selectEnergyType}
       />
@@ -53,7 +48,7 @@ export function MeterFields({ projectId, pointId }: Props): ReactNode {
         name="multiplier"
         label={t('setup.point.multiplier')}
         hint={t('setup.point.multiplierHint', {
-          unit: METER_UNITS[values.energyType ?? 'electricity'],
+          unit: ENERGY_UNITS[values.energyType ?? 'electricity'],
         })}
       />
       <QueryView query={query} skeleton={<Skeleton height={96} />}>

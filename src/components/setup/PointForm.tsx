@@ -3,13 +3,24 @@ import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormDeleteButton } from './DestructiveButton';
-import { METER_UNITS, MeterFields } from './MeterFields';
+import { MeterFields } from './MeterFields';
 import { usePointActions } from '../../hooks/setup/usePointActions';
-import { PointKind, type EquipmentRead, type PointRead } from '../../types/api';
-import { getPointFormValues, pointSchema, type PointFormValues } from '../../utils/setupForms';
+import { PointKind, type EnergyType, type EquipmentRead, type PointRead } from '../../types/api';
+import {
+  getMeterDefaults,
+  getPointFormValues,
+  pointSchema,
+  type PointFormValues,
+} from '../../utils/setupForms';
 import { joinDetails } from '../../utils/text';
-import { FormScreen, FormSection, SegmentedField, TextField, useFormField } from '../forms';
+import {
+  FormDeleteButton,
+  FormScreen,
+  FormSection,
+  SegmentedField,
+  TextField,
+  useFormField,
+} from '../forms';
 import { ChipGroup, Column } from '../ui';
 
 const COMMON_UNITS = ['°C', '%', 'kPa', 'MPa', 'm³/h', 'V', 'A', 'kW', 'Hz'];
@@ -20,19 +31,22 @@ interface Props {
   point?: PointRead;
   /** The key with which the form for a new point starts. */
   pointKey?: string;
+  /** Starts the form for a new point as a meter of this type. */
+  energyType?: EnergyType;
 }
 
-export function PointForm({ equipment, point, pointKey }: Props): ReactNode {
+export function PointForm({ equipment, point, pointKey, energyType }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { createPoint, updatePoint, deletePoint } = usePointActions();
+  const newPoint = { key: pointKey, ...(energyType && getMeterDefaults(energyType)) };
 
   return (
     <FormScreen
       title={t(point ? 'setup.point.edit' : 'equipment.addPoint')}
       subtitle={joinDetails(equipment.name, point && t(`setup.point.kinds.${point.kind}`))}
       submitLabel={t('common.save')}
-      initialValues={getPointFormValues(point ?? { key: pointKey })}
+      initialValues={getPointFormValues(point ?? newPoint)}
       schema={pointSchema}
       onSubmit={async ({ kind, ...values }) => {
         await (point ? updatePoint(point, values) : createPoint(equipment.id, { ...values, kind }));
@@ -79,12 +93,8 @@ function KindField(): ReactNode {
 
   function selectKind(kind: PointKind): void {
     if (kind === values.kind) return;
-    const nextValues = getPointFormValues({ kind, name: values.name, key: values.key });
-    void setValues(
-      kind === 'meter'
-        ? { ...nextValues, energyType: 'electricity', unit: METER_UNITS.electricity }
-        : nextValues,
-    );
+    const defaults = kind === 'meter' ? getMeterDefaults('electricity') : { kind };
+    void setValues(getPointFormValues({ ...defaults, name: values.name, key: values.key }));
   }
 
   return (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmailLabelsRow } from './EmailLabelsRow';
-import { DetailRow } from './SetupRows';
 import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
 import { useProject } from '../../hooks/projects/useProjects';
 import { setProjectFilter } from '../../stores/projectFilterStore';
@@ -13,6 +12,7 @@ import type { ProjectRead } from '../../types/api';
 import { formatMeasurement, formatNumber } from '../../utils/numbers';
 import { formatMinutesInput } from '../../utils/setupForms';
 import { IconTile, ListCard, ListRow, Text } from '../ui';
+import { DetailRow, DetailsCard } from './DetailsCard';
 
 interface Props {
   project: ProjectRead;
@@ -22,14 +22,7 @@ export function ProjectDetailsCard({ project }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ListCard
-      title={t('setup.details')}
-      action={{
-        icon: 'create-outline',
-        label: t('common.edit'),
-        onPress: () => navigation.navigate('ProjectForm', { projectId: project.id }),
-      }}
-    >
+    <DetailsCard onEdit={() => navigation.navigate('ProjectForm', { projectId: project.id })}>
       <DetailRow label={t('setup.project.city')} value={project.city} />
       <DetailRow
         label={t('setup.project.floorArea')}
@@ -40,7 +33,7 @@ export function ProjectDetailsCard({ project }: Props): ReactNode {
         label={t('setup.project.escalation')}
         value={`${formatMinutesInput(project.escalationTimeoutSec)} ${t('setup.minuteUnit')}`}
       />
-    </ListCard>
+    </DetailsCard>
   );
 }
 
@@ -93,7 +86,7 @@ export function ProjectLinksCard({ project }: Props): ReactNode {
         leading={<IconTile icon="person-add" />}
         title={t('setup.inviteStaff')}
         subtitle={t('setup.project.staffHint')}
-        onPress={() => navigation.navigate('StaffForm', {})}
+        onPress={() => navigation.navigate('StaffForm', { projectId: project.id })}
       />
     </ListCard>
   );

@@ -62,7 +62,7 @@ function NextStepCard({ projectId }: { projectId: string }): ReactNode {
               variant="secondary"
               label={t('setup.inviteStaff')}
               grow={!isTablet}
-              onPress={() => navigation.navigate('StaffForm', {})}
+              onPress={() => navigation.navigate('StaffForm', { projectId })}
             />
           )}
           <Button

@@ -1,15 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useProfile } from '../../hooks/session/useProfile';
-import { colors } from '../../theme';
 import type { EquipmentReference, StaffReference } from '../../types/api';
 import { formatLocation } from '../../utils/text';
-import { Field, useFormField, type FieldProps } from '../forms';
+import { PickerField, useFormField } from '../forms';
 import { AssigneePickerDialog } from '../pickers/AssigneePickerDialog';
 import { EquipmentPickerDialog } from '../pickers/EquipmentPickerDialog';
-import { Icon, InputFrame, SwitchRow, Text, Touchable, type IconName } from '../ui';
+import { SwitchRow } from '../ui';
 
 export type ProjectEquipment = EquipmentReference & { projectId: string };
 
@@ -78,38 +76,3 @@ export function AssigneeField({ projectId }: { projectId: string | undefined }):
     />
   );
 }
-
-interface PickerFieldProps extends FieldProps {
-  icon: IconName;
-  valueText: string | undefined;
-  renderDialog: (onClose: () => void) => ReactNode;
-}
-
-function PickerField({ icon, valueText, renderDialog, ...field }: PickerFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { error } = useFormField(field.name);
-  const [isOpen, setIsOpen] = useState(false);
-  const displayText = valueText ?? t('common.choose');
-
-  return (
-    <Field {...field}>
-      <Touchable aria-label={`${field.label} ${displayText}`} onPress={() => setIsOpen(true)}>
-        <InputFrame icon={icon} tone={error ? 'alarm' : undefined}>
-          <Text
-            color={valueText ? colors.text : colors.textSecondary}
-            numberOfLines={1}
-            style={styles.value}
-          >
-            {displayText}
-          </Text>
-          <Icon name="chevron-down" size={18} />
-        </InputFrame>
-      </Touchable>
-      {isOpen && renderDialog(() => setIsOpen(false))}
-    </Field>
-  );
-}
-
-const styles = StyleSheet.create({
-  value: { flex: 1 },
-});

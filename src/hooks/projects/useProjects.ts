@@ -6,8 +6,7 @@ import { allBuildingsOptions, allProjectsOptions } from '../../services/projects
 import { useProjectFilterStore } from '../../stores/projectFilterStore';
 import type { BuildingRead, Dashboard, ProjectSummary } from '../../types/api';
 import type { QueryState } from '../../types/queries';
-
-const DEFAULT_TIME_ZONE = 'Asia/Shanghai';
+import { DEFAULT_TIME_ZONE } from '../../utils/time';
 
 export function useProjects(): QueryState<ProjectSummary[]> {
   // Events keep it current. Rows use it too, and must not refetch it as they scroll into view.

@@ -153,11 +153,6 @@ export const setup = {
     unit: 'Unit',
     commonUnits: 'Common units',
     energyType: 'Measures',
-    energyTypes: {
-      electricity: 'Electricity',
-      water: 'Water',
-      gas: 'Gas',
-    },
     multiplier: 'Multiplier',
     multiplierHint: 'The counter times this gives {{unit}}. It applies to past readings too.',
     parent: 'Parent meter',

@@ -7,8 +7,7 @@ import { DrawingCard } from '../../components/location/DrawingCard';
 import { FaultLocationPanel } from '../../components/location/FaultLocationPanel';
 import { FloorPlanView } from '../../components/location/FloorPlanView';
 import { PlanLayout } from '../../components/location/PlanLayout';
-import { QueryScreen } from '../../components/location/QueryScreen';
-import { HeaderButton, Screen } from '../../components/shell';
+import { HeaderButton, QueryScreen, Screen } from '../../components/shell';
 import { QueryView, Skeleton } from '../../components/ui';
 import {
   useFaultLocation,

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '../../components/forms';
 import { FloorPlanView } from '../../components/location/FloorPlanView';
 import { NoPlanState } from '../../components/location/PlanButtons';
-import { QueryScreen } from '../../components/location/QueryScreen';
 import { PendingBadge } from '../../components/queue/PendingBadge';
-import { Screen } from '../../components/shell';
+import { QueryScreen, Screen } from '../../components/shell';
 import { Button, Column, ConfirmDialog, Notice, QueryView } from '../../components/ui';
 import { useLayout } from '../../hooks/common/useLayout';
 import {

@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PeriodStepper } from '../../components/energy/PeriodStepper';
-import { StatisticTiles } from '../../components/energy/Statistic';
 import { AlarmsBySystemCard, TopEquipmentCard } from '../../components/reports/AlarmReportCards';
 import { MonthlyEnergyCard } from '../../components/reports/MonthlyEnergyCard';
 import { PunctualityCard } from '../../components/reports/PunctualityCard';
 import { TechnicianWorkCard } from '../../components/reports/TechnicianWorkCard';
 import { Screen, ScreenScroll } from '../../components/shell';
-import { Button, Notice, QueryView, ResponsiveColumns } from '../../components/ui';
+import { Button, Notice, QueryView, ResponsiveColumns, StatisticTiles } from '../../components/ui';
 import { useLayout } from '../../hooks/common/useLayout';
 import { useProjectClock } from '../../hooks/energy/useProjectClock';
 import { useProject } from '../../hooks/projects/useProjects';

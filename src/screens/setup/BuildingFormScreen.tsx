@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '../../components/forms';
 import { BuildingForm } from '../../components/setup/BuildingForm';
-import { FormLoader } from '../../components/setup/FormLoader';
 import { useBuildingSnapshot } from '../../hooks/setup/useSnapshots';
 import type { RouteProps } from '../../navigation/types';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '../../components/forms';
 import { EquipmentForm } from '../../components/setup/EquipmentForm';
-import { FormLoader } from '../../components/setup/FormLoader';
 import { UnsentChangesCard } from '../../components/setup/UnsentChangesCard';
 import { Screen, ScreenScroll } from '../../components/shell';
 import { EmptyState, IconTile, ListCard, ListRow, QueryView } from '../../components/ui';

@@ -70,7 +70,7 @@ test('new equipment asks for its project and leads through adding a building', a
   await typeText('Code', 'P-01');
   await selectOption('Floor', '2F');
   await typeText('Offline after', '30');
-  await pressButton('Supplied by');
+  await pressButton(/^Supplied by/);
   await submitDialog('Chiller 1');
   await pressButton('Save');
   await screen.findByText('No points yet');

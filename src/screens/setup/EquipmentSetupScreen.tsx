@@ -2,7 +2,6 @@ import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveButton } from '../../components/setup/DestructiveButton';
 import {
   EquipmentActionsCard,
   EquipmentDetailsCard,
@@ -11,7 +10,7 @@ import {
 import { SetupGuide } from '../../components/setup/SetupGuide';
 import { UnsentChangesCard } from '../../components/setup/UnsentChangesCard';
 import { Screen, ScreenScroll } from '../../components/shell';
-import { QueryView, ResponsiveColumns } from '../../components/ui';
+import { DestructiveButton, QueryView, ResponsiveColumns } from '../../components/ui';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useProject } from '../../hooks/projects/useProjects';
 import { useEquipmentActions } from '../../hooks/setup/useEquipmentActions';

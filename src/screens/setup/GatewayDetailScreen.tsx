@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeCard } from '../../components/setup/CodeCard';
-import { DestructiveButton } from '../../components/setup/DestructiveButton';
 import { GatewayConnectionCards } from '../../components/setup/GatewayConnectionCards';
 import { GatewayStatusCard } from '../../components/setup/GatewayStatusCard';
 import { RejectionsCard } from '../../components/setup/RejectionsCard';
 import { UnsentChangesCard } from '../../components/setup/UnsentChangesCard';
 import { Screen, ScreenScroll } from '../../components/shell';
-import { QueryView, ResponsiveColumns } from '../../components/ui';
+import { DestructiveButton, QueryView, ResponsiveColumns } from '../../components/ui';
 import { useProject } from '../../hooks/projects/useProjects';
 import { useGateway, useGatewayActions, useIssuedKey } from '../../hooks/setup/useGateways';
 import type { RouteProps } from '../../navigation/types';

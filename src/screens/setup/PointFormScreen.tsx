@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '../../components/setup/FormLoader';
+import { FormLoader } from '../../components/forms';
 import { PointForm } from '../../components/setup/PointForm';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { usePointSnapshot } from '../../hooks/setup/useSnapshots';
@@ -9,7 +9,7 @@ import type { RouteProps } from '../../navigation/types';
 import type { EquipmentRead } from '../../types/api';
 
 export function PointFormScreen({ route }: RouteProps<'PointForm'>): ReactNode {
-  const { equipmentId, pointId, pointKey } = route.params;
+  const { equipmentId, pointId, pointKey, energyType } = route.params;
   const { t } = useTranslation();
   const query = useEquipment(equipmentId);
   return (
@@ -18,7 +18,7 @@ export function PointFormScreen({ route }: RouteProps<'PointForm'>): ReactNode {
         pointId ? (
           <EditPoint equipment={equipment} pointId={pointId} />
         ) : (
-          <PointForm equipment={equipment} pointKey={pointKey} />
+          <PointForm equipment={equipment} pointKey={pointKey} energyType={energyType} />
         )
       }
     </FormLoader>

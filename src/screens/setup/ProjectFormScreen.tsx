@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '../../components/setup/FormLoader';
+import { FormLoader } from '../../components/forms';
 import { ProjectForm } from '../../components/setup/ProjectForm';
 import { useProjectSnapshot } from '../../hooks/setup/useSnapshots';
 import type { RouteProps } from '../../navigation/types';

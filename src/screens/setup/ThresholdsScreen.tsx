@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '../../components/forms';
-import { FormLoader } from '../../components/setup/FormLoader';
+import { FormLoader, FormScreen } from '../../components/forms';
 import { LimitFields, TimingFields } from '../../components/setup/ThresholdFields';
 import { ThresholdHistoryCard } from '../../components/setup/ThresholdHistoryCard';
 import { ThresholdTargetsField } from '../../components/setup/ThresholdTargetsField';

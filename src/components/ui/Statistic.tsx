@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Card } from './Card';
+import { Figure } from './Figure';
+import { Column, Row } from './Flex';
+import { Chevron } from './ListRow';
+import { Skeleton } from './Skeleton';
+import { Text } from './Text';
 import { useLayout } from '../../hooks/common/useLayout';
 import { NO_VALUE } from '../../utils/numbers';
-import { Card, Chevron, Column, Figure, Row, Skeleton, Text } from '../ui';
 
 const SKELETON_TILE_COUNT = 4;
 const STATISTIC_HEIGHT = 70;

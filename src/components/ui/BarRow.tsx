@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { SegmentBar } from './SegmentBar';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useLayout } from '../../hooks/common/useLayout';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { sumBy } from '../../utils/numbers';
-import { Icon, Row, SegmentBar, Text, Touchable, type IconName } from '../ui';
 
 const MAX_INDENT_LEVEL = 3;
 

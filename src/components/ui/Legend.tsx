@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '../ui';
+import { Row } from './Flex';
+import { Text } from './Text';
 
 export interface LegendItem {
   label: string;

@@ -3,19 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/common/useLayout';
 import { colors, spacing } from '../../theme';
-import { Button, Column, ListRow, Row, Text, type ButtonProps, type ListRowProps } from '../ui';
-
-/** A label and its value, as a row of a `ListCard`. */
-export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Row gap="lg" align="flex-start" style={styles.detailRow}>
-      <Text color={colors.textSecondary}>{label}</Text>
-      <Text variant="bodyStrong" align="right" style={styles.value}>
-        {value}
-      </Text>
-    </Row>
-  );
-}
+import { Button, Column, ListRow, Row, type ButtonProps, type ListRowProps } from '../ui';
 
 /** A row that can be pressed, beside a second action. */
 export function SplitRow({ action, ...row }: ListRowProps & { action: ButtonProps }): ReactNode {
@@ -32,8 +20,6 @@ export function SplitRow({ action, ...row }: ListRowProps & { action: ButtonProp
 }
 
 const styles = StyleSheet.create({
-  detailRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  value: { flex: 1 },
   separator: {
     width: 1,
     height: spacing.xl,
