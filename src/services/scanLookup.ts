@@ -5,8 +5,9 @@ import type { Account } from './account/account';
 import { createAccountStorage } from './account/accountStorage';
 import { isInfiniteData } from './account/queryCache';
 import { getEquipment, listEquipment, type Options, type QueryKey } from './api';
+import type { Page } from './api/pagination';
 import { selectIsOffline, useConnectionStore } from '../stores/connectionStore';
-import type { EquipmentRead, ListEquipmentResponse, MyWork } from '../types/api';
+import type { EquipmentRead, MyWork, RoundDetail } from '../types/api';
 import { AppError, getFailure, isTransientFailure } from '../utils/errors';
 import {
   listStopCandidates,
@@ -39,6 +40,17 @@ export async function findScannedEquipment(
   }
 }
 
+/** Returns what the cached lists and records know of `equipmentId`, with its status if one has it. */
+export async function findCachedEquipment(
+  account: Account,
+  equipmentId: string,
+): Promise<ScanMatch | undefined> {
+  const matches = (await listCachedCandidates(account)).filter(
+    ({ equipment }) => equipment.id === equipmentId,
+  );
+  return matches.findLast(({ equipment }) => 'status' in equipment) ?? matches.at(-1);
+}
+
 function buildMatch(equipment: EquipmentRead): ScanMatch {
   return { equipment, projectId: equipment.projectId };
 }
@@ -53,6 +65,7 @@ async function fetchCandidates(target: ScanTarget): Promise<EquipmentRead[]> {
   return (await listEquipment({ query })).data.items;
 }
 
+/** The candidates of the most recently fetched query come last. */
 async function listCachedCandidates(account: Account): Promise<ScanMatch[]> {
   // After a cold start, a query is only on disk until a screen uses it.
   const entries = await createAccountStorage(account.key, 'cache').listEntries();
@@ -60,6 +73,7 @@ async function listCachedCandidates(account: Account): Promise<ScanMatch[]> {
     ...entries.map(([, text]) => JSON.parse(text) as PersistedQuery),
     ...account.queryClient.getQueryCache().getAll(),
   ]
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
     .flatMap(listQueryCandidates)
     .filter(({ equipment }) => equipment.deletedAt === null);
 }
@@ -73,10 +87,15 @@ function listQueryCandidates({
     case 'getEquipment':
       return [buildMatch(data as EquipmentRead)];
     case 'listEquipment':
-      if (!isInfiniteData(data)) return [];
-      return (data as InfiniteData<ListEquipmentResponse>).pages.flatMap(({ items }) =>
-        items.map(buildMatch),
-      );
+      return listPagedItems<EquipmentRead>(data).map(buildMatch);
+    case 'getAlarm':
+    case 'getWorkOrder':
+      return [data as ScanMatch];
+    case 'listAlarms':
+    case 'listWorkOrders':
+      return listPagedItems<ScanMatch>(data);
+    case 'getRound':
+      return listStopCandidates(data as RoundDetail);
     case 'getMyWork': {
       const { workOrders, claimableWorkOrders, rounds, claimableRounds } = data as MyWork;
       return [
@@ -88,4 +107,9 @@ function listQueryCandidates({
     default:
       return [];
   }
+}
+
+function listPagedItems<Item>(data: unknown): Item[] {
+  if (!isInfiniteData(data)) return [];
+  return (data as InfiniteData<Page<Item>>).pages.flatMap(({ items }) => items);
 }

@@ -8,8 +8,10 @@ export interface NewAction<Kind extends ActionKind> {
   payload: ActionPayload<Kind>;
   /** What the action is about, in the user's words, such as a work order's title. */
   subject: string;
-  /** The records that it changes or needs. It waits while an earlier action on one has failed. */
+  /** The records that it changes. It waits while an earlier action on one has failed. */
   recordIds: string[];
+  /** The images that it refers to. It waits while the upload of one has failed. */
+  imageIds?: string[];
 }
 
 export interface ActionProgress {

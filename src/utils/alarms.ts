@@ -29,15 +29,40 @@ export function applyAlarmActions<Alarm extends AlarmRead>(
     ) {
       return { ...result, state: 'acknowledged', isPending };
     }
-    if (
-      (action.kind === 'resolveAlarm' || action.kind === 'resolveAlarms') &&
-      result.state !== 'resolved' &&
-      action.recordIds.includes(alarm.id)
-    ) {
-      return { ...result, state: 'resolved', resolveNote: action.payload.body.note, isPending };
+    const resolveNote = findResolveNote(action, alarm.id);
+    if (resolveNote !== undefined && result.state !== 'resolved') {
+      return { ...result, state: 'resolved', resolveNote, isPending };
     }
     return result;
   }, alarm);
+}
+
+/** Returns the note with which `action` resolves `alarmId`, if it does. */
+function findResolveNote(action: PendingAction, alarmId: string): string | undefined {
+  switch (action.kind) {
+    case 'resolveAlarm':
+    case 'resolveAlarms':
+      return action.recordIds.includes(alarmId) ? action.payload.body.note : undefined;
+    case 'completeWorkOrder': {
+      const { body, display } = action.payload;
+      return body.resolveAlarm && display?.alarmId === alarmId ? body.note : undefined;
+    }
+    default:
+      return undefined;
+  }
+}
+
+/** Returns `group` without unacknowledged alarms if one of `actions` covers all of its alarms. */
+export function applyGroupActions(
+  group: AlarmGroup,
+  actions: readonly PendingAction[],
+): AlarmGroup {
+  const isAcknowledged = actions.some(({ kind, recordIds }) => {
+    if (kind !== 'acknowledgeAlarms') return false;
+    const acknowledgedIds = new Set(recordIds);
+    return group.alarmIds.every((id) => acknowledgedIds.has(id));
+  });
+  return isAcknowledged ? { ...group, unacknowledgedCount: 0 } : group;
 }
 
 export function explainLikelySource(group: AlarmGroup): string {

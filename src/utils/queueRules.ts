@@ -9,9 +9,10 @@ export const MAX_ATTEMPTS = 5;
 export function findBlockedActionIds(actions: readonly PendingAction[]): Set<string> {
   const blockedActionIds = new Set<string>();
   const blockedRecordIds = new Set<string>();
-  for (const { id, status, recordIds } of actions) {
+  for (const { id, status, recordIds, imageIds = [] } of actions) {
     const isBlocked =
-      status === 'pending' && recordIds.some((recordId) => blockedRecordIds.has(recordId));
+      status === 'pending' &&
+      [...recordIds, ...imageIds].some((recordId) => blockedRecordIds.has(recordId));
     if (isBlocked) blockedActionIds.add(id);
     if (isBlocked || status === 'failed')
       recordIds.forEach((recordId) => blockedRecordIds.add(recordId));

@@ -1,4 +1,4 @@
-import type { EquipmentReference, RoundDetail } from '../types/api';
+import type { EquipmentRead, EquipmentReference, RoundDetail } from '../types/api';
 
 export const MAX_CODE_LENGTH = 120;
 
@@ -10,7 +10,7 @@ const FOREIGN_PATTERN = /^[a-z][a-z\d+.-]*:\/\/|^WIFI:|[\r\n]/i;
 export type ScanTarget = { equipmentId: string } | { code: string };
 
 export interface ScanMatch {
-  equipment: EquipmentReference;
+  equipment: EquipmentReference | EquipmentRead;
   projectId: string;
 }
 

@@ -140,9 +140,11 @@ function applyChange(
       return applyTransition(order, 'paused', { ...origin, kind: 'paused', note });
     }
     case 'completeWorkOrder': {
-      const { note } = action.payload.body;
+      const { note, resolveAlarm } = action.payload.body;
+      const alarm =
+        resolveAlarm && order.alarm ? { ...order.alarm, state: 'resolved' as const } : order.alarm;
       const doneOrder = applyTransition(order, 'done', { ...origin, kind: 'completed', note });
-      return { ...doneOrder, doneAt: occurredAt, completer: actor, completionNote: note };
+      return { ...doneOrder, alarm, doneAt: occurredAt, completer: actor, completionNote: note };
     }
     case 'cancelWorkOrder': {
       const note = action.payload.body?.reason || null;

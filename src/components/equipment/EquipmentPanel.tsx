@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CachedEquipment } from './CachedEquipment';
 import { EquipmentSummary } from './EquipmentSummary';
 import { PointCard } from './PointCard';
 import { PointTrendCard } from './PointTrendCard';
@@ -14,6 +15,7 @@ import { useEquipmentWatch } from '../../hooks/equipment/useLiveReading';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { EquipmentDetail } from '../../types/api';
+import { getFailure } from '../../utils/errors';
 import { getValueZone } from '../../utils/thresholds';
 import { formatRecentTime } from '../../utils/time';
 import { AlarmRow } from '../alarms/AlarmRow';
@@ -32,11 +34,17 @@ interface Props {
 export function EquipmentPanel({ equipmentId, initialPointId, layout }: Props): ReactNode {
   const query = useEquipment(equipmentId);
   useEquipmentWatch(equipmentId);
+  const isUnreachable =
+    !query.data && query.error !== null && getFailure(query.error).code === 'network';
+  const detail = (
+    <QueryView query={query}>
+      {(equipment) => <EquipmentContent equipment={equipment} initialPointId={initialPointId} />}
+    </QueryView>
+  );
+
   return (
     <ScreenScroll layout={layout} onRefresh={query.refetch}>
-      <QueryView query={query}>
-        {(equipment) => <EquipmentContent equipment={equipment} initialPointId={initialPointId} />}
-      </QueryView>
+      {isUnreachable ? <CachedEquipment equipmentId={equipmentId} fallback={detail} /> : detail}
     </ScreenScroll>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnsubmittedRoundCount } from '../../hooks/inspections/useUnsubmittedRoundCount';
 import { useUnsentActions } from '../../hooks/queue/useUnsentActions';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useSignOut } from '../../hooks/session/useSignOut';
@@ -11,7 +12,12 @@ export function SignOutButton(): ReactNode {
   const { name } = useProfile();
   const signOut = useSignOut();
   const unsentCount = useUnsentActions().length;
+  const roundCount = useUnsubmittedRoundCount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const warnings = [
+    unsentCount > 0 && t('settings.unsentWarning', { count: unsentCount }),
+    roundCount > 0 && t('settings.unsubmittedWarning', { count: roundCount }),
+  ].filter(Boolean);
 
   return (
     <>
@@ -24,11 +30,7 @@ export function SignOutButton(): ReactNode {
       {isConfirming && (
         <ConfirmDialog
           title={t('settings.signOutTitle', { name })}
-          message={
-            unsentCount > 0
-              ? t('settings.unsentWarning', { count: unsentCount })
-              : t('settings.signOutMessage')
-          }
+          message={warnings.length > 0 ? warnings.join('\n\n') : t('settings.signOutMessage')}
           confirmLabel={t('settings.signOut')}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}

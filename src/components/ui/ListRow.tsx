@@ -10,6 +10,8 @@ import { colors, sizes, spacing, tones } from '../../theme';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A line below the subtitle that is never truncated. */
+  footnote?: string;
   leading?: ReactNode;
   /** Badges that follow the title. */
   tags?: ReactNode;
@@ -26,6 +28,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  footnote,
   leading,
   tags,
   trailing,
@@ -36,6 +39,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isCheckbox = isChecked !== undefined;
   const isHighlighted = isSelected || isChecked;
+  const detailColor = isHighlighted ? colors.textOnTint : undefined;
   const content = (
     <>
       {isCheckbox && (
@@ -54,12 +58,13 @@ export function ListRow({
           {tags}
         </Row>
         {Boolean(subtitle) && (
-          <Text
-            variant="detail"
-            color={isHighlighted ? colors.textOnTint : undefined}
-            numberOfLines={2}
-          >
+          <Text variant="detail" color={detailColor} numberOfLines={2}>
             {subtitle}
+          </Text>
+        )}
+        {Boolean(footnote) && (
+          <Text variant="detail" color={detailColor}>
+            {footnote}
           </Text>
         )}
       </Column>

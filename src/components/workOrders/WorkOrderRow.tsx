@@ -40,9 +40,11 @@ export function WorkOrderRow({ workOrder, projectName, isCompact, ...row }: Prop
   const layout: Partial<ListRowProps> = isCompact
     ? { subtitle: joinDetails(identity, isUnstarted ? time : stateLabel), trailing: badges[0] }
     : {
-        subtitle: `${identity}\n${joinDetails(stateLabel, time, person?.name)}`,
+        subtitle: identity,
         tags: badges,
-        // A subtitle from the caller replaces the one that names the state.
+        // A subtitle from the caller also replaces the line that names the state.
+        footnote:
+          row.subtitle === undefined ? joinDetails(stateLabel, time, person?.name) : undefined,
         trailing: row.subtitle !== undefined && <StateBadge state={state} />,
       };
   const stateTone = isUnstarted ? 'info' : tone;

@@ -6,7 +6,7 @@ import { findCachedAlarm } from '../../services/alarms';
 import { countAlarmsOptions, getAlarmOptions, listAlarmsInfiniteOptions } from '../../services/api';
 import type { AlarmCounts, AlarmDetail, AlarmGroup, ListAlarmsData } from '../../types/api';
 import type { ListState, QueryState } from '../../types/queries';
-import { applyAlarmActions, type LocalAlarm } from '../../utils/alarms';
+import { applyAlarmActions, applyGroupActions, type LocalAlarm } from '../../utils/alarms';
 import { usePagedList } from '../common/usePagedList';
 import { useUnreflectedActions } from '../queue/useQueue';
 
@@ -32,7 +32,13 @@ export function useAlarmList(filters: NonNullable<ListAlarmsData['query']>): Ala
         ),
     [list.data, actions, filters.state],
   );
-  const groups = useMemo(() => list.pages?.flatMap((page) => page.groups) ?? [], [list.pages]);
+  const groups = useMemo(
+    () =>
+      list.pages
+        ?.flatMap((page) => page.groups)
+        .map((group) => applyGroupActions(group, actions)) ?? [],
+    [list.pages, actions],
+  );
   return { ...list, data: alarms, groups };
 }
 

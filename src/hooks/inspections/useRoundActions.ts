@@ -52,7 +52,7 @@ export function useRoundActions(round: RoundDetail): RoundActions {
       // This submission supersedes them, and would otherwise wait behind them.
       await discardFailedActions();
       await enqueueAction(
-        { kind: 'submitRound', payload: { path, body }, subject, recordIds: [id, ...imageIds] },
+        { kind: 'submitRound', payload: { path, body }, subject, recordIds: [id], imageIds },
         t('inspections.roundSubmitted'),
       );
     },

@@ -49,7 +49,8 @@ export function useCreateWorkOrder(): CreateWorkOrder {
         kind: 'createWorkOrder',
         payload: { body, display },
         subject: fields.title,
-        recordIds: [id, ...(fields.photos ?? [])],
+        recordIds: [id],
+        imageIds: fields.photos,
       },
       t('workOrders.toasts.created'),
     );
@@ -101,8 +102,8 @@ export function useWorkOrderActions(order: WorkOrderRead): WorkOrderActions {
         {
           ...target,
           kind: 'completeWorkOrder',
-          payload: { path, body: addDeviceTime(completion) },
-          recordIds: [order.id, ...order.photos],
+          payload: { path, body: addDeviceTime(completion), display: { alarmId: order.alarmId } },
+          imageIds: order.photos,
         },
         t('workOrders.toasts.completed'),
       ),
@@ -116,14 +117,14 @@ export function useWorkOrderActions(order: WorkOrderRead): WorkOrderActions {
         ...target,
         kind: 'addWorkOrderPhotos',
         payload: { path, body: { photos: [imageId] } },
-        recordIds: [order.id, imageId],
+        imageIds: [imageId],
       }),
     removePhoto: (imageId) =>
       enqueueAction({
         ...target,
         kind: 'removeWorkOrderPhoto',
         payload: { path: { ...path, imageId } },
-        recordIds: [order.id, imageId],
+        imageIds: [imageId],
       }),
   };
 }

@@ -40,6 +40,8 @@ export const equipment: Translation<typeof en.equipment> = {
   neverSeen: '该设备尚未上报过数据。',
   lastSeen: '自 {{time}} 起无数据，以下为最后一次上报的数值。',
   noPoints: '该设备尚未添加点位。',
+  notCachedTitle: '读数和记录需联网查看',
+  notCachedMessage: '恢复联网后会自动加载，现在仍可创建工单。',
   addPoint: '添加点位',
   openAlarms: '未处理告警',
   point: {

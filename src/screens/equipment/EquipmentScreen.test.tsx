@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildEquipment, buildPoint, getPastTime } from '../../../test/factories/core';
 import { openDestination, pressButton, selectOption, typeText } from '../../../test/interactions';
-import { renderApp, server, serverData } from '../../../test/renderApp';
+import { renderApp, server, serverData, setOnline } from '../../../test/renderApp';
 import * as liveReading from '../../hooks/equipment/useLiveReading';
 
 // Without a ticking clock, a point renders again only when its data changes.
@@ -58,4 +58,13 @@ test('equipment that was deleted says so', async () => {
   serverData.equipment = [];
   await pressButton('Chiller 1');
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('offline, equipment that is only in a cached list shows what the list knows', async () => {
+  await openEquipment();
+  await screen.findByText('Chiller 1');
+  setOnline(false);
+  await pressButton('Chiller 1');
+  await screen.findByText('Values and history need a connection');
+  expect(screen.getByRole('heading', { name: 'Chiller 1' })).toBeOnTheScreen();
 });

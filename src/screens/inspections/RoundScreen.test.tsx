@@ -245,3 +245,12 @@ describe('a scan in the equipment list', () => {
     expect(await screen.findByText(/This equipment is not saved on this device/)).toBeOnTheScreen();
   });
 });
+
+test('sign-out warns about answers that were not submitted', async () => {
+  await startRound();
+  await typeText('Vibration', '4');
+  await pressButton('Back');
+  await openDestination('Settings');
+  await pressButton('Sign out');
+  expect(await screen.findByText(/^1 round has not been submitted/)).toBeOnTheScreen();
+});

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 
 import { findRecord } from '../../../test/coreRoutes';
 import { buildAlarm, buildPage, getPastTime } from '../../../test/factories/core';
@@ -24,7 +23,6 @@ import type { WorkOrderDetail } from '../../types/api';
 const COUNTS = { openCount: 2, inProgressCount: 0, overdueCount: 1, unassignedCount: 0 };
 const NO_ROUNDS = { todayCount: 0, todaySubmittedCount: 0, overdueCount: 0, unassignedCount: 0 };
 
-const loadImage = jest.spyOn(Image, 'loadAsync');
 let orders: WorkOrderDetail[];
 
 function changeOrder(id: string, changes: Partial<WorkOrderDetail>) {
@@ -39,7 +37,6 @@ function finishOrder(id: string, changes: Partial<WorkOrderDetail>) {
 
 beforeEach(() => {
   orders = [buildWorkOrder()];
-  loadImage.mockReset().mockResolvedValue({ release: jest.fn() } as never);
   const listUnfinished = () => orders.filter(({ finishedAt }) => !finishedAt);
   server.handle(api.listWorkOrders, () => buildPage(listUnfinished()));
   server.handle(api.getWorkOrder, ({ path }) => findRecord(orders, path.id));
@@ -110,6 +107,14 @@ describe('the list', () => {
     await pressButton('1 work order · 0 rounds');
     await screen.findByText('Grease bearings');
     expect(screen.queryByText('Clean the strainer')).toBeNull();
+  });
+
+  test('does not truncate the line that names the assignee', async () => {
+    changeOrder('order-1', { assignee: { ...MANAGER, name: 'Deputy head of building services' } });
+    await openList();
+    expect(await screen.findByText(/Deputy head of building services$/)).not.toHaveProp(
+      'numberOfLines',
+    );
   });
 
   test('is searched on the device while offline', async () => {
@@ -261,43 +266,5 @@ describe('a completion that waits behind a refused start', () => {
     await openDestination('Settings');
     await screen.findByText('Everything is sent');
     expect(server.listRequests(api.completeWorkOrder)).toEqual([]);
-  });
-});
-
-describe('the offline copy', () => {
-  beforeEach(() => {
-    orders = [buildWorkOrder({ photos: ['photo-1'] })];
-    const size = { width: 800, height: 600 };
-    serverData.buildings[0].floorPlans = {
-      '-2': { imageId: 'plan-1', ...size },
-      '3': { imageId: 'plan-2', ...size },
-    };
-  });
-
-  test("holds the plan of an order's floor and its thumbnails", async () => {
-    await openMyWork();
-    await screen.findByText('All available offline');
-    expect(new Set(loadImage.mock.calls.map(([source]) => source['cacheKey']))).toEqual(
-      new Set([
-        `${server.url}/images/plan-1?size=full`,
-        `${server.url}/images/photo-1?size=thumbnail`,
-      ]),
-    );
-  });
-
-  test('is reported as incomplete if an image fails to load', async () => {
-    loadImage.mockRejectedValue(new Error('Failed to load an image'));
-    await openMyWork();
-    expect(await screen.findByText('Not all available offline')).toBeOnTheScreen();
-  });
-
-  test("opens an order's equipment after a cold start offline", async () => {
-    await openOrder();
-    setOnline(false);
-    await restartApp();
-    await openDestination('My work');
-    await pressButton('Clean the strainer');
-    await pressButton('Chiller 1');
-    expect(await screen.findByRole('radio', { name: 'Temperature' })).toBeOnTheScreen();
   });
 });

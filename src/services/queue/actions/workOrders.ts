@@ -1,6 +1,7 @@
 import type {
   StaffReference,
   WorkOrderAssignment,
+  WorkOrderCompletion,
   WorkOrderCreate,
   WorkOrderDetail,
 } from '../../../types/api';
@@ -23,6 +24,13 @@ interface AssignmentPayload {
   display: { assignee: StaffReference | null };
 }
 
+interface CompletionPayload {
+  path: { id: string };
+  body: WorkOrderCompletion;
+  /** The alarm that `body.resolveAlarm` resolves. It is not sent. */
+  display?: { alarmId: string | null };
+}
+
 const createWorkOrder: ActionDefinition<CreationPayload, WorkOrderDetail> = {
   labelKey: 'workOrders.actions.create',
   send: async ({ body }, request) => (await api.createWorkOrder({ ...request, body })).data,
@@ -34,13 +42,19 @@ const assignWorkOrder: ActionDefinition<AssignmentPayload, WorkOrderDetail> = {
     (await api.assignWorkOrder({ ...request, path, body })).data,
 };
 
+const completeWorkOrder: ActionDefinition<CompletionPayload, WorkOrderDetail> = {
+  labelKey: 'workOrders.actions.complete',
+  send: async ({ path, body }, request) =>
+    (await api.completeWorkOrder({ ...request, path, body })).data,
+};
+
 export const workOrderActions = {
   createWorkOrder,
   assignWorkOrder,
+  completeWorkOrder,
   updateWorkOrder: defineAction(api.updateWorkOrder, 'workOrders.actions.update'),
   startWorkOrder: defineAction(api.startWorkOrder, 'workOrders.actions.start'),
   pauseWorkOrder: defineAction(api.pauseWorkOrder, 'workOrders.actions.pause'),
-  completeWorkOrder: defineAction(api.completeWorkOrder, 'workOrders.actions.complete'),
   cancelWorkOrder: defineAction(api.cancelWorkOrder, 'workOrders.actions.cancel'),
   addWorkOrderPhotos: defineAction(api.addWorkOrderPhotos, 'workOrders.actions.addPhoto'),
   removeWorkOrderPhoto: defineAction(api.removeWorkOrderPhoto, 'workOrders.actions.removePhoto'),
