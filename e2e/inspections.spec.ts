@@ -1,10 +1,7 @@
-import path from 'node:path';
-
 import type { ApiClient } from './support/ApiClient';
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
 import type { Site } from './support/site';
-import { ROOT_DIRECTORY } from '../dev/scripts/paths';
 
 const ROUND_NAME = 'Chiller room daily';
 const VIBRATION = { label: 'Vibration', type: 'number', min: 0, max: 10 };
@@ -76,10 +73,7 @@ test('acceptance check 7: a round submitted offline is sent on reconnect', async
   await app.pressButton('Start round');
   await scanLabel(app, site.equipment.id);
   await app.fillField('Vibration', '4,5');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('From library');
-  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
-  await expect(app.getButton('Photo 1')).toBeVisible();
+  await app.addPhoto();
   await expect(app.getText('Saved')).toBeVisible();
 
   await app.page.reload();

@@ -1,15 +1,5 @@
-import path from 'node:path';
-
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
-import { ROOT_DIRECTORY } from '../dev/scripts/paths';
-
-async function addPhoto(app: AppPage) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('From library');
-  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
-  await expect(app.getButton('Photo 1')).toBeVisible();
-}
 
 async function completeOrder(app: AppPage, note: string) {
   await app.pressButton('Complete');
@@ -54,7 +44,7 @@ test("acceptance check 11: a manager's completion is kept, and the technician is
   await manager.post(`/work-orders/${order.id}/complete`, { note: 'Done by the contractor' });
 
   await app.getRow('Clean the strainer').click();
-  await addPhoto(app);
+  await app.addPhoto();
   await completeOrder(app, 'Cleaned and refitted');
   await app.setOnline(true);
 
@@ -84,7 +74,7 @@ test('an order is created, started, photographed and completed offline across a 
   await app.fillField('Title', 'Fix the leak');
   await app.pressButton('Create work order');
   await app.pressButton('Start work');
-  await addPhoto(app);
+  await app.addPhoto();
 
   await app.page.reload();
   await app.openDestination('MyWork');

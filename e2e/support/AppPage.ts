@@ -1,7 +1,10 @@
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from './ApiClient';
 import { getAppFilePath } from './appFiles';
+import { ROOT_DIRECTORY } from '../../dev/scripts/paths';
 import { en } from '../../src/i18n/en';
 import { zh } from '../../src/i18n/zh';
 
@@ -89,6 +92,15 @@ export class AppPage {
       .getByRole('combobox', { name: label, exact: true })
       .last()
       .selectOption({ label: optionLabel });
+  }
+
+  /** Adds the first photo of a photo field, from the library. */
+  async addPhoto() {
+    const { choose, photoNumber } = this.texts.photos;
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(choose);
+    await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+    await this.getButton(photoNumber.replace('{{number}}', '1')).waitFor();
   }
 
   async openDestination(destination: keyof typeof en.common.destinations) {

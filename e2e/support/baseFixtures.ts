@@ -48,6 +48,8 @@ export const baseTest = base.extend<{ app: AppPage }, WorkerFixtures>({
       if (isProblem) problems.push(message.text());
     });
     await provide(new AppPage(page, appUrl, backend.url, language));
+    // A route handler that still awaits a response would fail when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(problems, 'the console must stay clean').toEqual([]);
   },
 });

@@ -1,4 +1,4 @@
-import { applyAlarmActions, applyGroupActions } from './alarms';
+import { applyAlarmActions, applyGroupActions, explainLikelySource } from './alarms';
 import { buildAlarm } from '../../test/factories/core';
 import { buildAction } from '../../test/factories/workOrders';
 import type { AlarmGroup } from '../types/api';
@@ -29,4 +29,18 @@ test.each([
     recordIds: alarmIds,
   };
   expect(applyGroupActions(group, [action]).unacknowledgedCount).toBe(expectedCount);
+});
+
+test.each([
+  [0, /^These alarms started at the same moment/],
+  [30, /^Pump 2 is the likely source/],
+])('unlinked alarms that span %i s are explained as %s', (spanSec, expectedPattern) => {
+  const suppliedEquipmentNames: string[] = [];
+  const group = {
+    spanSec,
+    sourceEquipmentName: 'Pump 2',
+    suppliedEquipmentNames,
+    suppliedEquipmentCount: 0,
+  };
+  expect(explainLikelySource(group as AlarmGroup)).toMatch(expectedPattern);
 });

@@ -65,7 +65,13 @@ export function applyGroupActions(
   return isAcknowledged ? { ...group, unacknowledgedCount: 0 } : group;
 }
 
+/** Without a supply link, the source is the first to fail, which a tie leaves unknown. */
+export function hasLikelySource({ suppliedEquipmentCount, spanSec }: AlarmGroup): boolean {
+  return suppliedEquipmentCount > 0 || spanSec > 0;
+}
+
 export function explainLikelySource(group: AlarmGroup): string {
+  if (!hasLikelySource(group)) return i18n.t('alarms.group.simultaneous');
   const {
     sourceEquipmentName: source,
     suppliedEquipmentNames: [first, second],

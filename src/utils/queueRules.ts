@@ -3,7 +3,7 @@ import { isTransientFailure, type Failure } from './errors';
 import { SECOND_MS } from './time';
 import type { ActionProgress, PendingAction } from '../types/queue';
 
-export const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 
 /** Returns the ids of the pending actions that depend, directly or not, on a failed one. */
 export function findBlockedActionIds(actions: readonly PendingAction[]): Set<string> {

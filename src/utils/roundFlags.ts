@@ -35,7 +35,7 @@ export function listFlags({ stops, items, results }: RoundDetail): RoundFlag[] {
     });
 }
 
-export function formatFlag({ item, answer }: RoundFlag): string {
+export function formatFlag({ item, answer }: Pick<RoundFlag, 'item' | 'answer'>): string {
   if (!item) return i18n.t('inspections.unreachable.status');
   // A label that ends in a question mark needs no colon.
   const key = /[?？]$/.test(item.label)

@@ -93,10 +93,10 @@ test.each([
 });
 
 test.each([
-  [{ label: 'Vibration', type: 'number', unit: 'mm/s' }, 0, 'Vibration: 0\u00a0mm/s'],
+  [{ label: 'Vibration', type: 'number', unit: 'mm/s' }, 0, 'Vibration: 0 mm/s'],
   [{ label: 'Dry', type: 'bool' }, false, 'Dry: No'],
   [{ label: 'Panel', type: 'photo' }, 'image-1', 'Panel'],
-  [null, 'Door locked', 'Could not be reached: Door locked'],
+  [null, 'Door locked', 'Equipment not reached · Door locked'],
 ])('the answer to %j is worded for the user', (item, answer, expected) => {
   const order = buildWorkOrder({ item: item as CheckItem, itemId: item && 'item-1', answer });
   expect(formatSourceAnswer(order)).toBe(expected);

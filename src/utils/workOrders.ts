@@ -1,4 +1,5 @@
-import { formatMeasurement } from './numbers';
+import { formatFlag } from './roundFlags';
+import { formatAnswer } from './roundText';
 import { joinDetails, matchesSearch } from './text';
 import { formatDate, formatDateTime, formatTime, getLocalDate, SECOND_MS } from './time';
 import { i18n } from '../i18n';
@@ -160,14 +161,11 @@ export function formatShortDueTime(
 
 /** Formats the answer in a round from which an order was raised. */
 export function formatSourceAnswer({ item, itemId, answer }: WorkOrderDetail): string | undefined {
-  const label = itemId === null ? i18n.t('workOrders.detail.unreachable') : item?.label;
-  // The answer to a photo item is an image id.
-  if (answer === null || label === undefined || item?.type === 'photo') return item?.label;
-
-  let text = answer;
-  if (typeof answer === 'number') text = formatMeasurement(answer, item?.unit);
-  if (typeof answer === 'boolean') text = i18n.t(`workOrders.detail.${answer ? 'yes' : 'no'}`);
-  return i18n.t('workOrders.detail.answer', { label, answer: text });
+  // The answer to a photo item is an image id. A queued order has its `itemId` but no `item`.
+  if (answer === null || item?.type === 'photo' || (itemId !== null && !item)) return item?.label;
+  return item
+    ? formatFlag({ item, answer })
+    : joinDetails(formatFlag({ answer }), formatAnswer(answer));
 }
 
 /** Formats `totalSec` as `HH:MM:SS`. The hours can exceed 24. */

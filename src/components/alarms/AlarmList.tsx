@@ -8,6 +8,7 @@ import type { AlarmListState } from '../../hooks/alarms/useAlarms';
 import { useProjectNameLookup } from '../../hooks/projects/useProjects';
 import type { AlarmGroup } from '../../types/api';
 import { buildAlarmListRows, type AlarmListRow } from '../../utils/alarmListRows';
+import { hasLikelySource } from '../../utils/alarms';
 import { Button, PagedList, type ButtonProps, type EmptyStateProps } from '../ui';
 
 interface Props {
@@ -76,7 +77,7 @@ export function AlarmList({
           <AlarmRow
             alarm={row.alarm}
             projectName={getProjectName(projectId)}
-            isLikelySource={id === row.group?.sourceAlarmId}
+            isLikelySource={id === row.group?.sourceAlarmId && hasLikelySource(row.group)}
             isSelected={!checkedIds && id === selectedId}
             isChecked={checkedIds?.includes(id)}
             onPress={() => (checkedIds ? toggleAlarm(id) : onOpenAlarm(id))}

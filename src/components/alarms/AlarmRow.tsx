@@ -49,12 +49,14 @@ export function AlarmRow({
         />
       }
       title={formatAlarmMessage(alarm)}
-      subtitle={joinDetails(
+      subtitle={
         context ??
-          joinDetails(
-            equipment.name,
-            projectName ?? `${equipment.buildingName} ${formatFloor(equipment.floor)}`,
-          ),
+        joinDetails(
+          equipment.name,
+          projectName ?? `${equipment.buildingName} ${formatFloor(equipment.floor)}`,
+        )
+      }
+      footnote={joinDetails(
         alarm.state !== 'active' && alarm.resolvedAt === null && t(`alarms.state.${alarm.state}`),
         alarm.workOrderNumber,
       )}

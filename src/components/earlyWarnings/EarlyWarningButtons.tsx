@@ -27,7 +27,7 @@ export function EarlyWarningButtons({ warning }: { warning: LocalEarlyWarning })
     <>
       <Button
         icon="construct-outline"
-        label={t('earlyWarnings.createWorkOrder')}
+        label={t('workOrders.actions.create')}
         onPress={openWorkOrderForm}
         grow
       />

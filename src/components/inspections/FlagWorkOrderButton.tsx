@@ -26,7 +26,7 @@ export function FlagWorkOrderButton({
     return (
       <Button
         variant="link"
-        label={t('inspections.flags.createWorkOrder')}
+        label={t('workOrders.actions.create')}
         onPress={() => navigation.navigate('WorkOrderForm', buildWorkOrderParams(round, flag))}
       />
     );

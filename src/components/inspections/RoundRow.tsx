@@ -48,15 +48,13 @@ export function RoundRow({
     : joinDetails(stops, formatDueDate(round));
   const assigneeName =
     showsAssignee && ((round.submitter ?? round.assignee)?.name ?? t('common.unassigned'));
-  const context = joinDetails(assigneeName, projectName);
 
   return (
     <ListRow
       leading={<IconTile icon="clipboard" tone={STATE_TONES[round.state]} />}
       title={round.name}
-      subtitle={
-        assigneeName && projectName ? `${timing}\n${context}` : joinDetails(timing, context)
-      }
+      subtitle={assigneeName ? timing : joinDetails(timing, projectName)}
+      footnote={assigneeName ? joinDetails(assigneeName, projectName) : undefined}
       trailing={<RoundBadge round={round} fallback={<Chevron />} />}
       isSelected={isSelected}
       onPress={onPress ?? (() => navigation.navigate('Round', { roundId: round.id }))}

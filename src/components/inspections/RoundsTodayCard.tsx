@@ -5,7 +5,8 @@ import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
 import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
 import { formatNumber } from '../../utils/numbers';
 import { DashboardCard } from '../portfolio/DashboardCard';
-import { Badge, Column, Figure, ProgressBar, Row, Text } from '../ui';
+import { Column, Figure, ProgressBar, Row, Text } from '../ui';
+import { OverdueBadge } from '../workOrders/WorkOrderBadges';
 
 export function RoundsTodayCard({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
@@ -30,11 +31,7 @@ export function RoundsTodayCard({ projectId }: { projectId: string }): ReactNode
           )}
           {overdueCount > 0 && (
             <Row>
-              <Badge
-                tone="warning"
-                icon="time"
-                label={t('inspections.today.overdueCount', { count: overdueCount })}
-              />
+              <OverdueBadge count={overdueCount} />
             </Row>
           )}
         </Column>

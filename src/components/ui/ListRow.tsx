@@ -51,7 +51,7 @@ export function ListRow({
       )}
       {leading}
       <Column gap="none" grow>
-        <Row gap="sm" rowGap="none" wrap>
+        <Row gap="sm" rowGap="xs" wrap>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>

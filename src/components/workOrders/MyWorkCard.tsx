@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OverdueBadge } from './WorkOrderBadges';
 import { useNow } from '../../hooks/common/useNow';
 import { useOpenTab } from '../../hooks/navigation/useOpenTab';
 import { useMyAgenda } from '../../hooks/workOrders/useMyAgenda';
 import { getErrorText } from '../../utils/errors';
 import { MINUTE_MS } from '../../utils/time';
 import { formatWorkCounts, isOverdue } from '../../utils/workOrders';
-import { Badge, Card, Chevron, Column, IconTile, Row, Skeleton, Text } from '../ui';
+import { Card, Chevron, Column, IconTile, Row, Skeleton, Text } from '../ui';
 
 export function MyWorkCard(): ReactNode {
   const { t } = useTranslation();
@@ -29,13 +30,7 @@ export function MyWorkCard(): ReactNode {
         <Column gap="none" grow>
           <Row gap="sm" rowGap="none" wrap>
             <Text variant="subheading">{t('common.destinations.MyWork')}</Text>
-            {overdueCount > 0 && (
-              <Badge
-                tone="warning"
-                icon="time"
-                label={t('workOrders.overdueCount', { count: overdueCount })}
-              />
-            )}
+            {overdueCount > 0 && <OverdueBadge count={overdueCount} />}
           </Row>
           {summary ? <Text variant="detail">{summary}</Text> : <Skeleton height={18} />}
         </Column>

@@ -39,7 +39,10 @@ export function PriorityBadge({ priority }: { priority: WorkOrderPriority }): Re
   return <Badge tone={PRIORITY_TONES[priority]} icon="flag" label={label} />;
 }
 
-export function OverdueBadge(): ReactNode {
+/** Marks one overdue order or round, or with `count` a number of them. */
+export function OverdueBadge({ count }: { count?: number }): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone="warning" icon="time" label={t('workOrders.overdue')} />;
+  const label =
+    count === undefined ? t('workOrders.overdue') : t('workOrders.overdueCount', { count });
+  return <Badge tone="warning" icon="time" label={label} />;
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OverdueBadge } from './WorkOrderBadges';
 import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
 import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
 import { formatNumber } from '../../utils/numbers';
 import { DashboardCard } from '../portfolio/DashboardCard';
-import { Badge, Column, Figure, Text } from '../ui';
+import { Column, Figure, Text } from '../ui';
 
 export function WorkOrdersCard({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
@@ -28,13 +29,7 @@ export function WorkOrdersCard({ projectId }: { projectId: string }): ReactNode 
                 : t('workOrders.summary.inProgressCount', { count: inProgressCount })}
             </Text>
           </Column>
-          {overdueCount > 0 && (
-            <Badge
-              tone="warning"
-              icon="time"
-              label={t('workOrders.overdueCount', { count: overdueCount })}
-            />
-          )}
+          {overdueCount > 0 && <OverdueBadge count={overdueCount} />}
         </Column>
       )}
     </DashboardCard>

@@ -47,6 +47,8 @@ export const alarms = {
     summary: '{{count}} alarms in {{building}} within {{duration}}',
     showAll: 'Show all {{count}}',
     likelySource: 'Likely source',
+    simultaneous:
+      'These alarms started at the same moment. Check the power or network that they share.',
     sourceFirst: '{{source}} is the likely source: it failed first.',
     sourceSupplies: '{{source}} is the likely source: it supplies {{supplied}}.',
     sourceFirstAndSupplies: '{{source}} failed first, and it supplies {{supplied}}.',

@@ -32,7 +32,6 @@ export const earlyWarnings = {
   hint: 'This is not an alarm: nobody is notified, and it ends by itself when the readings settle.',
   frozenHint:
     'This value normally varies. Check the sensor and its connection. The warning ends by itself once the value changes.',
-  createWorkOrder: 'Create work order',
   dismiss: 'Dismiss',
   dismissed: 'Dismissed',
   dismissedToast: 'Early warning dismissed',

@@ -45,10 +45,6 @@ export const workOrders = {
     fromAlarm: 'Raised from this alarm',
     round: 'Inspection round',
     fromRound: 'Raised during this round',
-    answer: '{{label}}: {{answer}}',
-    unreachable: 'Could not be reached',
-    yes: 'Yes',
-    no: 'No',
   },
   timeline: {
     title: 'Timeline',

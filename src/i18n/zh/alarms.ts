@@ -47,6 +47,7 @@ export const alarms: Translation<typeof en.alarms> = {
     summary: '{{building}} {{duration}}内发生 {{count}} 条告警',
     showAll: '展开全部 {{count}} 条',
     likelySource: '疑似源头',
+    simultaneous: '这些告警同时发生，请检查设备共用的供电或网络。',
     sourceFirst: '{{source}}疑似故障源头：它最先出现故障。',
     sourceSupplies: '{{source}}疑似故障源头：它是{{supplied}}的上游设备。',
     sourceFirstAndSupplies: '{{source}}最先出现故障，且是{{supplied}}的上游设备。',

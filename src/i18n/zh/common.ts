@@ -28,7 +28,7 @@ export const common: Translation<typeof en.common> = {
   pickers: {
     assignee: '指派给',
     equipment: '选择设备',
-    openOrderCount_other: '{{count}} 张未完工单',
+    openOrderCount_other: '{{count}} 张未完工',
   },
   destinations: {
     Portfolio: '项目总览',

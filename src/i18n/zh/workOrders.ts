@@ -6,8 +6,8 @@ export const workOrders: Translation<typeof en.workOrders> = {
   numberedTitle: '工单 {{number}}',
   alarmTitle: '{{equipment}} – {{alarm}}',
   state: {
-    open: '待派单',
-    assigned: '待处理',
+    open: '未指派',
+    assigned: '未开始',
     in_progress: '处理中',
     paused: '已暂停',
     done: '已完成',
@@ -22,9 +22,9 @@ export const workOrders: Translation<typeof en.workOrders> = {
   overdue: '已逾期',
   dueTime: '{{time}} 截止',
   shortDueTime: '{{time}}截止',
-  assignee: '处理人',
+  assignee: '负责人',
   overdueCount: '{{count}} 项逾期',
-  unassignedCount: '{{count}} 项待派单',
+  unassignedCount: '{{count}} 张未指派',
   list: {
     view: '未完工或已结束的工单',
     unfinished: '未完工',
@@ -35,7 +35,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
     status: '状态',
     allStatuses: '全部状态',
     allAssignees: '所有人',
-    mine: '派给我的',
+    mine: '指派给我的',
     emptyTitle: '没有未完工的工单',
     emptyMessage: '可在此新建，也可从告警或巡检中创建。',
     emptyHistoryTitle: '没有已结束的工单',
@@ -48,10 +48,6 @@ export const workOrders: Translation<typeof en.workOrders> = {
     fromAlarm: '来源告警',
     round: '巡检任务',
     fromRound: '来源巡检',
-    answer: '{{label}}：{{answer}}',
-    unreachable: '无法到达设备',
-    yes: '是',
-    no: '否',
   },
   timeline: {
     title: '处理记录',
@@ -61,9 +57,9 @@ export const workOrders: Translation<typeof en.workOrders> = {
       inspection: '巡检中创建',
       plan: '由保养计划创建',
     },
-    assigned: '已派单给{{name}}',
-    claimed: '已接单',
-    unassigned: '已退回待派单',
+    assigned: '已指派给{{name}}',
+    claimed: '已认领',
+    unassigned: '已取消指派',
     started: '开始处理',
     paused: '暂停处理',
     resumed: '恢复处理',
@@ -71,8 +67,8 @@ export const workOrders: Translation<typeof en.workOrders> = {
     cancelled: '工单取消',
   },
   buttons: {
-    claim: '接单',
-    assign: '派单',
+    claim: '认领工单',
+    assign: '指派',
     start: '开始处理',
     resume: '恢复处理',
     pause: '暂停',
@@ -84,7 +80,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
   toasts: {
     created: '工单已创建',
     claimed: '已加入我的任务',
-    completed: '完工记录已保存',
+    completed: '完成记录已保存',
     cancelled: '工单已取消',
   },
   form: {
@@ -98,7 +94,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
     dueDate: '截止日期',
     dueTime: '截止时间',
     assignToMe: '由我处理',
-    assignToMeHint: '关闭后，项目内的同事都可以接单。',
+    assignToMeHint: '关闭后，项目内的同事都可以认领。',
   },
   pauseForm: {
     reason: '暂停原因',
@@ -140,13 +136,13 @@ export const workOrders: Translation<typeof en.workOrders> = {
   },
   myWork: {
     rounds: '巡检',
-    waitingToSend: '等待发送',
+    waitingToSend: '待发送',
     continue: '继续处理',
     upNext: '接下来',
-    claimable: '可领取',
+    claimable: '可认领',
     showMore: '显示更多',
     emptyTitle: '暂无待办任务',
-    emptyMessage: '派给您的工单和巡检会显示在这里。',
+    emptyMessage: '指派给您的工单和巡检会显示在这里。',
     orderCount_other: '{{count}} 张工单',
     roundCount_other: '{{count}} 项巡检',
     offline: {
@@ -171,7 +167,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
   summary: {
     overdueWork: '逾期任务',
     openUnit: '张未完工',
-    inProgressCount: '{{count}} 项处理中',
+    inProgressCount: '{{count}} 张处理中',
   },
   actions: {
     create: '创建工单',
@@ -187,8 +183,8 @@ export const workOrders: Translation<typeof en.workOrders> = {
 };
 
 export const workOrdersErrors: Translation<typeof en.workOrdersErrors> = {
-  work_order_unassigned: '此工单还没有处理人，请先接单或派单。',
-  work_order_already_assigned: '此工单已被其他人接单。',
+  work_order_unassigned: '此工单还没有负责人，请先认领或指派。',
+  work_order_already_assigned: '此工单已被其他人认领。',
   work_order_not_started: '此工单尚未开始处理。',
   work_order_already_started: '此工单已在处理中。',
   work_order_already_paused: '此工单已暂停。',
