@@ -15,7 +15,7 @@ import { useEquipmentWatch } from '../../hooks/equipment/useLiveReading';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { EquipmentDetail } from '../../types/api';
-import { getFailure } from '../../utils/errors';
+import { isUncachedOffline } from '../../utils/queries';
 import { getValueZone } from '../../utils/thresholds';
 import { formatRecentTime } from '../../utils/time';
 import { AlarmRow } from '../alarms/AlarmRow';
@@ -34,8 +34,7 @@ interface Props {
 export function EquipmentPanel({ equipmentId, initialPointId, layout }: Props): ReactNode {
   const query = useEquipment(equipmentId);
   useEquipmentWatch(equipmentId);
-  const isUnreachable =
-    !query.data && query.error !== null && getFailure(query.error).code === 'network';
+
   const detail = (
     <QueryView query={query}>
       {(equipment) => <EquipmentContent equipment={equipment} initialPointId={initialPointId} />}
@@ -44,7 +43,11 @@ export function EquipmentPanel({ equipmentId, initialPointId, layout }: Props): 
 
   return (
     <ScreenScroll layout={layout} onRefresh={query.refetch}>
-      {isUnreachable ? <CachedEquipment equipmentId={equipmentId} fallback={detail} /> : detail}
+      {isUncachedOffline(query) ? (
+        <CachedEquipment equipmentId={equipmentId} fallback={detail} />
+      ) : (
+        detail
+      )}
     </ScreenScroll>
   );
 }

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 
+import { TrendPlaceholder } from './TrendPlaceholder';
 import { TrendShading, TrendShadingLegend } from './TrendShading';
 import { TrendTooltip } from './TrendTooltip';
 import { useMeasuredSize } from '../../hooks/common/useMeasuredSize';
 import { useLiveReading } from '../../hooks/equipment/useLiveReading';
 import { useTimeZone } from '../../hooks/projects/useProjects';
-import { colors, radius, tones } from '../../theme';
+import { colors, tones } from '../../theme';
 import { chartTheme } from '../../theme/charts';
 import type { PointRead, Trend } from '../../types/api';
 import { formatMeasurement } from '../../utils/numbers';
@@ -52,11 +53,7 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
     .filter((value) => value !== null);
 
   if (values.length === 0) {
-    return (
-      <View onLayout={handleLayout} style={[styles.empty, { height }]}>
-        <Text color={colors.textSecondary}>{t('equipment.trend.empty')}</Text>
-      </View>
-    );
+    return <TrendPlaceholder message={t('equipment.trend.empty')} height={height} />;
   }
 
   const valueRange = getDisplayRange(values, point);
@@ -177,12 +174,6 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  empty: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
-  },
   timeAxis: { marginRight: PLOT_INSETS.right },
   tick: { position: 'absolute', width: TICK_LABEL_WIDTH, marginLeft: -TICK_LABEL_WIDTH / 2 },
 });

@@ -29,7 +29,7 @@ export function ProjectCard({ project, onPress }: Props): ReactNode {
       <Row>
         <IconTile icon="business" size="medium" />
         <Column gap="none" grow>
-          <Row gap="sm" justify="space-between">
+          <Row gap="sm" rowGap="xs" justify="space-between" wrap>
             <Text variant="subheading" numberOfLines={2}>
               {project.name}
             </Text>

@@ -27,8 +27,8 @@ export function UnsentActionRow({
     <View>
       <ListRow
         title={label}
-        subtitle={joinDetails(
-          subject,
+        subtitle={subject}
+        footnote={joinDetails(
           formatRecentTime(createdAt, timeZone),
           isBlocked && t('queue.blocked'),
         )}

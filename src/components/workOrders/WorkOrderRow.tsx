@@ -38,7 +38,7 @@ export function WorkOrderRow({ workOrder, projectName, isCompact, ...row }: Prop
   ].filter(Boolean);
 
   const layout: Partial<ListRowProps> = isCompact
-    ? { subtitle: joinDetails(identity, isUnstarted ? time : stateLabel), trailing: badges[0] }
+    ? { subtitle: identity, footnote: isUnstarted ? time : stateLabel, trailing: badges[0] }
     : {
         subtitle: identity,
         tags: badges,

@@ -66,6 +66,7 @@ export const equipment = {
       '1y': '1 y',
     },
     empty: 'No readings in this period',
+    notCached: 'The trend loads when you are back online',
     average: 'Average',
     minimum: 'Lowest',
     maximum: 'Highest',

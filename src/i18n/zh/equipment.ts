@@ -68,6 +68,7 @@ export const equipment: Translation<typeof en.equipment> = {
       '1y': '1 年',
     },
     empty: '此时段没有读数',
+    notCached: '恢复联网后显示趋势',
     average: '平均',
     minimum: '最低',
     maximum: '最高',
