@@ -10,10 +10,15 @@ type Handler = (message: PushMessage) => void;
 /** Emits scripted notifications, and records what the app registers and presents. */
 export class FakePushService implements PushService {
   permission: PushPermission = 'granted';
+  /** The user's answer to the system prompt. */
+  promptResult: PushPermission = 'granted';
+  promptCount = 0;
+  deviceToken: string | null = 'fake-device-token';
   readonly registeredTokens: string[] = [];
   readonly presentedMessages: PushMessage[] = [];
   private readonly receiveHandlers = new Set<Handler>();
   private readonly openHandlers = new Set<Handler>();
+  private readonly launchMessages: PushMessage[] = [];
 
   register = (token: string): Promise<void> => {
     this.registeredTokens.push(token);
@@ -21,10 +26,19 @@ export class FakePushService implements PushService {
   };
 
   onReceive = (handler: Handler): Unsubscribe => addHandler(this.receiveHandlers, handler);
-  onOpen = (handler: Handler): Unsubscribe => addHandler(this.openHandlers, handler);
   getPermission = (): Promise<PushPermission> => Promise.resolve(this.permission);
-  requestPermission = this.getPermission;
-  getDeviceToken = (): Promise<string | null> => Promise.resolve('fake-device-token');
+  getDeviceToken = (): Promise<string | null> => Promise.resolve(this.deviceToken);
+
+  onOpen = (handler: Handler): Unsubscribe => {
+    this.launchMessages.splice(0).forEach((message) => handler(message));
+    return addHandler(this.openHandlers, handler);
+  };
+
+  requestPermission = (): Promise<PushPermission> => {
+    this.promptCount += 1;
+    this.permission = this.promptResult;
+    return this.getPermission();
+  };
 
   presentMessage = (message: PushMessage): Promise<void> => {
     this.presentedMessages.push(message);
@@ -32,8 +46,14 @@ export class FakePushService implements PushService {
     return Promise.resolve();
   };
 
+  dismissMessages = (): Promise<void> => {
+    this.presentedMessages.length = 0;
+    return Promise.resolve();
+  };
+
   /** Acts as if the user had tapped `message` in the notification centre. */
   openMessage(message: PushMessage): void {
+    if (this.openHandlers.size === 0) this.launchMessages.push(message);
     this.openHandlers.forEach((handler) => handler(message));
   }
 }

@@ -18,6 +18,9 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
 
+/** The tokens that the server refused during `replaceToken`; null at any other time. */
+let deferredRefusedTokens: Set<string> | null = null;
+
 /** Identifies whose cache, queue and drafts are meant on a shared device. */
 export function getAccountKey({ serverUrl, profile }: Session): string {
   return `${profile.userId}@${serverUrl}`;
@@ -44,7 +47,27 @@ export function endSession(): void {
 
 /** Ends the session if `refusedToken` is its token. A late refusal of an older one is ignored. */
 export function expireSession(refusedToken: string): void {
-  if (useSessionStore.getState().session?.token === refusedToken) {
+  if (deferredRefusedTokens) {
+    deferredRefusedTokens.add(refusedToken);
+  } else if (useSessionStore.getState().session?.token === refusedToken) {
     useSessionStore.setState({ session: null, hasExpired: true });
+  }
+}
+
+/**
+ * Stores the result of `requestToken`, a call that revokes the current token. A refusal of that
+ * token can arrive before the result does, so refusals are evaluated only after the call has ended.
+ */
+export async function replaceToken(
+  accountKey: string,
+  requestToken: () => Promise<string>,
+): Promise<void> {
+  const refusedTokens = new Set<string>();
+  deferredRefusedTokens = refusedTokens;
+  try {
+    updateSession(accountKey, { token: await requestToken() });
+  } finally {
+    deferredRefusedTokens = null;
+    refusedTokens.forEach(expireSession);
   }
 }

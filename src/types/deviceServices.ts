@@ -13,6 +13,7 @@ export interface PushMessage {
   title: string;
   body: string;
   alarmId: string;
+  severity: 'alarm' | 'offline';
 }
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
@@ -20,7 +21,9 @@ export type PushPermission = 'granted' | 'denied' | 'undetermined';
 export interface PushService {
   /** Registers `token` with the server for the signed-in user. */
   register: (token: string) => Promise<void>;
+  /** Reports each push that arrives while the app is in the foreground. */
   onReceive: (handler: (message: PushMessage) => void) => Unsubscribe;
+  /** Reports each tapped notification, including one that was tapped before the subscription. */
   onOpen: (handler: (message: PushMessage) => void) => Unsubscribe;
   getPermission: () => Promise<PushPermission>;
   requestPermission: () => Promise<PushPermission>;
@@ -28,6 +31,8 @@ export interface PushService {
   getDeviceToken: () => Promise<string | null>;
   /** Shows a push that arrived over the socket, and passes it to the `onReceive` handlers. */
   presentMessage: (message: PushMessage) => Promise<void>;
+  /** Removes the app's notifications from the notification centre. */
+  dismissMessages: () => Promise<void>;
 }
 
 export interface DatePickerProps {

@@ -26,6 +26,8 @@ export function buildProfile(fields: Partial<Profile> = {}): Profile {
     role: 'technician',
     projectIds: ['project-1'],
     pushTokens: [],
+    isAlarmPushEnabled: true,
+    isOfflinePushEnabled: true,
     active: true,
     version: 1,
     ...fields,

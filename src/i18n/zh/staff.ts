@@ -1,6 +1,89 @@
 import type * as en from '../en/staff';
 import type { Translation } from '../translation';
 
-export const staff: Translation<typeof en.staff> = {};
+export const staff: Translation<typeof en.staff> = {
+  view: '人员视图',
+  directory: {
+    title: '名单',
+    subtitle: '角色与项目权限',
+  },
+  workload: {
+    title: '工作量',
+    subtitle: '各技术员的工单，按数量排序',
+    openCount: '未完工',
+    inProgressCount: '处理中',
+    overdueCount: '已逾期',
+    rowLabel:
+      '{{name}}：{{openCount}} 张未完工，{{inProgressCount}} 张处理中，{{overdueCount}} 张已逾期',
+    emptyTitle: '暂无技术员',
+    emptyMessage: '管理员将技术员加入项目后，会显示在这里。',
+  },
+  search: '姓名或邮箱',
+  emptyTitle: '暂无人员',
+  status: {
+    invited: '已邀请',
+    inactive: '已停用',
+  },
+  detailTitle: '人员详情',
+  mailLanguageCaption: '邮件语言：{{language}}',
+  lastSignIn: '最近登录',
+  neverSignedIn: '尚未登录',
+  projects: '负责项目',
+  projectCount_other: '{{count}} 个项目',
+  adminScope: '管理员可查看全部项目。',
+  emptyScope: '未分配项目时可以登录，但看不到任何内容。',
+  invite: '邀请',
+  inviteTitle: '邀请人员',
+  sendInvitation: '发送邀请',
+  resendInvitation: '重新发送邀请',
+  invitationSent: '邀请已发送至 {{email}}',
+  editTitle: '编辑人员',
+  deactivate: '停用',
+  deactivateTitle: '停用{{name}}的账号？',
+  deactivateMessage: '该账号将在所有设备上退出登录，重新启用前无法登录。',
+  deactivated: '已停用{{name}}的账号',
+  reactivate: '重新启用',
+  reactivated: '已重新启用{{name}}的账号',
+  reduceScope: '缩小范围',
+  reduceScopeTitle: '缩小{{name}}的权限范围？',
+  unassignment: {
+    heading: '以下工作将变为未指派：',
+    workOrderCount_other: '{{count}} 张工单',
+    roundCount_other: '{{count}} 项巡检任务',
+    templateCount_other: '{{count}} 个巡检模板',
+    planCount_other: '{{count}} 个保养计划',
+    none: '没有未完成的工作受到影响。',
+    unknown: '其无权再查看的未完成工作将变为未指派。当前无法连接服务器，暂不能统计数量。',
+  },
+  form: {
+    name: '姓名',
+    language: '邮件语言',
+    languageHint: '对方登录后，邮件语言将跟随其应用语言。',
+    access: '权限',
+    role: '角色',
+    roleHints: {
+      admin: '可查看全部项目，并配置设备、模板和人员。',
+      manager: '关注所负责项目的告警与能耗，并指派工作。',
+      technician: '处理所负责项目的告警、工单和巡检。',
+    },
+    projectSearch: '项目或城市',
+    scopeHint_other: '对方只能查看这 {{count}} 个项目。',
+  },
+  password: {
+    title: '设置新密码',
+    summary: '设置后无需验证码即可登录',
+    newPassword: '新密码',
+    confirmation: '确认新密码',
+    lengthHint: '至少 {{min}} 个字符',
+    tooLong: '密码过长，请缩短',
+    mismatch: '两次输入的密码不一致',
+    otherDevices: '本机保持登录，您的其他设备将退出登录。',
+    saved: '密码已保存',
+  },
+};
 
-export const staffErrors: Translation<typeof en.staffErrors> = {};
+export const staffErrors: Translation<typeof en.staffErrors> = {
+  duplicate_email: '该邮箱已被其他人员使用。',
+  last_admin: '这是唯一在用的管理员，请先将其他人设为管理员。',
+  staff_inactive: '该人员已停用，请先重新启用。',
+};

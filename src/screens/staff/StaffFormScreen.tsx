@@ -1,5 +1,111 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function StaffFormScreen(): ReactNode {
-  return null;
+import { Screen, ScreenScroll } from '../../components/shell';
+import { StaffForm } from '../../components/staff/StaffForm';
+import { ConfirmDialog, QueryView } from '../../components/ui';
+import { useStaff } from '../../hooks/staff/useStaff';
+import { useStaffActions } from '../../hooks/staff/useStaffActions';
+import type { RouteProps } from '../../navigation/types';
+import { useSettingsStore } from '../../stores/settingsStore';
+import type { StaffRead } from '../../types/api';
+import { describeUnassignedWork, isScopeReduced } from '../../utils/staff';
+import type { StaffValues } from '../../utils/staffSchemas';
+
+interface FormProps {
+  onSaved: () => void;
+}
+
+interface Confirmation {
+  message: string;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+export function StaffFormScreen({ navigation, route }: RouteProps<'StaffForm'>): ReactNode {
+  const { userId } = route.params;
+
+  function closeForm(): void {
+    // An admin who gives up that role has already lost this screen.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return userId ? (
+    <EditFormLoader userId={userId} onSaved={closeForm} />
+  ) : (
+    <InvitationForm onSaved={closeForm} />
+  );
+}
+
+function InvitationForm({ onSaved }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const { inviteStaff } = useStaffActions();
+  const language = useSettingsStore((settings) => settings.language);
+  return (
+    <StaffForm
+      title={t('staff.inviteTitle')}
+      submitLabel={t('staff.sendInvitation')}
+      initialValues={{ name: '', email: '', language, role: 'technician', projectIds: [] }}
+      onSubmit={(values) => inviteStaff(values).then(onSaved)}
+    />
+  );
+}
+
+function EditFormLoader({ userId, onSaved }: FormProps & { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useStaff(userId);
+  if (query.data) return <EditForm initialStaff={query.data} onSaved={onSaved} />;
+  return (
+    <Screen title={t('staff.editTitle')}>
+      <ScreenScroll layout="form">
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function EditForm({ initialStaff, onSaved }: FormProps & { initialStaff: StaffRead }): ReactNode {
+  const { t } = useTranslation();
+  const { updateStaff, countUnassignedWork } = useStaffActions();
+  // The version must stay the one that the fields show, or the edit could overwrite another.
+  const [staff] = useState(initialStaff);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const { name, email, language, role, projectIds } = staff;
+
+  async function confirmScope(values: StaffValues): Promise<boolean> {
+    if (!staff.active || !isScopeReduced(staff, values)) return true;
+    const message = describeUnassignedWork(await countUnassignedWork(staff, values));
+    return new Promise((resolve) => setConfirmation({ message, resolve }));
+  }
+
+  function closeConfirmation(isConfirmed: boolean): void {
+    confirmation?.resolve(isConfirmed);
+    setConfirmation(null);
+  }
+
+  async function saveStaff(values: StaffValues): Promise<void> {
+    if (!(await confirmScope(values))) return;
+    await updateStaff(staff, values, t('common.saved'));
+    onSaved();
+  }
+
+  return (
+    <>
+      <StaffForm
+        title={t('staff.editTitle')}
+        submitLabel={t('common.save')}
+        initialValues={{ name, email, language, role, projectIds }}
+        onSubmit={saveStaff}
+      />
+      {confirmation && (
+        <ConfirmDialog
+          title={t('staff.reduceScopeTitle', { name })}
+          message={confirmation.message}
+          confirmLabel={t('staff.reduceScope')}
+          isDestructive
+          onConfirm={() => closeConfirmation(true)}
+          onClose={() => closeConfirmation(false)}
+        />
+      )}
+    </>
+  );
 }

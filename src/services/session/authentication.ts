@@ -1,4 +1,9 @@
-import { startSession, updateSession } from '../../stores/sessionStore';
+import {
+  getAccountSession,
+  replaceToken,
+  startSession,
+  updateSession,
+} from '../../stores/sessionStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import type { CodeSignIn, PasswordSignIn, TokenRead } from '../../types/api';
 import { AppError, getFailure } from '../../utils/errors';
@@ -21,8 +26,19 @@ export async function signInWithCode(serverUrl: string, body: CodeSignIn): Promi
 }
 
 export async function renewToken(accountKey: string): Promise<void> {
+  const previousToken = getAccountSession(accountKey)?.token;
   const { data } = await api.renewToken();
-  updateSession(accountKey, { token: data.accessToken });
+  // A password change during the request revokes the renewed token along with `previousToken`.
+  if (getAccountSession(accountKey)?.token === previousToken)
+    updateSession(accountKey, { token: data.accessToken });
+}
+
+/** Signs the user out on every other device. */
+export function setPassword(accountKey: string, password: string): Promise<void> {
+  return replaceToken(accountKey, async () => {
+    const { data } = await api.setPassword({ body: { password } });
+    return data.accessToken;
+  });
 }
 
 /** Reloads the role and scope, and tells the server in which language to write to the user. */

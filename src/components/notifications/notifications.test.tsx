@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { buildAlarm } from '../../../test/factories/core';
+import { buildPushMessage } from '../../../test/factories/staff';
+import { openDestination, pressButton, submitDialog } from '../../../test/interactions';
+import {
+  renderApp,
+  restartApp,
+  server,
+  serverData,
+  services,
+  setOnline,
+} from '../../../test/renderApp';
+
+async function receivePush() {
+  server.emitEvent('push', buildPushMessage());
+  await screen.findByText('Alarm: Chiller 1');
+}
+
+beforeEach(() => {
+  serverData.alarms = [buildAlarm()];
+});
+
+test('a push opens its alarm, also on a device without a token', async () => {
+  services.push.deviceToken = null;
+  await renderApp();
+  await receivePush();
+  await pressButton(/Alarm: Chiller 1/);
+  expect(await screen.findByRole('heading', { name: 'Temperature high' })).toBeOnTheScreen();
+});
+
+test('a notification that launches the app opens its alarm', async () => {
+  services.push.openMessage(buildPushMessage());
+  await renderApp();
+  expect(await screen.findByRole('heading', { name: 'Temperature high' })).toBeOnTheScreen();
+});
+
+test('the token is registered again on reconnect', async () => {
+  await renderApp();
+  await waitFor(() => expect(services.push.registeredTokens).toHaveLength(1));
+  setOnline(false);
+  setOnline(true);
+  await waitFor(() => expect(services.push.registeredTokens).toHaveLength(2));
+});
+
+test('notifications survive a restart, but not a sign-out', async () => {
+  await renderApp();
+  await receivePush();
+  await restartApp();
+  expect(services.push.presentedMessages).toHaveLength(1);
+  await openDestination('Settings');
+  await pressButton('Sign out');
+  await submitDialog('Sign out');
+  await waitFor(() => expect(services.push.presentedMessages).toEqual([]));
+});
+
+test('a refused permission is not requested again, and shows a hint until it is granted', async () => {
+  Object.assign(services.push, { permission: 'undetermined', promptResult: 'denied' });
+  await renderApp();
+  await restartApp();
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  await openDestination('Alarms');
+  await screen.findByText(/Notifications are off/);
+  expect(services.push.promptCount).toBe(1);
+
+  services.push.permission = 'granted';
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});
+
+test('an admin gets neither the prompt nor the switches', async () => {
+  services.push.permission = 'undetermined';
+  await renderApp({ role: 'admin' });
+  await openDestination('Settings');
+  await screen.findByText(/Administrators receive no push notifications/);
+  expect(screen.queryByLabelText('Alarm notifications')).toBeNull();
+  expect(services.push.promptCount).toBe(0);
+});
+
+test('a preference changed offline shows at once and is sent on reconnect', async () => {
+  await renderApp();
+  await openDestination('Settings');
+  setOnline(false);
+  fireEvent(await screen.findByLabelText('Offline notifications'), 'valueChange', false);
+  await screen.findAllByText('To send');
+  expect(screen.getByLabelText('Offline notifications')).not.toBeChecked();
+  setOnline(true);
+  await waitFor(() =>
+    expect(serverData.profile).toMatchObject({
+      isAlarmPushEnabled: true,
+      isOfflinePushEnabled: false,
+    }),
+  );
+});
