@@ -1,7 +1,20 @@
 import type { ReactNode } from 'react';
 
+import { MaintenanceHistoryCard } from './MaintenanceHistoryCard';
+import { MaintenancePlansCard } from './MaintenancePlansCard';
+import { MaintenanceWindowNotices } from './MaintenanceWindowNotices';
+import { StartWindowCard } from './StartWindowCard';
+import { useProfile } from '../../hooks/session/useProfile';
 import type { EquipmentDetail } from '../../types/api';
 
-export function EquipmentMaintenance(_props: { equipment: EquipmentDetail }): ReactNode {
-  return null;
+export function EquipmentMaintenance({ equipment }: { equipment: EquipmentDetail }): ReactNode {
+  const { canManage } = useProfile();
+  return (
+    <>
+      <MaintenanceWindowNotices equipment={equipment} />
+      <MaintenanceHistoryCard equipment={equipment} />
+      <MaintenancePlansCard equipment={equipment} />
+      {canManage && <StartWindowCard equipment={equipment} />}
+    </>
+  );
 }

@@ -1,3 +1,75 @@
-export const maintenance = {};
+export const maintenance = {
+  history: {
+    title: 'Maintenance history',
+    empty: 'Work orders and submitted rounds for this equipment appear here.',
+    filters: {
+      all: 'All',
+      workOrders: 'Work orders',
+      rounds: 'Rounds',
+    },
+    noFlags: 'no flags',
+    showMore: 'Show more',
+  },
+  plans: {
+    title: 'Preventive maintenance',
+    empty: 'A plan creates a work order every so many days, weeks or months.',
+    interval: {
+      day_one: 'Every day',
+      day_other: 'Every {{count}} days',
+      week_one: 'Every week',
+      week_other: 'Every {{count}} weeks',
+      month_one: 'Every month',
+      month_other: 'Every {{count}} months',
+    },
+    nextDate: 'Next: {{date}}',
+    unfinishedOrder: '{{number}} still open',
+    add: 'Add plan',
+    createTitle: 'New maintenance plan',
+    editTitle: 'Edit maintenance plan',
+    saved: 'Plan saved',
+    delete: 'Delete maintenance plan',
+    deleteTitle: 'Delete “{{title}}”?',
+    deleteMessage: 'It creates no more work orders. Those it has already created stay.',
+    deleted: 'Plan deleted',
+    form: {
+      intervalCount: 'Repeat every',
+      intervalUnit: 'Unit',
+      units: { day: 'days', week: 'weeks', month: 'months' },
+      firstDate: 'First work order',
+      dueAfterDays: 'Due after',
+      dueAfterDaysHint: '0 is the same day',
+    },
+  },
+  windows: {
+    startTitle: 'Start planned work',
+    summary: 'Silence alarms from this equipment or its building for a while',
+    started: 'Planned work started',
+    notice: '{{name}} is under planned work until {{time}}. Its alarms notify no one.',
+    endNow: 'End now',
+    endAction: 'End planned work',
+    endTitle: 'End the planned work on {{name}}?',
+    endMessage: 'Staff are then notified of any fault that is still present.',
+    ended: 'Planned work ended',
+    form: {
+      explanation:
+        'Alarms are still recorded, but notify no one. Staff are notified of any fault that remains at the end.',
+      target: 'Applies to',
+      equipment: 'This equipment',
+      building: 'Whole building',
+      duration: 'Duration',
+      customEnd: 'Until a set time',
+      endDate: 'End date',
+      endTime: 'End time',
+      note: 'Note',
+      notePlaceholder: 'What is being done, and by whom?',
+      start: 'Start now',
+    },
+  },
+};
 
-export const maintenanceErrors = {};
+export const maintenanceErrors = {
+  window_end_in_past: 'The end time has already passed.',
+  window_too_long: 'Planned work can last 90 days at most.',
+  window_already_ended: 'This planned work has already ended.',
+  invalid_window_target: 'Choose either the equipment or its building.',
+};

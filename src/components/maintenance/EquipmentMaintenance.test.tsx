@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildEquipment, buildPage, getPastTime } from '../../../test/factories/core';
+import { buildMaintenancePlan, buildMaintenanceWindow } from '../../../test/factories/maintenance';
+import {
+  openDestination,
+  pressButton,
+  pressControl,
+  submitDialog,
+  typeText,
+} from '../../../test/interactions';
+import { renderApp, server, setOnline } from '../../../test/renderApp';
+import * as api from '../../services/api';
+import type { RoundRead, WorkOrderRead } from '../../types/api';
+
+async function openEquipment(role: 'manager' | 'technician' = 'manager') {
+  await renderApp({ role, size: 'tablet' });
+  await openDestination('Equipment');
+  await screen.findByText('Take an oil sample');
+}
+
+beforeEach(() => {
+  server.handle(api.listMaintenancePlans, () => buildPage([buildMaintenancePlan()]));
+  server.handle(api.listMaintenanceWindows, () => buildPage([]));
+});
+
+test('the history places an old order after the rounds of a later page', async () => {
+  const buildRound = (index: number) =>
+    ({
+      id: `round-${index}`,
+      name: `Record ${index}`,
+      submittedAt: getPastTime(index * 60),
+      timeZone: 'UTC',
+    }) as RoundRead;
+  const workOrder = {
+    id: 'order-1',
+    number: 'WO-1',
+    title: 'Record 3',
+    state: 'open',
+    dueAt: null,
+    createdAt: getPastTime(3600),
+    timeZone: 'UTC',
+    equipment: buildEquipment(),
+  } as unknown as WorkOrderRead;
+  server.handle(api.listWorkOrders, () => buildPage([workOrder]));
+  server.handle(api.listRounds, ({ query }) =>
+    query.cursor ? buildPage([buildRound(2)]) : { items: [buildRound(1)], nextCursor: 'next' },
+  );
+  await openEquipment();
+  await screen.findByText('Record 1');
+  expect(screen.queryByText('Record 3')).toBeNull();
+  await pressButton('Show more');
+  await screen.findByText('Record 3');
+  const titles = screen.getAllByText(/^Record/).map(({ props }) => props.children);
+  expect(titles).toEqual(['Record 1', 'Record 2', 'Record 3']);
+});
+
+test('a technician sees plans and planned work, but cannot change them', async () => {
+  server.handle(api.listMaintenanceWindows, () => buildPage([buildMaintenanceWindow()]));
+  await openEquipment('technician');
+  await screen.findByText(/Chiller 1 is under planned work/);
+  expect(
+    screen.queryByRole('button', { name: /End now|Add plan|oil sample|Start planned work/ }),
+  ).toBeNull();
+});
+
+test('a window started offline shows at once and is sent on reconnect', async () => {
+  server.handle(api.createMaintenanceWindow, ({ body }) => buildMaintenanceWindow(body));
+  await openEquipment();
+  setOnline(false);
+  await pressButton(/Start planned work/);
+  await pressControl('radio', 'Whole building');
+  await submitDialog('Start now');
+  await screen.findByText(/Tower A is under planned work.*To send/);
+  setOnline(true);
+  await waitFor(() =>
+    expect(server.listRequests(api.createMaintenanceWindow)).toMatchObject([
+      { body: { buildingId: 'building-1' } },
+    ]),
+  );
+});
+
+test('a plan is edited with its version', async () => {
+  server.handle(api.updateMaintenancePlan, () => buildMaintenancePlan());
+  await openEquipment();
+  await pressButton(/Take an oil sample/);
+  await typeText('Repeat every', '6');
+  await submitDialog('Save');
+  await screen.findByText('Plan saved');
+  expect(server.listRequests(api.updateMaintenancePlan)).toMatchObject([
+    { body: { intervalCount: 6, version: 1 } },
+  ]);
+});
+
+test('a plan deleted offline leaves the list at once', async () => {
+  await openEquipment();
+  setOnline(false);
+  await pressButton(/Take an oil sample/);
+  await pressButton('Delete maintenance plan');
+  await pressButton('Delete');
+  expect(await screen.findByText(/A plan creates a work order/)).toBeOnTheScreen();
+});

@@ -1,0 +1,152 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlanActions } from '../../hooks/maintenance/useMaintenancePlans';
+import { useTimeZone } from '../../hooks/projects/useProjects';
+import { useAssignees } from '../../hooks/staff/useAssignees';
+import { IntervalUnit, WorkOrderPriority, type EquipmentRead } from '../../types/api';
+import { planSchema, type LocalPlan } from '../../utils/maintenancePlans';
+import { formatDecimalInput } from '../../utils/numbers';
+import { getLocalDate } from '../../utils/time';
+import { DateField, FormDialog, NoteField, NumberField, SelectField, TextField } from '../forms';
+import { Button, ConfirmDialog, Row } from '../ui';
+
+interface Props {
+  equipment: EquipmentRead;
+  /** The plan to edit. Without one, the dialog creates a plan. */
+  plan: LocalPlan | undefined;
+  onClose: () => void;
+}
+
+export function MaintenancePlanDialog({ equipment, plan, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const timeZone = useTimeZone(equipment.projectId);
+  const { createPlan, updatePlan } = usePlanActions();
+  const [today] = useState(() => getLocalDate(Date.now(), timeZone));
+
+  return (
+    <FormDialog
+      title={t(plan ? 'maintenance.plans.editTitle' : 'maintenance.plans.createTitle')}
+      initialValues={{
+        title: plan?.title ?? '',
+        description: plan?.description ?? '',
+        intervalCount: formatDecimalInput(plan?.intervalCount ?? 1),
+        intervalUnit: plan?.intervalUnit ?? 'month',
+        firstDate: plan?.firstDate ?? today,
+        dueAfterDays: formatDecimalInput(plan?.dueAfterDays ?? 0),
+        priority: plan?.priority ?? 'normal',
+        assigneeId: plan?.assigneeId ?? null,
+      }}
+      schema={planSchema}
+      submitLabel={t('common.save')}
+      onSubmit={(values) => (plan ? updatePlan(plan, values) : createPlan(equipment.id, values))}
+      onClose={onClose}
+    >
+      <PlanFields equipment={equipment} plan={plan} />
+      {plan && <DeletePlanButton plan={plan} onDeleted={onClose} />}
+    </FormDialog>
+  );
+}
+
+function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const timeZone = useTimeZone(projectId);
+  const assignees = useAssignees(projectId).data ?? (plan?.assignee ? [plan.assignee] : []);
+
+  return (
+    <>
+      <TextField
+        name="title"
+        label={t('workOrders.form.title')}
+        placeholder={t('workOrders.form.titlePlaceholder')}
+      />
+      <Row align="flex-start">
+        <NumberField
+          name="intervalCount"
+          label={t('maintenance.plans.form.intervalCount')}
+          keyboardType="number-pad"
+          grow
+        />
+        <SelectField
+          name="intervalUnit"
+          label={t('maintenance.plans.form.intervalUnit')}
+          options={Object.values(IntervalUnit).map((value) => ({
+            value,
+            label: t(`maintenance.plans.form.units.${value}`),
+          }))}
+          grow
+        />
+      </Row>
+      <Row align="flex-start">
+        <DateField
+          name="firstDate"
+          label={t('maintenance.plans.form.firstDate')}
+          timeZone={timeZone}
+          grow
+        />
+        <NumberField
+          name="dueAfterDays"
+          label={t('maintenance.plans.form.dueAfterDays')}
+          hint={t('maintenance.plans.form.dueAfterDaysHint')}
+          unit={t('maintenance.plans.form.units.day')}
+          keyboardType="number-pad"
+          grow
+        />
+      </Row>
+      <Row align="flex-start">
+        <SelectField
+          name="assigneeId"
+          label={t('workOrders.assignee')}
+          options={[
+            { value: null, label: t('common.unassigned') },
+            ...assignees.map(({ userId, name }) => ({ value: userId, label: name })),
+          ]}
+          grow
+        />
+        <SelectField
+          name="priority"
+          label={t('workOrders.form.priority')}
+          options={Object.values(WorkOrderPriority).map((value) => ({
+            value,
+            label: t(`workOrders.priority.${value}`),
+          }))}
+          grow
+        />
+      </Row>
+      <NoteField name="description" label={t('workOrders.form.description')} isOptional />
+    </>
+  );
+}
+
+function DeletePlanButton({
+  plan,
+  onDeleted,
+}: {
+  plan: LocalPlan;
+  onDeleted: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { deletePlan } = usePlanActions();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="dangerSecondary"
+        icon="trash-outline"
+        label={t('maintenance.plans.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('maintenance.plans.deleteTitle', { title: plan.title })}
+          message={t('maintenance.plans.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          onConfirm={() => deletePlan(plan).then(onDeleted)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
