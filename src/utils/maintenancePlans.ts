@@ -1,4 +1,5 @@
 import { longTextRule, numberRule, yup } from './validation';
+import { MAX_TITLE_LENGTH } from './workOrderForm';
 import {
   IntervalUnit,
   WorkOrderPriority,
@@ -11,7 +12,6 @@ import type { PendingAction } from '../types/queue';
 export type LocalPlan = MaintenancePlanCreate &
   Partial<MaintenancePlanRead> & { id: string; isPending?: boolean };
 
-const MAX_TITLE_LENGTH = 300;
 const MAX_INTERVAL_COUNT = 999;
 const MAX_DUE_AFTER_DAYS = 365;
 

@@ -1,14 +1,10 @@
 import { applyStaffActions, getInitials, isScopeReduced } from './staff';
 import { passwordSchema } from './staffSchemas';
 import { buildStaff } from '../../test/factories/staff';
-import type { PendingAction } from '../types/queue';
+import { buildAction } from '../../test/factories/workOrders';
 
 function buildUpdate(body: object) {
-  return {
-    kind: 'updateStaff',
-    status: 'pending',
-    payload: { path: { userId: 'user-2' }, body },
-  } as PendingAction;
+  return buildAction('updateStaff', { path: { userId: 'user-2' }, body });
 }
 
 test('each queued edit advances the version that the next one is made from', () => {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildEquipment, buildPage, getPastTime } from '../../../test/factories/core';
+import { buildPage, getPastTime } from '../../../test/factories/core';
 import { buildMaintenancePlan, buildMaintenanceWindow } from '../../../test/factories/maintenance';
+import { buildWorkOrder } from '../../../test/factories/workOrders';
 import {
   openDestination,
   pressButton,
@@ -11,7 +12,7 @@ import {
 } from '../../../test/interactions';
 import { renderApp, server, setOnline } from '../../../test/renderApp';
 import * as api from '../../services/api';
-import type { RoundRead, WorkOrderRead } from '../../types/api';
+import type { RoundRead } from '../../types/api';
 
 async function openEquipment(role: 'manager' | 'technician' = 'manager') {
   await renderApp({ role, size: 'tablet' });
@@ -32,16 +33,7 @@ test('the history places an old order after the rounds of a later page', async (
       submittedAt: getPastTime(index * 60),
       timeZone: 'UTC',
     }) as RoundRead;
-  const workOrder = {
-    id: 'order-1',
-    number: 'WO-1',
-    title: 'Record 3',
-    state: 'open',
-    dueAt: null,
-    createdAt: getPastTime(3600),
-    timeZone: 'UTC',
-    equipment: buildEquipment(),
-  } as unknown as WorkOrderRead;
+  const workOrder = buildWorkOrder({ title: 'Record 3', createdAt: getPastTime(3600) });
   server.handle(api.listWorkOrders, () => buildPage([workOrder]));
   server.handle(api.listRounds, ({ query }) =>
     query.cursor ? buildPage([buildRound(2)]) : { items: [buildRound(1)], nextCursor: 'next' },

@@ -8,8 +8,9 @@ import { IntervalUnit, WorkOrderPriority, type EquipmentRead } from '../../types
 import { planSchema, type LocalPlan } from '../../utils/maintenancePlans';
 import { formatDecimalInput } from '../../utils/numbers';
 import { getLocalDate } from '../../utils/time';
-import { DateField, FormDialog, NoteField, NumberField, SelectField, TextField } from '../forms';
+import { DateField, FormDialog, NumberField, SelectField } from '../forms';
 import { Button, ConfirmDialog, Row } from '../ui';
+import { DescriptionFields } from '../workOrders/WorkOrderFields';
 
 interface Props {
   equipment: EquipmentRead;
@@ -55,11 +56,7 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
 
   return (
     <>
-      <TextField
-        name="title"
-        label={t('workOrders.form.title')}
-        placeholder={t('workOrders.form.titlePlaceholder')}
-      />
+      <DescriptionFields />
       <Row align="flex-start">
         <NumberField
           name="intervalCount"
@@ -113,7 +110,6 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
           grow
         />
       </Row>
-      <NoteField name="description" label={t('workOrders.form.description')} isOptional />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
 import { listRoundsInfiniteOptions, listWorkOrdersInfiniteOptions } from '../../services/api';
+import type { ListWorkOrdersResponse } from '../../types/api';
 import type { QueryState } from '../../types/queries';
 import { mergeHistory, type HistoryRecord } from '../../utils/maintenanceHistory';
-import { usePagedList } from '../common/usePagedList';
+import { usePagedList, type PagedListState } from '../common/usePagedList';
+import { useListedWorkOrders } from '../workOrders/useLocalWorkOrders';
 
 export const HISTORY_FILTERS = ['all', 'workOrders', 'rounds'] as const;
 
@@ -25,10 +27,11 @@ interface MaintenanceHistory extends QueryState<HistoryRecord[]> {
 export function useMaintenanceHistory(equipmentId: string): MaintenanceHistory {
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const query = { equipmentId, limit: PAGE_SIZE };
-  const workOrders = usePagedList(listWorkOrdersInfiniteOptions({ query }));
+  const workOrders = useEquipmentWorkOrders(equipmentId);
   const rounds = usePagedList(
-    listRoundsInfiniteOptions({ query: { ...query, state: 'submitted', includeResults: false } }),
+    listRoundsInfiniteOptions({
+      query: { equipmentId, limit: PAGE_SIZE, state: 'submitted', includeResults: false },
+    }),
   );
 
   const lists = { all: [workOrders, rounds], workOrders: [workOrders], rounds: [rounds] }[filter];
@@ -54,4 +57,13 @@ export function useMaintenanceHistory(equipmentId: string): MaintenanceHistory {
     showMore: hasMore ? showMore : undefined,
     isLoadingMore: lists.some(({ isFetchingNextPage }) => isFetchingNextPage),
   };
+}
+
+function useEquipmentWorkOrders(equipmentId: string): PagedListState<ListWorkOrdersResponse> {
+  const query = { equipmentId, limit: PAGE_SIZE };
+  const list = usePagedList(listWorkOrdersInfiniteOptions({ query }));
+  const orders = useListedWorkOrders(list.data, list.dataUpdatedAt).filter(
+    (order) => order.equipmentId === equipmentId,
+  );
+  return { ...list, data: list.data && orders };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/factories/core';
 import { buildStaff, buildWorkload } from '../../../test/factories/staff';
@@ -56,6 +56,17 @@ test('a manager sees only the workload, busiest first', async () => {
     'A: 0 open, 0 in progress, 0 overdue',
   ]);
   expect(screen.queryByRole('radio', { name: 'People' })).toBeNull();
+});
+
+test('a workload row opens the orders of its technician', async () => {
+  server.handle(api.listWorkloads, () => buildPage([buildWorkload('A', { openCount: 1 })]));
+  server.handle(api.listWorkOrders, () => buildPage([]));
+  await renderApp({ role: 'manager' });
+  await openDestination('Staff');
+  await pressButton(/^A: /);
+  await waitFor(() =>
+    expect(server.listRequests(api.listWorkOrders).at(-1).query.assigneeId).toBe('A'),
+  );
 });
 
 test('a duplicate email is reported in the form', async () => {
