@@ -12,7 +12,7 @@ test('an alarm during a maintenance window is pushed only when the window ends',
   await app.chooseRadio('Whole building');
   await app.pressButton('Start now');
   await expect(app.getText('Planned work started')).toBeVisible();
-  await expect(app.getText(/Tower A is under planned work/)).toBeVisible();
+  await expect(app.getText('Planned work on Tower A')).toBeVisible();
 
   const alarm = await site.raiseAlarm();
   await expect(app.getRow('Temperature high')).toContainText('Planned work');
@@ -20,7 +20,7 @@ test('an alarm during a maintenance window is pushed only when the window ends',
   expect(await app.page.evaluate('fakePush.presentedMessages')).toEqual([]);
 
   await app.pressButton('End now');
-  await expect(app.getText(/Tower A is under planned work/)).toHaveCount(0);
+  await expect(app.getText('Planned work on Tower A')).toHaveCount(0);
   await expect
     .poll(() => app.page.evaluate('fakePush.presentedMessages'))
     .toMatchObject([{ alarmId: alarm.id }]);

@@ -50,7 +50,7 @@ test('the history places an old order after the rounds of a later page', async (
 test('a technician sees plans and planned work, but cannot change them', async () => {
   server.handle(api.listMaintenanceWindows, () => buildPage([buildMaintenanceWindow()]));
   await openEquipment('technician');
-  await screen.findByText(/Chiller 1 is under planned work/);
+  await screen.findByText('Planned work on Chiller 1');
   expect(
     screen.queryByRole('button', { name: /End now|Add plan|oil sample|Start planned work/ }),
   ).toBeNull();
@@ -63,7 +63,8 @@ test('a window started offline shows at once and is sent on reconnect', async ()
   await pressButton(/Start planned work/);
   await pressControl('radio', 'Whole building');
   await submitDialog('Start now');
-  await screen.findByText(/Tower A is under planned work.*To send/);
+  await screen.findByText('Planned work on Tower A');
+  expect(screen.getByText('To send')).toBeOnTheScreen();
   setOnline(true);
   await waitFor(() =>
     expect(server.listRequests(api.createMaintenanceWindow)).toMatchObject([

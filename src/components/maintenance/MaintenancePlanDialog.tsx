@@ -90,26 +90,22 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
           grow
         />
       </Row>
-      <Row align="flex-start">
-        <SelectField
-          name="assigneeId"
-          label={t('workOrders.assignee')}
-          options={[
-            { value: null, label: t('common.unassigned') },
-            ...assignees.map(({ userId, name }) => ({ value: userId, label: name })),
-          ]}
-          grow
-        />
-        <SelectField
-          name="priority"
-          label={t('workOrders.form.priority')}
-          options={Object.values(WorkOrderPriority).map((value) => ({
-            value,
-            label: t(`workOrders.priority.${value}`),
-          }))}
-          grow
-        />
-      </Row>
+      <SelectField
+        name="assigneeId"
+        label={t('workOrders.assignee')}
+        options={[
+          { value: null, label: t('common.unassigned') },
+          ...assignees.map(({ userId, name }) => ({ value: userId, label: name })),
+        ]}
+      />
+      <SelectField
+        name="priority"
+        label={t('workOrders.form.priority')}
+        options={Object.values(WorkOrderPriority).map((value) => ({
+          value,
+          label: t(`workOrders.priority.${value}`),
+        }))}
+      />
     </>
   );
 }

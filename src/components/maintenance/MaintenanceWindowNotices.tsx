@@ -1,14 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentWindows, useWindowActions } from '../../hooks/maintenance/useMaintenanceWindows';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
+import { colors, radius, spacing, tones } from '../../theme';
 import type { EquipmentRead } from '../../types/api';
 import type { LocalWindow } from '../../utils/maintenanceWindows';
 import { joinDetails } from '../../utils/text';
 import { formatRecentTime } from '../../utils/time';
-import { ConfirmDialog, Notice } from '../ui';
+import { PendingBadge } from '../queue/PendingBadge';
+import { Button, Column, ConfirmDialog, Icon, Row, Text } from '../ui';
 
 export function MaintenanceWindowNotices({ equipment }: { equipment: EquipmentRead }): ReactNode {
   const { t } = useTranslation();
@@ -23,24 +26,16 @@ export function MaintenanceWindowNotices({ equipment }: { equipment: EquipmentRe
     return buildingId ? equipment.buildingName : equipment.name;
   }
 
-  function describeWindow(window: LocalWindow): string {
-    const { endsAt, note, creator, isPending } = window;
-    const summary = t('maintenance.windows.notice', {
-      name: getTargetName(window),
-      time: formatRecentTime(endsAt, timeZone),
-    });
-    return `${summary}\n${joinDetails(note, creator?.name, isPending && t('queue.toSend'))}`.trim();
-  }
-
   return (
     <>
       {windows.map((window) => (
-        <Notice
-          key={window.id}
-          icon="hammer"
-          message={describeWindow(window)}
-          action={canManage ? { label, onPress: () => setEndingWindow(window) } : undefined}
-        />
+        <Row key={window.id} style={styles.notice}>
+          <Icon name="build" color={tones.info.foreground} />
+          <WindowSummary window={window} targetName={getTargetName(window)} timeZone={timeZone} />
+          {canManage && (
+            <Button variant="link" label={label} onPress={() => setEndingWindow(window)} />
+          )}
+        </Row>
       ))}
       {endingWindow && (
         <ConfirmDialog
@@ -54,3 +49,41 @@ export function MaintenanceWindowNotices({ equipment }: { equipment: EquipmentRe
     </>
   );
 }
+
+interface SummaryProps {
+  window: LocalWindow;
+  targetName: string;
+  timeZone: string;
+}
+
+function WindowSummary({ window, targetName, timeZone }: SummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { endsAt, note, creator, isPending } = window;
+  const details = joinDetails(note, creator?.name);
+
+  return (
+    <Column gap="none" grow>
+      <Row gap="sm" rowGap="none" wrap>
+        <Text variant="bodyStrong">{t('maintenance.windows.title', { name: targetName })}</Text>
+        {isPending && <PendingBadge />}
+      </Row>
+      <Text variant="detail" color={colors.textOnTint}>
+        {t('maintenance.windows.status', { time: formatRecentTime(endsAt, timeZone) })}
+      </Text>
+      {details !== '' && (
+        <Text variant="detail" color={colors.textOnTint}>
+          {details}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: tones.info.background,
+  },
+});

@@ -24,7 +24,7 @@ export function StartWindowCard({ equipment }: Props): ReactNode {
     <>
       <ListCard>
         <ListRow
-          leading={<IconTile icon="hammer" />}
+          leading={<IconTile icon="build" />}
           title={t('maintenance.windows.startTitle')}
           subtitle={t('maintenance.windows.summary')}
           onPress={() => setIsDialogOpen(true)}

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Switch } from 'react-native';
 
 import { buildAlarm } from '../../../test/factories/core';
 import { buildPushMessage } from '../../../test/factories/staff';
@@ -84,7 +84,8 @@ test('a preference changed offline shows at once and is sent on reconnect', asyn
   setOnline(false);
   fireEvent(await screen.findByLabelText('Offline notifications'), 'valueChange', false);
   await screen.findAllByText('To send');
-  expect(screen.getByLabelText('Offline notifications')).not.toBeChecked();
+  // toBeChecked does not recognize the switch of Android.
+  expect(screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.value)).toEqual([true, false]);
   setOnline(true);
   await waitFor(() =>
     expect(serverData.profile).toMatchObject({

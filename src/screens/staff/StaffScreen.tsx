@@ -31,6 +31,7 @@ export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactNode {
         options={VIEWS.map((value) => ({ value, label: t(`staff.${value}.title`) }))}
         value={view}
         onChange={setSelectedView}
+        grow={!isWide}
       />
       {!isWide && projectFilter}
     </>
