@@ -43,7 +43,7 @@ test.each([
 test.each([
   ['Admin', 'A'],
   ['night shift technician', 'NT'],
-  ['值班电工', '电工'],
+  ['值班电工', '值'],
   ['𠮷 technician', '𠮷T'],
 ])('the initials of %s are %s', (name, expected) => {
   expect(getInitials(name)).toBe(expected);

@@ -7,7 +7,6 @@ export type LocalStaff = StaffRead & { isPending?: boolean };
 
 type Scope = Pick<StaffRead, 'role' | 'projectIds'>;
 
-const CHINESE_NAME_PATTERN = /^[\u3400-\u9fff]+$/;
 const ASSIGNMENT_COUNT_NAMES = [
   'workOrderCount',
   'roundCount',
@@ -55,9 +54,8 @@ export function sortByWorkload(workloads: readonly StaffWorkload[]): StaffWorklo
   );
 }
 
-/** Returns the first and last initials, or the last two characters of a Chinese name. */
+/** Returns the first character of the first word, and of the last if there are several. */
 export function getInitials(name: string): string {
-  if (CHINESE_NAME_PATTERN.test(name)) return name.slice(-2);
   const initials = name.split(/\s+/).map((word) => Array.from(word)[0]);
   return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, getPastTime } from '../../../test/factories/core';
+import { buildRound } from '../../../test/factories/inspections';
 import { buildMaintenancePlan, buildMaintenanceWindow } from '../../../test/factories/maintenance';
 import { buildWorkOrder } from '../../../test/factories/workOrders';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../../test/interactions';
 import { renderApp, server, setOnline } from '../../../test/renderApp';
 import * as api from '../../services/api';
-import type { RoundRead } from '../../types/api';
 
 async function openEquipment(role: 'manager' | 'technician' = 'manager') {
   await renderApp({ role, size: 'tablet' });
@@ -26,17 +26,16 @@ beforeEach(() => {
 });
 
 test('the history places an old order after the rounds of a later page', async () => {
-  const buildRound = (index: number) =>
-    ({
+  const buildRecord = (index: number) =>
+    buildRound({
       id: `round-${index}`,
       name: `Record ${index}`,
       submittedAt: getPastTime(index * 60),
-      timeZone: 'UTC',
-    }) as RoundRead;
+    });
   const workOrder = buildWorkOrder({ title: 'Record 3', createdAt: getPastTime(3600) });
   server.handle(api.listWorkOrders, () => buildPage([workOrder]));
   server.handle(api.listRounds, ({ query }) =>
-    query.cursor ? buildPage([buildRound(2)]) : { items: [buildRound(1)], nextCursor: 'next' },
+    query.cursor ? buildPage([buildRecord(2)]) : { items: [buildRecord(1)], nextCursor: 'next' },
   );
   await openEquipment();
   await screen.findByText('Record 1');

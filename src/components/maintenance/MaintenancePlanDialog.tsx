@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { usePlanActions } from '../../hooks/maintenance/useMaintenancePlans';
 import { useTimeZone } from '../../hooks/projects/useProjects';
@@ -64,15 +65,16 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
           keyboardType="number-pad"
           grow
         />
-        <SelectField
-          name="intervalUnit"
-          label={t('maintenance.plans.form.intervalUnit')}
-          options={Object.values(IntervalUnit).map((value) => ({
-            value,
-            label: t(`maintenance.plans.form.units.${value}`),
-          }))}
-          grow
-        />
+        <View style={styles.narrowField}>
+          <SelectField
+            name="intervalUnit"
+            label={t('maintenance.plans.form.intervalUnit')}
+            options={Object.values(IntervalUnit).map((value) => ({
+              value,
+              label: t(`maintenance.plans.form.units.${value}`),
+            }))}
+          />
+        </View>
       </Row>
       <Row align="flex-start">
         <DateField
@@ -81,31 +83,37 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
           timeZone={timeZone}
           grow
         />
-        <NumberField
-          name="dueAfterDays"
-          label={t('maintenance.plans.form.dueAfterDays')}
-          hint={t('maintenance.plans.form.dueAfterDaysHint')}
-          unit={t('maintenance.plans.form.units.day')}
-          keyboardType="number-pad"
+        <View style={styles.narrowField}>
+          <NumberField
+            name="dueAfterDays"
+            label={t('maintenance.plans.form.dueAfterDays')}
+            hint={t('maintenance.plans.form.dueAfterDaysHint')}
+            unit={t('maintenance.plans.form.units.day')}
+            keyboardType="number-pad"
+          />
+        </View>
+      </Row>
+      <Row align="flex-start">
+        <SelectField
+          name="assigneeId"
+          label={t('workOrders.assignee')}
+          options={[
+            { value: null, label: t('common.unassigned') },
+            ...assignees.map(({ userId, name }) => ({ value: userId, label: name })),
+          ]}
           grow
         />
+        <View style={styles.narrowField}>
+          <SelectField
+            name="priority"
+            label={t('workOrders.form.priority')}
+            options={Object.values(WorkOrderPriority).map((value) => ({
+              value,
+              label: t(`workOrders.priority.${value}`),
+            }))}
+          />
+        </View>
       </Row>
-      <SelectField
-        name="assigneeId"
-        label={t('workOrders.assignee')}
-        options={[
-          { value: null, label: t('common.unassigned') },
-          ...assignees.map(({ userId, name }) => ({ value: userId, label: name })),
-        ]}
-      />
-      <SelectField
-        name="priority"
-        label={t('workOrders.form.priority')}
-        options={Object.values(WorkOrderPriority).map((value) => ({
-          value,
-          label: t(`workOrders.priority.${value}`),
-        }))}
-      />
     </>
   );
 }
@@ -142,3 +150,7 @@ function DeletePlanButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  narrowField: { width: '40%' },
+});
