@@ -46,6 +46,13 @@ test('the history places an old order after the rounds of a later page', async (
   expect(titles).toEqual(['Record 1', 'Record 2', 'Record 3']);
 });
 
+test('a round shows only the flags of this equipment', async () => {
+  server.handle(api.listWorkOrders, () => buildPage([]));
+  server.handle(api.listRounds, () => buildPage([buildRound({ flagCount: 5, stopFlagCount: 2 })]));
+  await openEquipment();
+  expect(await screen.findByText('2 flags')).toBeOnTheScreen();
+});
+
 test('a technician sees plans and planned work, but cannot change them', async () => {
   server.handle(api.listMaintenanceWindows, () => buildPage([buildMaintenanceWindow()]));
   await openEquipment('technician');

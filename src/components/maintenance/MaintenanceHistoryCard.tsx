@@ -13,8 +13,7 @@ import type { EquipmentDetail } from '../../types/api';
 import { getRecordTime, isWorkOrder, type HistoryRecord } from '../../utils/maintenanceHistory';
 import { joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
-import { FlagCountBadge } from '../inspections/RoundBadge';
-import { Button, ChipGroup, IconTile, ListRow } from '../ui';
+import { Badge, Button, ChipGroup, IconTile, ListRow } from '../ui';
 import { WorkOrderRow } from '../workOrders/WorkOrderRow';
 
 export function MaintenanceHistoryCard({ equipment }: { equipment: EquipmentDetail }): ReactNode {
@@ -86,7 +85,15 @@ function HistoryRow({ record }: { record: HistoryRecord }): ReactNode {
         record.submitter?.name,
         !stopFlagCount && t('maintenance.history.noFlags'),
       )}
-      trailing={stopFlagCount ? <FlagCountBadge count={stopFlagCount} /> : undefined}
+      trailing={
+        stopFlagCount ? (
+          <Badge
+            tone="warning"
+            icon="flag"
+            label={t('inspections.flagCount', { count: stopFlagCount })}
+          />
+        ) : undefined
+      }
       onPress={() => navigation.navigate('Round', { roundId: record.id })}
     />
   );
