@@ -56,5 +56,5 @@ test('a removed draft leaves nothing in storage', async () => {
   const { saveDraft, removeDraft } = (await openStore()).getState();
   await saveDraft(draft);
   await removeDraft('round-1');
-  expect(await storage.listKeys()).toEqual([]);
+  expect(await storage.listEntries()).toEqual([]);
 });

@@ -1,14 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
+import { listKeys, readValue, removeValues, writeValue } from './chunkedStorage';
 import { AppError } from '../../utils/errors';
+
+type Entry = [key: string, value: string];
 
 /** A part of AsyncStorage that belongs to one account and one purpose. */
 export interface AccountStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
-  listKeys: () => Promise<string[]>;
-  listEntries: () => Promise<[key: string, value: string][]>;
+  listEntries: () => Promise<Entry[]>;
   clear: () => Promise<void>;
 }
 
@@ -17,25 +17,24 @@ export function createAccountStorage(
   area: 'cache' | 'queue' | 'drafts' | 'images',
 ): AccountStorage {
   const prefix = `${accountKey}|${area}|`;
+  const hasPrefix = (key: string): boolean => key.startsWith(prefix);
 
-  async function listPrefixedKeys(): Promise<string[]> {
-    return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  async function readEntry(prefixedKey: string): Promise<Entry | null> {
+    const value = await readValue(prefixedKey);
+    return value === null ? null : [prefixedKey.slice(prefix.length), value];
   }
 
   return {
-    getItem: (key) => AsyncStorage.getItem(prefix + key),
+    getItem: (key) => readValue(prefix + key),
     setItem: (key, value) =>
-      AsyncStorage.setItem(prefix + key, value).catch(() => {
+      writeValue(prefix + key, value).catch(() => {
         throw new AppError('storage');
       }),
-    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
-    listKeys: async () => (await listPrefixedKeys()).map((key) => key.slice(prefix.length)),
-    listEntries: async () => {
-      const entries = await AsyncStorage.multiGet(await listPrefixedKeys());
-      return entries.flatMap(([key, value]) =>
-        value === null ? [] : [[key.slice(prefix.length), value]],
-      );
+    removeItem: (key) => removeValues((prefixedKey) => prefixedKey === prefix + key),
+    async listEntries() {
+      const entries = await Promise.all((await listKeys()).filter(hasPrefix).map(readEntry));
+      return entries.filter((entry) => entry !== null);
     },
-    clear: async () => AsyncStorage.multiRemove(await listPrefixedKeys()),
+    clear: () => removeValues(hasPrefix),
   };
 }

@@ -12,7 +12,7 @@ import { DAY_MS, SECOND_MS } from '../../utils/time';
 import type { Options, QueryKey } from '../api';
 
 export const CACHE_MAX_AGE_MS = 14 * DAY_MS;
-// Android cannot read an AsyncStorage value of more than about 2 MB.
+// Restoring a list refetches each of its pages.
 const MAX_PERSISTED_PAGE_COUNT = 6;
 
 /** Creates a query client that stores each query under its own key, and restores it on first use. */

@@ -88,7 +88,7 @@ test('later actions move to the record that the server returned for a create', a
 test('a refused submit rejects and leaves nothing in the queue', async () => {
   const queue = await openQueue({ sendAction: createRefusingSender(422) });
   await expect(queue.submit(buildAction('first'))).rejects.toMatchObject({ status: 422 });
-  expect(await queueStorage.listKeys()).toEqual([]);
+  expect(await queueStorage.listEntries()).toEqual([]);
 });
 
 test('a submit that meets a server error is queued', async () => {
