@@ -28,16 +28,18 @@ export function persistSessionChanges(tokenStorage: TokenStorage): Unsubscribe {
   });
 }
 
+// A failed write must not leave one user's token beside the details of another, so the token is
+// saved last and deleted first.
 async function writeSession(session: Session | null, tokenStorage: TokenStorage): Promise<void> {
   if (session) {
     const { token, ...details } = session;
-    await tokenStorage.saveToken(token);
+
     await AsyncStorage.setItem(
       STORAGE_KEY,
       JSON.stringify({ version: FORMAT_VERSION, ...details }),
     );
+    await tokenStorage.saveToken(token);
   } else {
-    await AsyncStorage.removeItem(STORAGE_KEY);
-    await tokenStorage.deleteToken();
+    await tokenStorage.deleteToken().finally(() => AsyncStorage.removeItem(STORAGE_KEY));
   }
 }
