@@ -1,10 +1,10 @@
 // Keeps the query cache current from socket events.
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 
-import type { ServerEventName, ServerEvents } from './events';
+import type { ServerEventName } from './events';
 import type { RealtimeConnection } from './RealtimeConnection';
 import { useLiveValueStore } from '../../stores/liveValueStore';
-import type { ListEquipmentResponse } from '../../types/api';
+import type { EquipmentStatus, ListEquipmentResponse } from '../../types/api';
 import type { Unsubscribe } from '../../types/deviceServices';
 import { getQueryDescriptor, isInfiniteData } from '../account/queryCache';
 import { listEquipmentInfiniteQueryKey } from '../api';
@@ -51,7 +51,7 @@ export function refetchOnEvents(
     ...OUTDATED_TAGS.map(([name, tags]) => realtime.onEvent(name, () => scheduleRefetch(tags))),
     realtime.onConnect(refetchAllQueries),
     realtime.onEvent('access:update', refetchAllQueries),
-    realtime.onEvent('equipment:status', (change) => patchEquipmentLists(queryClient, change)),
+    patchEquipmentOnEvents(realtime, queryClient),
     realtime.onEvent('point:update', ({ pointId, ...reading }) =>
       useLiveValueStore.setState({ [pointId]: reading }),
     ),
@@ -73,20 +73,45 @@ function needsRefetch(query: Query, outdatedTags: Set<string>): boolean {
   return !isLongEquipmentList && tags.some((tag) => outdatedTags.has(tag));
 }
 
+/** Applies status changes in batches: a power cut changes hundreds, and each patch causes a render. */
+function patchEquipmentOnEvents(
+  realtime: RealtimeConnection,
+  queryClient: QueryClient,
+): Unsubscribe {
+  const statuses = new Map<string, EquipmentStatus>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const unsubscribe = realtime.onEvent('equipment:status', ({ equipmentId, status }) => {
+    statuses.set(equipmentId, status);
+    timer ??= setTimeout(() => {
+      patchEquipmentLists(queryClient, statuses);
+      statuses.clear();
+      timer = undefined;
+    }, BATCH_WINDOW_MS);
+  });
+
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
 function patchEquipmentLists(
   queryClient: QueryClient,
-  { equipmentId, status }: ServerEvents['equipment:status'],
+  statuses: ReadonlyMap<string, EquipmentStatus>,
 ): void {
-  const patchPage = (page: ListEquipmentResponse): ListEquipmentResponse =>
-    page.items.some((item) => item.id === equipmentId)
-      ? {
-          ...page,
-          items: page.items.map((item) => (item.id === equipmentId ? { ...item, status } : item)),
-        }
-      : page;
+  const patchPage = (page: ListEquipmentResponse): ListEquipmentResponse => ({
+    ...page,
+    items: page.items.map((item) => {
+      const status = statuses.get(item.id);
+      return status ? { ...item, status } : item;
+    }),
+  });
 
-  queryClient.setQueriesData<InfiniteData<ListEquipmentResponse>>(
-    { queryKey: listEquipmentInfiniteQueryKey() },
-    (data) => data && { ...data, pages: data.pages.map(patchPage) },
-  );
+  const lists = queryClient.getQueryCache().findAll({ queryKey: listEquipmentInfiniteQueryKey() });
+  for (const list of lists) {
+    const data = list.state.data as InfiniteData<ListEquipmentResponse> | undefined;
+    // `setQueryData` would mark the list as just fetched, which hides sent actions and staleness.
+    if (data) list.setState({ data: { ...data, pages: data.pages.map(patchPage) } });
+  }
 }
