@@ -4,6 +4,14 @@ import { client } from './generated/client.gen';
 import { expireSession, useSessionStore } from '../../stores/sessionStore';
 import type { ErrorResponse } from '../../types/api';
 import { AppError } from '../../utils/errors';
+import { synchronizeClock } from '../../utils/serverClock';
+
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The device time at which the request was sent. */
+    sentAt?: number;
+  }
+}
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -17,6 +25,7 @@ function checkResponse(response: AxiosResponse): AxiosResponse {
   // A captive portal answers any request with 200 and a page, which must not count as delivery.
   const isJson = String(response.headers['content-type']).includes('json');
   if (response.status !== 204 && !isJson) throw new AppError('network');
+  synchronizeClock(String(response.headers.date), response.config.sentAt ?? 0);
   return response;
 }
 
@@ -30,6 +39,7 @@ function convertError(error: unknown): never {
 }
 
 client.setConfig({ timeout: REQUEST_TIMEOUT_MS });
+client.instance.interceptors.request.use((config) => ({ ...config, sentAt: Date.now() }));
 client.instance.interceptors.response.use(checkResponse, convertError);
 
 useSessionStore.subscribe(({ session }) => {
