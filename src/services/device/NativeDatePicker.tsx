@@ -1,8 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Dialog } from '../../components/ui';
 import type { DatePickerProps } from '../../types/deviceServices';
@@ -11,37 +11,53 @@ import { DATE_FORMAT, TIME_FORMAT } from '../../utils/time';
 // Any date without a daylight-saving change serves to carry a time of day.
 const TIME_CARRIER_DATE = '2000-01-15';
 
-export function NativeDatePicker({
-  title,
-  mode,
-  value,
-  onConfirm,
-  onCancel,
-}: DatePickerProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  const [date, setDate] = useState(() =>
-    dayjs(mode === 'date' ? value : `${TIME_CARRIER_DATE} ${value}`).toDate(),
-  );
-  const confirmDate = (selectedDate: Date): void =>
-    onConfirm(dayjs(selectedDate).format(mode === 'date' ? DATE_FORMAT : TIME_FORMAT));
+function parseValue(value: string, mode: DatePickerProps['mode']): Date {
+  return dayjs(mode === 'date' ? value : `${TIME_CARRIER_DATE} ${value}`).toDate();
+}
 
-  // On Android the picker is a system dialog; on iOS it is a view that needs one around it.
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={date}
-        is24Hour
-        onValueChange={(_event, selectedDate) => confirmDate(selectedDate)}
-        onDismiss={onCancel}
-      />
-    );
-  }
+function formatValue(date: Date, mode: DatePickerProps['mode']): string {
+  return dayjs(date).format(mode === 'date' ? DATE_FORMAT : TIME_FORMAT);
+}
+
+/** On Android the picker is a system dialog; on iOS it is a view that needs one around it. */
+export function NativeDatePicker(props: DatePickerProps): ReactNode {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
+  );
+}
+
+// The library's component resets the open dialog to `value` whenever a handler's identity changes.
+function AndroidDatePicker({ mode, value, onConfirm, onCancel }: DatePickerProps): ReactNode {
+  const confirmValue = useEffectEvent(onConfirm);
+  const cancelPicker = useEffectEvent(onCancel);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: parseValue(value, mode),
+      is24Hour: true,
+      onValueChange: (_event, date) => confirmValue(formatValue(date, mode)),
+      onDismiss: () => cancelPicker(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value]);
+
+  return null;
+}
+
+function IosDatePicker({ title, mode, value, onConfirm, onCancel }: DatePickerProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const [date, setDate] = useState(() => parseValue(value, mode));
+
   return (
     <Dialog
       title={title}
       onClose={onCancel}
-      footer={<Button label={t('common.done')} onPress={() => confirmDate(date)} grow />}
+      footer={
+        <Button label={t('common.done')} onPress={() => onConfirm(formatValue(date, mode))} grow />
+      }
     >
       <DateTimePicker
         mode={mode}
@@ -50,7 +66,12 @@ export function NativeDatePicker({
         themeVariant="light"
         locale={i18n.language}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+        style={styles.wheel}
       />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  wheel: { alignSelf: 'center' },
+});

@@ -1,5 +1,11 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { AppError } from '../../utils/errors';
 
@@ -7,7 +13,6 @@ export type ImageSource = 'camera' | 'library';
 
 export interface ImageLimits {
   maxEdgePixels: number;
-  /** Android cannot read an AsyncStorage value of more than about 2 MB, base64 included. */
   maxBytes: number;
 }
 
@@ -16,6 +21,7 @@ export const PHOTO_LIMITS: ImageLimits = { maxEdgePixels: 1600, maxBytes: 500_00
 const JPEG_QUALITY = 0.7;
 const SCALE_STEPS = [1, 0.75, 0.5, 0.3];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+const IOS_PICKER_DISMISSAL_MS = 700;
 
 export async function requestCameraAccess(): Promise<boolean> {
   return (await ImagePicker.requestCameraPermissionsAsync()).granted;
@@ -26,6 +32,10 @@ export async function pickImage(source: ImageSource, limits: ImageLimits): Promi
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+  // iOS reports the result while the picker is still closing, and ignores the dismissal of a dialog
+  // beneath it until that animation has ended.
+  if (Platform.OS === 'ios')
+    await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
   return asset ? downscaleImage(asset, limits) : null;
 }
 
@@ -36,24 +46,36 @@ export async function recoverInterruptedImage(limits: ImageLimits): Promise<stri
   return asset ? downscaleImage(asset, limits) : null;
 }
 
+// A decoded photo takes tens of megabytes, so no native object is left to the garbage collector.
 async function downscaleImage(
   asset: ImagePicker.ImagePickerAsset,
   limits: ImageLimits,
 ): Promise<string> {
   // The picker's width and height can be 0, or ignore the orientation; those of a render do not.
-  const original = await ImageManipulator.manipulate(asset.uri).renderAsync();
-  const maxScale = Math.min(1, limits.maxEdgePixels / Math.max(original.width, original.height));
-  for (const step of SCALE_STEPS) {
-    const width = Math.max(1, Math.round(original.width * maxScale * step));
-    const image = await ImageManipulator.manipulate(original).resize({ width }).renderAsync();
-    const { base64 } = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-      base64: true,
-    });
-    if (base64 && base64.length * BYTES_PER_BASE64_CHARACTER <= limits.maxBytes) {
-      return `data:image/jpeg;base64,${base64}`;
+  const original = await renderImage(ImageManipulator.manipulate(asset.uri));
+  try {
+    const maxScale = Math.min(1, limits.maxEdgePixels / Math.max(original.width, original.height));
+    for (const step of SCALE_STEPS) {
+      const base64 = await encodeJpeg(
+        original,
+        Math.max(1, Math.round(original.width * maxScale * step)),
+      );
+      if (base64 && base64.length * BYTES_PER_BASE64_CHARACTER <= limits.maxBytes) {
+        return `data:image/jpeg;base64,${base64}`;
+      }
     }
+    throw new AppError('image_too_large');
+  } finally {
+    original.release();
   }
-  throw new AppError('image_too_large');
+}
+
+async function encodeJpeg(original: ImageRef, width: number): Promise<string | undefined> {
+  const image = await renderImage(ImageManipulator.manipulate(original).resize({ width }));
+  const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true };
+  return (await image.saveAsync(options).finally(() => image.release())).base64;
+}
+
+function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  return context.renderAsync().finally(() => context.release());
 }

@@ -3,6 +3,9 @@ import { AppError } from '../../../utils/errors';
 import { uploadImage } from '../../api';
 import type { ActionDefinition } from '../actionDefinition';
 
+// The timeout covers the whole transfer, which is slow on a weak signal.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 const uploadImageAction: ActionDefinition<{ id: string; projectId: string }, ImageRead> = {
   labelKey: 'photos.upload',
   async send(query, request, { images, services }) {
@@ -17,6 +20,7 @@ const uploadImageAction: ActionDefinition<{ id: string; projectId: string }, Ima
       query,
       body: { file },
       bodySerializer: () => formData,
+      timeout: UPLOAD_TIMEOUT_MS,
     });
     return data;
   },
