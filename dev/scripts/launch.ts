@@ -32,6 +32,8 @@ const environment = {
   ...process.env,
   SMTP_URL: `smtp://127.0.0.1:${ports.SMTP_PORT}`,
   EXPO_PUBLIC_API_PORT: ports.API_PORT,
+  // Metro addresses a lazy bundle relative to dev/, so a device could not load one from src/.
+  EXPO_NO_METRO_LAZY: '1',
 };
 const pythonOptions = { cwd: SERVER_DIRECTORY, env: environment, stdio: 'inherit' } as const;
 
