@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
+
+import { Overlay } from '../src/components/ui';
 
 type Name = string | RegExp;
 
@@ -36,6 +38,6 @@ export async function openDestination(name: string) {
 
 /** Presses a button of the topmost dialog, whose label a button behind it may share. */
 export async function submitDialog(name: Name) {
-  const dialog = await waitFor(() => screen.UNSAFE_getAllByType(Modal).at(-1));
+  const dialog = await waitFor(() => screen.UNSAFE_getAllByType(Overlay).at(-1));
   fireEvent.press(await within(dialog).findByRole('button', { name }));
 }

@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { RailLayout } from './RailLayout';
@@ -48,7 +47,6 @@ export function AppNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <StatusBar style="dark" />
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={(props) => <RailLayout {...props} />}

@@ -10,8 +10,6 @@ import { useOpenTab } from '../hooks/navigation/useOpenTab';
 import { colors, radius, spacing, tones } from '../theme';
 
 const MAX_BADGE_COUNT = 99;
-// Five labels share the width of a phone.
-const MAX_LABEL_SCALE = 1.1;
 
 interface Props {
   destination: Destination;
@@ -59,8 +57,8 @@ export function DestinationButton({ destination, isActive, color, style }: Props
         variant="caption"
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        // Five labels share the width of a phone.
+        allowFontScaling={false}
       >
         {destination === 'WorkOrders' && !isTablet ? t('common.workOrdersTab') : label}
       </Text>

@@ -1,4 +1,5 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +28,7 @@ export function RailLayout({ state, children }: Props): ReactNode {
 
   return (
     <Row gap="none" align="stretch" grow style={styles.layout}>
+      <StatusBar style={isTablet ? 'light' : 'dark'} />
       {isTablet && (
         <Gradient
           direction="vertical"
@@ -67,12 +69,21 @@ export function RailLayout({ state, children }: Props): ReactNode {
       >
         {children}
       </Column>
+      {/* The status bar spans the dark rail and the light screen, so it needs its own background. */}
+      {isTablet && <View style={[styles.statusBar, { height: insets.top }]} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   layout: { backgroundColor: colors.background },
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.primaryDark,
+  },
   rail: {
     flexGrow: 1,
     alignItems: 'center',

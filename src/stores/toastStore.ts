@@ -2,14 +2,14 @@ import { create } from 'zustand';
 
 import { getErrorText } from '../utils/errors';
 
-interface Toast {
+export interface ToastContent {
   message: string;
   kind: 'success' | 'queued' | 'error';
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
-export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
+export function showToast(message: string, kind: ToastContent['kind'] = 'success'): void {
   useToastStore.setState({ toast: { message, kind } });
 }
 

@@ -43,6 +43,8 @@ export function NumberField({
   return (
     <TextField
       keyboardType={isSigned ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
+      // The numeric keypads of iOS have no return key. This adds one above them.
+      enterKeyHint="done"
       autoCorrect={false}
       {...props}
     />

@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StoredImage } from './StoredImage';
 import { colors, spacing } from '../../theme';
-import { Button, ConfirmDialog, Row, Text } from '../ui';
+import { Button, ConfirmDialog, Overlay, Row, Text } from '../ui';
 
 interface Props {
   imageIds: readonly string[];
@@ -38,13 +38,7 @@ export function PhotoViewer({
     paddingRight: insets.right,
   };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onRequestClose={onClose}>
       <StatusBar style="light" />
       <View style={[styles.backdrop, safeArea]}>
         <Row justify="space-between" style={styles.controls}>
@@ -107,7 +101,7 @@ export function PhotoViewer({
           onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
-    </Modal>
+    </Overlay>
   );
 }
 

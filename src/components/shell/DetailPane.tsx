@@ -14,7 +14,9 @@ interface Props {
 export function DetailPane({ children, footer }: Props): ReactNode {
   return (
     <Card style={styles.pane}>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
       {Boolean(footer) && (
         <>
           <Divider />

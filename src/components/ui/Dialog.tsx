@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Row } from './Flex';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useLayout } from '../../hooks/common/useLayout';
 import { colors, shadows, sizes, spacing } from '../../theme';
@@ -31,19 +32,17 @@ export function Dialog({ title, onClose, children, footer, hasList }: Props): Re
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={isTablet ? 0 : -insets.bottom}
         style={[
           styles.backdrop,
-          { paddingTop: insets.top + spacing.xl },
+          {
+            paddingTop: insets.top + spacing.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
           isTablet && styles.centered,
         ]}
       >
@@ -74,14 +73,18 @@ export function Dialog({ title, onClose, children, footer, hasList }: Props): Re
           {hasList ? (
             <View style={[styles.content, styles.listContent]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
           {footer !== undefined && <Row style={styles.footer}>{footer}</Row>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -102,6 +105,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.md, paddingTop: spacing.md },
+  // In Yoga, a ScrollView's default `flexGrow` would stretch the panel to the window's height.
+  scroll: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   listContent: { height: 520, flexShrink: 1 },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },

@@ -66,6 +66,8 @@ export function Input({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // A multi-line field grows. iOS keeps its caret above the keyboard only if it cannot scroll.
+        scrollEnabled={props.multiline ? false : undefined}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../theme';
+import { sumBy } from '../../utils/numbers';
 
 interface Props {
   segments: readonly { weight: number; color: string }[];
@@ -10,6 +11,9 @@ interface Props {
 
 /** A decorative bar divided in proportion to the weights. A segment of weight 0 is left out. */
 export function SegmentBar({ segments, height = spacing.sm }: Props): ReactNode {
+  // Flex factors that sum to less than 1 would leave part of the bar empty.
+  const scale = 100 / sumBy(segments, ({ weight }) => Math.max(weight, 0));
+
   return (
     <View aria-hidden style={[styles.bar, { height }]}>
       {segments.map(
@@ -17,7 +21,7 @@ export function SegmentBar({ segments, height = spacing.sm }: Props): ReactNode 
           weight > 0 && (
             <View
               key={index}
-              style={[styles.segment, { flexGrow: weight, backgroundColor: color }]}
+              style={[styles.segment, { flexGrow: weight * scale, backgroundColor: color }]}
             />
           ),
       )}

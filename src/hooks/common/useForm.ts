@@ -5,8 +5,10 @@ import {
   type FormikHelpers,
   type FormikValues,
 } from 'formik';
+import { useEffect, useRef } from 'react';
 import type { Schema } from 'yup';
 
+import { showErrorToast } from '../../stores/toastStore';
 import { AppError, getErrorText, getFieldErrorText } from '../../utils/errors';
 
 export interface FormOptions<Values, Output> {
@@ -23,6 +25,12 @@ export function useForm<Values extends FormikValues, Output>({
   schema,
   onSubmit,
 }: FormOptions<Values, Output>): FormikContextType<Values> {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
   return useFormik({
     initialValues,
     validationSchema: schema,
@@ -33,7 +41,9 @@ export function useForm<Values extends FormikValues, Output>({
       try {
         await onSubmit(schema.cast(values));
       } catch (error) {
-        showRefusal(error, values, helpers);
+        // The user can leave a form while it waits for the server.
+        if (isMounted.current) showRefusal(error, values, helpers);
+        else showErrorToast(error);
       }
     },
   });
