@@ -51,6 +51,7 @@ export function SegmentedField<Value>({
         options={options}
         value={value}
         onChange={onChange ?? setValue}
+        grow
       />
     </Field>
   );

@@ -6,6 +6,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { colors, radius, shadows, spacing } from '../../theme';
 
+/**
+ * Pass `grow` wherever the control is wider than its labels. Without it the segments must not grow,
+ * because Yoga stretches a view with a growing child over the whole row, unlike a browser.
+ */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -23,7 +27,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, grow && styles.grow]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -49,7 +53,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   grow: { flexGrow: 1 },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  target: { flexShrink: 1, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -87,24 +87,26 @@ export function Select<Value>({
   return (
     <View style={[styles.control, style]}>
       <View aria-hidden>{children}</View>
-      <Picker
-        accessibilityLabel={label}
-        prompt={label}
-        selectedValue={selectedIndex}
-        onValueChange={(index) => selectIndex(Number(index))}
-        style={styles.overlay}
-      >
-        {selectedIndex === NO_SELECTION && (
-          <Picker.Item label={t('common.choose')} value={NO_SELECTION} />
-        )}
-        {items}
-      </Picker>
+      <View style={StyleSheet.absoluteFill}>
+        <Picker
+          accessibilityLabel={label}
+          prompt={label}
+          selectedValue={selectedIndex}
+          onValueChange={(index) => selectIndex(Number(index))}
+          style={styles.overlay}
+        >
+          {selectedIndex === NO_SELECTION && (
+            <Picker.Item label={t('common.choose')} value={NO_SELECTION} />
+          )}
+          {items}
+        </Picker>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   control: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  overlay: { flex: 1, opacity: 0 },
   wheelItem: { color: colors.text },
 });
