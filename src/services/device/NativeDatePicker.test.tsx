@@ -4,8 +4,13 @@ import { Platform } from 'react-native';
 
 import { NativeDatePicker } from './NativeDatePicker';
 
-const openSystemDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const openSystemDialog = jest.mocked(DateTimePickerAndroid.open);
 
 function buildPicker(onConfirm = jest.fn()) {
   return (
