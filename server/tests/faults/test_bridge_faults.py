@@ -1,8 +1,9 @@
 import pytest
 
+from dev.broker import Broker
 from dev.processes import start_mosquitto, stop_process
 from tests.faults.deployment import wait_until
-from tests.mqtt.broker import Broker, requires_mosquitto
+from tests.mqtt.markers import requires_mosquitto
 from tests.mqtt.payloads import build_payloads
 
 pytestmark = requires_mosquitto

@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 import pytest
 from structlog.testing import capture_logs
 
+from dev.broker import BRIDGE_USERNAME, Broker
 from dev.processes import start_mosquitto
 from plantroom.body_limit import MAX_BODY_BYTES
 from plantroom.config import BridgeSettings
@@ -13,7 +14,7 @@ from plantroom.mqtt.bridge import Bridge
 from plantroom.mqtt.connection import BrokerError
 from plantroom.telemetry.ingest import ingest_readings
 from plantroom.telemetry.payload import MAX_READING_COUNT
-from tests.mqtt.broker import BRIDGE_USERNAME, Broker, requires_mosquitto
+from tests.mqtt.markers import requires_mosquitto
 from tests.mqtt.payloads import build_payloads
 from tests.support.factories import create_gateway_client
 from tests.support.server import wait_until
@@ -108,10 +109,10 @@ async def test_malformed_message_is_recorded_and_blocks_nothing(
 async def test_message_that_fails_ingest_does_not_fail_its_batch(
     gateway, broker, run_bridge, wait_for_values, monkeypatch
 ):
-    async def ingest_or_fail(session_factory, gateway, entries):
+    async def ingest_or_fail(session, gateway, entries):
         if any(values["temperature"] == 2 for _, _, values in entries):
             raise OverflowError
-        return await ingest_readings(session_factory, gateway, entries)
+        return await ingest_readings(session, gateway, entries)
 
     monkeypatch.setattr("plantroom.mqtt.storage.ingest_readings", ingest_or_fail)
     async with start_mosquitto(broker.directory), run_bridge(broker.url):

@@ -5,24 +5,20 @@ import getpass
 import json
 import shutil
 import subprocess
+from pathlib import Path
 from urllib.parse import quote
 
-import pytest
 from paho.mqtt import publish
 from paho.mqtt.enums import MQTTProtocolVersion
 
-from dev.processes import MOSQUITTO_PATH, SERVER_DIRECTORY, find_free_port
+from dev.processes import SERVER_DIRECTORY, find_free_port
 
 BRIDGE_USERNAME = "plantroom-bridge"
 PASSWORD = "pass/word@1"
 
-requires_mosquitto = pytest.mark.skipif(
-    MOSQUITTO_PATH is None, reason="mosquitto is neither on PATH nor in /usr/sbin"
-)
-
 
 class Broker:
-    def __init__(self, directory, *gateway_ids):
+    def __init__(self, directory: Path, *gateway_ids: str) -> None:
         self.directory = directory
         self.port = find_free_port()
         self.url = f"mqtt://{BRIDGE_USERNAME}:{quote(PASSWORD, safe='')}@127.0.0.1:{self.port}"
@@ -38,9 +34,11 @@ class Broker:
         password_path.write_text("".join(f"{username}:{PASSWORD}\n" for username in usernames))
         subprocess.run(["mosquitto_passwd", "-U", password_path], check=True)
 
-    async def publish_payloads(self, gateway_id, *payloads, username=None):
+    async def publish_payloads(
+        self, gateway_id: str, *payloads: object, username: str | None = None
+    ) -> None:
         """Publish at QoS 1, and return once the broker has answered every message."""
-        messages = [
+        messages: publish.MessagesList = [
             {
                 "topic": f"plantroom/{gateway_id}/telemetry",
                 "payload": payload if isinstance(payload, bytes) else json.dumps(payload),
