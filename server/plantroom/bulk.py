@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from typing import Any
 
+from pydantic_core import to_json
 from sqlalchemy import ARRAY, DateTime, TableValuedAlias, column, func, literal
 from sqlalchemy.types import TypeEngine
 
@@ -19,3 +20,8 @@ def unnest_rows(
     ]
     columns = [column(name, column_type) for name, column_type in column_types.items()]
     return func.unnest(*arrays).table_valued(*columns).render_derived()
+
+
+def encode_number_array(numbers: Sequence[float]) -> str:
+    """Return an array literal. Given a list, asyncpg makes a Python call for every element."""
+    return "{" + to_json(numbers).decode()[1:-1] + "}"

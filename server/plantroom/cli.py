@@ -99,6 +99,8 @@ def run_server(
             log_config=None,
             access_log=False,
             ws_max_size=MAX_PACKET_BYTES,
+            # Events are short, and each would be compressed once per socket.
+            ws_per_message_deflate=False,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
             timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SEC,
         )

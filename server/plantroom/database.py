@@ -9,7 +9,19 @@ from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import Connection, DateTime, Double, Enum, ForeignKey, MetaData, Text, text
+from sqlalchemy import (
+    AdaptedConnection,
+    Connection,
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    event,
+    text,
+)
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -116,15 +128,24 @@ async def connect_database(
 
 
 def create_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(connect_database, database_url),
         pool_size=POOL_SIZE,
         pool_timeout=POOL_TIMEOUT_SEC,
         max_overflow=0,
-        pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", ping_connection)
+    return engine
+
+
+def ping_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a dead connection. `pool_pre_ping` would take three round trips."""
+    try:
+        connection.run_async(lambda driver_connection: driver_connection.execute("SELECT"))
+    except Exception as error:
+        raise DisconnectionError(summarize_error(error)) from error
 
 
 @asynccontextmanager

@@ -3,7 +3,17 @@
 from collections.abc import Collection, Mapping
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, and_, any_, literal, or_, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    any_,
+    bindparam,
+    literal,
+    or_,
+    true,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 
@@ -28,3 +38,8 @@ def match_any(
 ) -> ColumnElement[bool]:
     """Return `column IN values` with one array parameter. A statement takes at most 32,767."""
     return column == any_(literal(list(values), ARRAY(column.type, dimensions=1)))
+
+
+def match_any_parameter(column: InstrumentedAttribute[Any], name: str) -> ColumnElement[bool]:
+    """Like `match_any`, for a statement that is built once and given the list `name` per call."""
+    return column == any_(bindparam(name, type_=ARRAY(column.type, dimensions=1)))

@@ -22,6 +22,8 @@ from plantroom.telemetry.routes import router as telemetry_router
 from plantroom.work_orders.routes import router as work_orders_router
 
 ROUTERS = [
+    # Routes are matched in order, and POST /readings is the most frequent request.
+    telemetry_router,
     alarms_router,
     auth_router,
     early_warnings_router,
@@ -40,6 +42,5 @@ ROUTERS = [
     realtime_router,
     reports_router,
     staff_router,
-    telemetry_router,
     work_orders_router,
 ]

@@ -84,3 +84,13 @@ async def test_pool_timeout_answers_503(settings, monkeypatch):
         await session.connection()
         response = await create_client(session_factory).get("/health")
     assert get_refusal(response) == (503, "database_unavailable")
+
+
+async def test_terminated_pool_connection_is_replaced_before_use(app, settings):
+    async with open_database(settings.database_url) as session_factory:
+        async with session_factory() as session:
+            backend_pid = await session.scalar(select(func.pg_backend_pid()))
+        async with app.state.session_factory() as session:
+            assert await session.scalar(select(func.pg_terminate_backend(backend_pid, 10_000)))
+        async with session_factory() as session:
+            assert await session.scalar(select(func.pg_backend_pid())) != backend_pid

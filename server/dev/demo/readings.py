@@ -64,7 +64,8 @@ async def ingest_site(
             equipment, timestamps, started_at=started_at, created_at=created_at
         )
     ]
-    await ingest_readings(session_factory, gateway, entries)
+    async with session_factory() as session:
+        await ingest_readings(session, gateway, entries)
 
 
 def build_entries(

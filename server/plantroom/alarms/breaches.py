@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import func, select, text, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.equipment_status import refresh_equipment_status
@@ -14,11 +14,25 @@ from plantroom.alarms.models import PointBreach
 from plantroom.alarms.point_configs import PointConfig, load_point_configs
 from plantroom.alarms.recording import record_transitions
 from plantroom.alarms.thresholds import IDLE_STATE, Sample, ThresholdEvaluator, ThresholdState
-from plantroom.alarms.transitions import ValueChange
 from plantroom.equipment.latest_readings import LATEST_READING
 from plantroom.equipment.models import Equipment, EquipmentStatus, Point
 from plantroom.equipment.service import lock_equipment
-from plantroom.filters import match_any
+from plantroom.filters import match_any, match_any_parameter
+
+LOAD_STATES_STATEMENT = (
+    select(Point.id, PointBreach, LATEST_READING.c.ts, LATEST_READING.c.value)
+    .outerjoin_from(Point, PointBreach)
+    .outerjoin(LATEST_READING, true())
+    .where(match_any_parameter(Point.id, "point_ids"))
+)
+# The redundant ANY keeps a plan that was cached with few alarms fast when there are many.
+UPDATE_ALARM_VALUES_STATEMENT = text(
+    """
+    UPDATE alarms SET value = latest.value
+    FROM unnest(CAST(:point_ids AS uuid[]), CAST(:values AS float8[])) AS latest (id, value)
+    WHERE point_id = latest.id AND point_id = ANY(:point_ids) AND resolved_at IS NULL
+    """
+)
 
 
 @dataclass(frozen=True)
@@ -33,6 +47,7 @@ async def evaluate_samples(
     session: AsyncSession, samples: Mapping[PointConfig, Sequence[Sample]], now: datetime
 ) -> None:
     """Evaluate readings received at `now`. Call it before they are stored."""
+    breach_values = {}
     async with open_evaluations(session, samples, now) as evaluations:
         for evaluation in evaluations:
             evaluator = evaluation.evaluator
@@ -40,7 +55,16 @@ async def evaluate_samples(
             evaluator.apply_samples(samples[evaluation.point], received_at=now)
             sample = evaluator.latest_sample
             if evaluator.state.severity and sample and sample is not previous_sample:
-                evaluator.transitions.append(ValueChange(sample.value))
+                breach_values[evaluation.point.id] = sample.value
+    if breach_values:
+        await update_alarm_values(session, breach_values)
+
+
+async def update_alarm_values(session: AsyncSession, values_by_point: Mapping[UUID, float]) -> None:
+    """Set the values without loading the alarms, because most breaches merely continue."""
+    await session.flush()
+    parameters = {"point_ids": list(values_by_point), "values": list(values_by_point.values())}
+    await session.execute(UPDATE_ALARM_VALUES_STATEMENT, parameters)
 
 
 async def reevaluate_points(
@@ -111,12 +135,7 @@ async def load_evaluations(
     if not points:
         return []
     points_by_id = {point.id: point for point in points}
-    rows = await session.execute(
-        select(Point.id, PointBreach, LATEST_READING.c.ts, LATEST_READING.c.value)
-        .outerjoin_from(Point, PointBreach)
-        .outerjoin(LATEST_READING, true())
-        .where(match_any(Point.id, points_by_id))
-    )
+    rows = await session.execute(LOAD_STATES_STATEMENT, {"point_ids": list(points_by_id)})
     evaluations = []
     for point_id, breach, ts, value in rows:
         point = points_by_id[point_id]

@@ -4,12 +4,13 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, cast, exists, literal, update
+from sqlalchemy import ColumnElement, bindparam, case, cast, exists, literal, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.models import PointBreach
+from plantroom.bulk import TIMESTAMP
 from plantroom.equipment.models import Equipment, EquipmentStatus
-from plantroom.filters import match_any
+from plantroom.filters import match_any_parameter
 from plantroom.realtime.events import publish_project_event
 from plantroom.schemas import Schema
 
@@ -20,12 +21,12 @@ class EquipmentStatusChange(Schema):
     status: EquipmentStatus
 
 
-def build_timeout_cutoff(now: datetime) -> ColumnElement[datetime]:
+def build_timeout_cutoff(now: ColumnElement[datetime]) -> ColumnElement[datetime]:
     """Return the time that lies one offline timeout of the equipment before `now`."""
-    return literal(now) - Equipment.offline_timeout_sec * literal(timedelta(seconds=1))
+    return now - Equipment.offline_timeout_sec * literal(timedelta(seconds=1))
 
 
-def build_status_expression(now: datetime) -> ColumnElement[EquipmentStatus]:
+def build_status_expression(now: ColumnElement[datetime]) -> ColumnElement[EquipmentStatus]:
     is_silent = Equipment.last_seen_at.is_(None) | (
         Equipment.last_seen_at <= build_timeout_cutoff(now)
     )
@@ -39,19 +40,24 @@ def build_status_expression(now: datetime) -> ColumnElement[EquipmentStatus]:
     return cast(status, Equipment.status.type)
 
 
+CURRENT_STATUS = build_status_expression(bindparam("now", type_=TIMESTAMP))
+REFRESH_STATUS_STATEMENT = (
+    update(Equipment)
+    .where(match_any_parameter(Equipment.id, "equipment_ids"), Equipment.status != CURRENT_STATUS)
+    .values(status=CURRENT_STATUS)
+    .returning(Equipment.id.label("equipment_id"), Equipment.project_id, Equipment.status)
+    .execution_options(synchronize_session=False)
+)
+
+
 async def refresh_equipment_status(
     session: AsyncSession, equipment_ids: Collection[UUID], now: datetime
 ) -> None:
     """Recompute the status of equipment that the caller has locked, and publish each change."""
     if not equipment_ids:
         return
-    status = build_status_expression(now)
     changed_rows = await session.execute(
-        update(Equipment)
-        .where(match_any(Equipment.id, equipment_ids), Equipment.status != status)
-        .values(status=status)
-        .returning(Equipment.id.label("equipment_id"), Equipment.project_id, Equipment.status)
-        .execution_options(synchronize_session=False)
+        REFRESH_STATUS_STATEMENT, {"equipment_ids": list(equipment_ids), "now": now}
     )
     for row in changed_rows:
         data = EquipmentStatusChange.model_validate(row)

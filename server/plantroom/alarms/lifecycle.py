@@ -5,14 +5,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from plantroom.alarms.models import Alarm, AlarmEvent, AlarmEventKind, AlarmState, EscalationLevel
-from plantroom.alarms.transitions import (
-    AlarmSource,
-    Breach,
-    Recovery,
-    Severity,
-    Transition,
-    ValueChange,
-)
+from plantroom.alarms.transitions import AlarmSource, Breach, Recovery, Severity, Transition
 from plantroom.errors import ConflictError
 from plantroom.staff.models import Staff
 
@@ -48,8 +41,6 @@ def apply_transition(alarm: Alarm, transition: Transition, now: datetime) -> Ala
         case Recovery() if alarm.recovered_at is None:
             alarm.recovered_at = transition.recovered_at
             return build_event(alarm, AlarmEventKind.RECOVERED, transition.recovered_at)
-        case ValueChange():
-            alarm.value = transition.value
     return None
 
 

@@ -8,11 +8,13 @@ from plantroom.alarms.models import MaintenanceWindow
 from plantroom.equipment.models import Equipment
 
 
-def match_current_windows(now: datetime) -> ColumnElement[bool]:
+def match_current_windows(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     return MaintenanceWindow.ended_at.is_(None) & (MaintenanceWindow.ends_at > now)
 
 
-def match_equipment_under_maintenance(now: datetime) -> ColumnElement[bool]:
+def match_equipment_under_maintenance(
+    now: datetime | ColumnElement[datetime],
+) -> ColumnElement[bool]:
     # Two subqueries, because PostgreSQL can hash an equality but not an OR of two.
     has_window = exists().where(match_current_windows(now))
     has_own_window = has_window.where(MaintenanceWindow.equipment_id == Equipment.id)

@@ -54,6 +54,12 @@ class Alarm(ProjectRecord):
             desc("last_breach_started_at"),
             postgresql_where=IS_UNRESOLVED,
         ),
+        Index(
+            "ix_alarms_unresolved_all_projects",
+            "severity",
+            desc("last_breach_started_at"),
+            postgresql_where=IS_UNRESOLVED,
+        ),
         Index(None, "project_id", "resolved_at"),
         Index(None, "equipment_id", "resolved_at"),
     )
@@ -141,6 +147,7 @@ class MaintenanceWindow(ProjectRecord):
     __tablename__ = "maintenance_windows"
     __table_args__ = (
         Index(None, "project_id", "created_at"),
+        Index(None, "created_at"),
         Index(None, "ends_at", postgresql_where=text("ended_at IS NULL")),
     )
 

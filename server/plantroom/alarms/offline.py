@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.equipment_status import build_timeout_cutoff, refresh_equipment_status
@@ -33,7 +33,7 @@ async def detect_offline_equipment(session: AsyncSession, now: datetime) -> bool
         .where(
             Equipment.is_monitored,
             Equipment.deleted_at.is_(None),
-            silent_since <= build_timeout_cutoff(now),
+            silent_since <= build_timeout_cutoff(literal(now)),
             ~has_offline_alarm,
         )
         .limit(BATCH_SIZE)

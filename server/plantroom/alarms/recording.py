@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms import lifecycle
@@ -12,8 +12,15 @@ from plantroom.alarms.models import Alarm, AlarmPush
 from plantroom.alarms.schemas import AlarmChange
 from plantroom.alarms.transitions import AlarmSource, Breach, Severity, Transition
 from plantroom.equipment.models import Equipment
-from plantroom.filters import match_any
+from plantroom.filters import match_any_parameter
 from plantroom.realtime.events import publish_project_event
+
+# One statement reads both alarms and maintenance windows, because ingest waits for it.
+LOAD_ALARMS_STATEMENT = (
+    select(Equipment.id, match_equipment_under_maintenance(bindparam("now")), Alarm)
+    .outerjoin(Alarm, (Alarm.equipment_id == Equipment.id) & Alarm.resolved_at.is_(None))
+    .where(match_any_parameter(Equipment.id, "equipment_ids"))
+)
 
 
 async def record_transitions(
@@ -23,12 +30,9 @@ async def record_transitions(
 ) -> None:
     if not transitions_by_source:
         return
-    equipment_ids = {source.equipment_id for source in transitions_by_source}
-    # One statement reads both alarms and maintenance windows, because ingest waits for it.
+    equipment_ids = list({source.equipment_id for source in transitions_by_source})
     result = await session.execute(
-        select(Equipment.id, match_equipment_under_maintenance(now), Alarm)
-        .outerjoin(Alarm, (Alarm.equipment_id == Equipment.id) & Alarm.resolved_at.is_(None))
-        .where(match_any(Equipment.id, equipment_ids))
+        LOAD_ALARMS_STATEMENT, {"equipment_ids": equipment_ids, "now": now}
     )
     rows = result.all()
     alarms_by_source = {alarm.source: alarm for _, _, alarm in rows if alarm}

@@ -41,15 +41,8 @@ class Breach:
 
 
 @dataclass(frozen=True)
-class ValueChange:
-    """The value has changed during a breach."""
-
-    value: float
-
-
-@dataclass(frozen=True)
 class Recovery:
     recovered_at: datetime
 
 
-Transition = Breach | ValueChange | Recovery
+Transition = Breach | Recovery

@@ -1,16 +1,13 @@
 """Brings meters' stored figures up to date with their readings and their project's settings."""
 
-from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
-from datetime import UTC, date, datetime
+from collections.abc import Mapping, Sequence
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, case, func, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import case, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from plantroom.bulk import TIMESTAMP, unnest_rows
 from plantroom.energy.intervals import recompute_intervals
 from plantroom.energy.models import MeterState, OpeningHours
 from plantroom.energy.opening_hours import DEFAULT_VERSION
@@ -24,38 +21,29 @@ from plantroom.projects.models import Project
 MAX_METER_COUNT = 100
 MAX_REBUILD_COUNT = 20
 MAX_PASS_COUNT = 5
+# ORDER BY gives the lock order.
+QUEUE_READINGS_STATEMENT = text(
+    """
+    INSERT INTO meter_states (series_id, pending_from, pending_until)
+    SELECT series_id, to_timestamp(min(ts)), to_timestamp(max(ts))
+    FROM unnest(CAST(:series_ids AS bigint[]), CAST(:timestamps AS float8[])) AS new (series_id, ts)
+    GROUP BY series_id
+    ORDER BY series_id
+    ON CONFLICT (series_id) DO UPDATE
+    SET pending_from = least(meter_states.pending_from, excluded.pending_from),
+        pending_until = greatest(meter_states.pending_until, excluded.pending_until)
+    """
+)
 
 
 async def queue_meter_readings(
-    session: AsyncSession, readings: Iterable[tuple[int, float]]
+    session: AsyncSession, readings: Sequence[tuple[int, float]]
 ) -> None:
     """Mark the (series_id, Unix time) pairs in `readings` as pending."""
-    timestamps_by_series = defaultdict(list)
-    for series_id, timestamp in readings:
-        timestamps_by_series[series_id].append(timestamp)
-    if not timestamps_by_series:
-        return
-    ranges = unnest_rows(
-        [
-            (
-                series_id,
-                datetime.fromtimestamp(min(timestamps), UTC),
-                datetime.fromtimestamp(max(timestamps), UTC),
-            )
-            for series_id, timestamps in sorted(timestamps_by_series.items())  # The lock order.
-        ],
-        series_id=BigInteger(),
-        pending_from=TIMESTAMP,
-        pending_until=TIMESTAMP,
-    )
-    statement = insert(MeterState).from_select(ranges.c.keys(), select(ranges))
-    merged_range = {
-        "pending_from": func.least(MeterState.pending_from, statement.excluded.pending_from),
-        "pending_until": func.greatest(MeterState.pending_until, statement.excluded.pending_until),
-    }
-    await session.execute(
-        statement.on_conflict_do_update(constraint="pk_meter_states", set_=merged_range)
-    )
+    if readings:
+        series_ids, timestamps = zip(*readings, strict=True)
+        parameters = {"series_ids": series_ids, "timestamps": timestamps}
+        await session.execute(QUEUE_READINGS_STATEMENT, parameters)
 
 
 async def refresh_meters(

@@ -54,6 +54,7 @@ class Equipment(ProjectRecord, Versioned, SoftDeleted):
             "uq_equipment_code", "project_id", "code", unique=True, postgresql_where=IS_UNDELETED
         ),
         Index(None, "project_id", "status", "code", "id"),
+        Index(None, "status", "code", "id"),
     )
 
     building_id: Mapped[UUID] = mapped_column(

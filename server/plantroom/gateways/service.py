@@ -3,7 +3,7 @@ import secrets
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.auth.principal import Principal
@@ -22,6 +22,9 @@ from plantroom.pagination import ProjectPageQuery, RowPage, SortKey, fetch_page
 from plantroom.projects.models import Project
 
 API_KEY_PREFIX = "prg_"
+AUTHENTICATE_STATEMENT = select(Gateway).where(
+    Gateway.api_key_digest == bindparam("digest"), Gateway.revoked_at.is_(None)
+)
 
 
 def compute_key_digest(api_key: str) -> bytes:
@@ -93,11 +96,7 @@ async def revoke_gateway(
 
 
 async def authenticate_gateway(session: AsyncSession, *, api_key: str) -> Gateway:
-    gateway = await session.scalar(
-        select(Gateway).where(
-            Gateway.api_key_digest == compute_key_digest(api_key), Gateway.revoked_at.is_(None)
-        )
-    )
+    gateway = await session.scalar(AUTHENTICATE_STATEMENT, {"digest": compute_key_digest(api_key)})
     if gateway is None:
         raise UnauthorizedError("invalid_api_key", "The API key is missing, unknown or revoked")
     return gateway

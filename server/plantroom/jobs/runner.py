@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
@@ -14,6 +14,8 @@ from plantroom.clock import get_current_time
 from plantroom.database import SessionFactory
 from plantroom.logs import log_failure
 from plantroom.metrics import JOB_DURATION, JOB_FAILURES
+
+SCHEDULE_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
 
 
 @dataclass(frozen=True)
@@ -59,9 +61,13 @@ async def schedule_jobs(
             tasks[job.name] = asyncio.create_task(run_job_with_logging(job, session_factory))
 
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    for job in jobs:
+    for index, job in enumerate(jobs):
+        await start_job(job)
+        # A job is due at the same instant in every process, so that the lock skips all runs but
+        # one. Different jobs are spread over the second, to avoid a burst that delays requests.
+        start_date = SCHEDULE_ORIGIN + timedelta(seconds=index / len(jobs))
         scheduler.add_job(
-            start_job, "interval", [job], seconds=job.interval_sec, next_run_time=get_current_time()
+            start_job, "interval", [job], seconds=job.interval_sec, start_date=start_date
         )
     scheduler.start()
     try:

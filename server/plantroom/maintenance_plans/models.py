@@ -14,7 +14,11 @@ from plantroom.work_orders.models import WorkOrder, WorkOrderPriority
 
 class MaintenancePlan(AssignableRecord, Versioned, SoftDeleted):
     __tablename__ = "maintenance_plans"
-    __table_args__ = (Index(None, "project_id", "next_date", "id"), Index(None, "assignee_id"))
+    __table_args__ = (
+        Index(None, "project_id", "next_date", "id"),
+        Index(None, "next_date", "id"),
+        Index(None, "assignee_id"),
+    )
 
     equipment_id: Mapped[UUID] = mapped_column(
         ForeignKey("equipment.id", ondelete="CASCADE"), index=True

@@ -1,7 +1,6 @@
 """Stores messages. They may be acknowledged if, and only if, `store_messages` returns."""
 
 from collections.abc import Sequence
-from functools import partial
 from uuid import UUID
 
 import structlog
@@ -46,8 +45,13 @@ async def ingest_messages(
     session_factory: SessionFactory, gateway: Gateway, messages: Sequence[Message]
 ) -> None:
     entries = [entry for message in messages for entry in message.entries]
+
+    async def ingest_entries() -> None:
+        async with session_factory() as session:
+            await ingest_readings(session, gateway, entries)
+
     try:
-        await retry_on_conflict(partial(ingest_readings, session_factory, gateway, entries))
+        await retry_on_conflict(ingest_entries)
     except Exception as error:
         if not is_content_error(error):
             raise

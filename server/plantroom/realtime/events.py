@@ -53,6 +53,11 @@ def add_event(session: AsyncSession, event: Event) -> None:
     session.info.setdefault(Event, []).append(event)
 
 
+def discard_events(session: AsyncSession) -> None:
+    """Call this before reusing `session` after a rollback."""
+    session.info.pop(Event, None)
+
+
 @listens_for(Session, "before_commit")
 def notify_events(session: Session) -> None:
     if events := session.info.pop(Event, None):

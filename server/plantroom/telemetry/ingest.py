@@ -2,27 +2,26 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from asyncpg import CheckViolationError
-from sqlalchemy import select, text
+from asyncpg import CheckViolationError, UniqueViolationError
+from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.breaches import evaluate_samples
-from plantroom.alarms.models import PointBreach
 from plantroom.alarms.offline import recover_offline_equipment
 from plantroom.alarms.point_configs import PointConfig
 from plantroom.alarms.thresholds import Sample
+from plantroom.bulk import encode_number_array
 from plantroom.clock import get_current_time
-from plantroom.database import SessionFactory
 from plantroom.database_errors import get_sqlstate
 from plantroom.energy.refresh import queue_meter_readings
 from plantroom.equipment.models import PointKind
-from plantroom.filters import match_any
 from plantroom.gateways.contact import record_contact
 from plantroom.gateways.models import Gateway
+from plantroom.realtime.events import discard_events
 from plantroom.telemetry.partitions import create_partitions
 from plantroom.telemetry.payload import Entry, ReadingBatch, collect_readings
 from plantroom.telemetry.point_cache import PointCache, lock_equipment_by_code
@@ -32,24 +31,30 @@ from plantroom.telemetry.schemas import IngestResult
 
 MARK_SEEN_STATEMENT = text(
     """
-    UPDATE equipment
-    SET last_seen_at = :now,
-        rollup_pending_from = least(rollup_pending_from, to_timestamp(:pending_from))
-    WHERE id = ANY(:equipment_ids)
+    WITH seen AS (
+        UPDATE equipment
+        SET last_seen_at = :now,
+            rollup_pending_from = least(rollup_pending_from, to_timestamp(:pending_from))
+        WHERE id = ANY(:equipment_ids)
+    )
+    SELECT point_id FROM point_breaches WHERE equipment_id = ANY(:equipment_ids)
     """
 )
-INSERT_READINGS_STATEMENT = text(
+INSERT_STATEMENT = text(
     """
     INSERT INTO readings (series_id, ts, value)
     SELECT
-        unnest(CAST(:series_ids AS bigint[])),
-        to_timestamp(unnest(CAST(:timestamps AS float8[]))),
-        unnest(CAST(:values AS float8[]))
-    ON CONFLICT DO NOTHING
+        unnest(CAST(CAST(:series_ids AS text) AS bigint[])),
+        to_timestamp(unnest(CAST(CAST(:timestamps AS text) AS float8[]))),
+        unnest(CAST(CAST(:values AS text) AS float8[]))
     """
 )
+# This takes about twice as long, so it is used only for a while after a gateway repeats a reading.
+DEDUPLICATING_INSERT_STATEMENT = text(f"{INSERT_STATEMENT.text} ON CONFLICT DO NOTHING")
+DEDUPLICATION_PERIOD = timedelta(hours=1)
 
 point_cache = PointCache()
+repeat_times_by_gateway: dict[UUID, datetime] = {}
 
 
 class MissingPartitionError(Exception):
@@ -57,70 +62,78 @@ class MissingPartitionError(Exception):
         self.timestamps = timestamps
 
 
+class RepeatedReadingError(Exception):
+    """A (point, ts) of the batch is already stored, or occurs twice in it."""
+
+
 async def ingest_readings(
-    session_factory: SessionFactory, gateway: Gateway, entries: list[Entry]
+    session: AsyncSession, gateway: Gateway, entries: list[Entry]
 ) -> IngestResult:
-    """Ingest `entries` from `gateway`. The readings are committed when this returns."""
+    """Ingest `entries` from `gateway`, and commit `session`, which must have no changes."""
+    repeated_at = repeat_times_by_gateway.get(gateway.id)
+    deduplicate = bool(repeated_at and get_current_time() - repeated_at < DEDUPLICATION_PERIOD)
     try:
-        return await commit_batch(session_factory, gateway, entries)
+        return await commit_batch(session, gateway, entries, deduplicate=deduplicate)
+    except RepeatedReadingError:
+        await roll_back_batch(session)
+        repeat_times_by_gateway[gateway.id] = get_current_time()
     except MissingPartitionError as error:
-        async with session_factory.begin() as session:
-            # An entry without `ts` is stamped again on the retry, possibly in the next week.
-            await create_partitions(session, {*error.timestamps, get_current_time().timestamp()})
-        return await commit_batch(session_factory, gateway, entries)
+        await roll_back_batch(session)
+        # An entry without `ts` is stamped again on the retry, possibly in the next week.
+        await create_partitions(session, {*error.timestamps, get_current_time().timestamp()})
+        await session.commit()
+    return await commit_batch(session, gateway, entries, deduplicate=True)
+
+
+async def roll_back_batch(session: AsyncSession) -> None:
+    # Unlike `rollback`, `reset` leaves the gateway's attributes loaded.
+    await session.reset()
+    discard_events(session)
 
 
 async def commit_batch(
-    session_factory: SessionFactory, gateway: Gateway, entries: list[Entry]
+    session: AsyncSession, gateway: Gateway, entries: list[Entry], *, deduplicate: bool
 ) -> IngestResult:
-    async with session_factory.begin() as session:
-        codes = {equipment_code for equipment_code, _, _ in entries}
-        equipment = await lock_equipment_by_code(
-            session, project_id=gateway.project_id, codes=codes
-        )
-        points_by_code = await point_cache.get_points(session, equipment)
-        # Read under the locks, so that receive times follow the order of commits.
-        now = get_current_time()
-        batch = collect_readings(entries, points_by_code, now)
-        oldest_timestamp = min(batch.timestamps, default=now.timestamp())
-        if oldest_timestamp < (now - COMPACTION_CHECK_AGE).timestamp():
-            codes_by_id = {item.id: item.code for item in equipment}
-            batch = await reject_compacted_hours(session, batch, codes_by_id)
+    codes = {equipment_code for equipment_code, _, _ in entries}
+    equipment = await lock_equipment_by_code(session, project_id=gateway.project_id, codes=codes)
+    points_by_code = await point_cache.get_points(session, equipment)
+    # Read under the locks, so that receive times follow the order of commits.
+    now = get_current_time()
+    batch = collect_readings(entries, points_by_code, now)
+    oldest_timestamp = min(batch.timestamps, default=now.timestamp())
+    if oldest_timestamp < (now - COMPACTION_CHECK_AGE).timestamp():
+        codes_by_id = {item.id: item.code for item in equipment}
+        batch = await reject_compacted_hours(session, batch, codes_by_id)
 
-        if batch.points:
-            equipment_ids = {point.equipment_id for point in batch.points}
-            late_before = (now - LATE_READING_AGE).timestamp()
-            samples = await select_samples_to_evaluate(session, batch, equipment_ids)
-            # The order matters: evaluation compares the batch with the readings stored before it,
-            # and derives each status from `last_seen_at`.
-            await mark_equipment_seen(
-                session, equipment_ids, now, pending_from=max(oldest_timestamp, late_before)
-            )
-            await evaluate_samples(session, samples, now)
-            await insert_readings(session, batch)
-            await queue_meter_readings(session, list_meter_readings(batch))
-            if oldest_timestamp < late_before:
-                await queue_late_readings(session, batch, now)
-            offline_ids = {item.id for item in equipment if item.is_offline}
-            await recover_offline_equipment(session, offline_ids & equipment_ids, now)
-        await record_contact(session, gateway, rejections=batch.rejections, now=now)
+    if batch.points:
+        equipment_ids = {point.equipment_id for point in batch.points}
+        late_before = (now - LATE_READING_AGE).timestamp()
+        # The order matters: evaluation compares the batch with the readings stored before it,
+        # and derives each status from `last_seen_at`.
+        breaching_point_ids = await mark_equipment_seen(
+            session, equipment_ids, now, pending_from=max(oldest_timestamp, late_before)
+        )
+        await evaluate_samples(session, collect_samples(batch, breaching_point_ids), now)
+        await insert_readings(session, batch, deduplicate=deduplicate)
+        await queue_meter_readings(session, list_meter_readings(batch))
+        if oldest_timestamp < late_before:
+            await queue_late_readings(session, batch, now)
+        offline_ids = {item.id for item in equipment if item.is_offline}
+        await recover_offline_equipment(session, offline_ids & equipment_ids, now)
+    await record_contact(session, gateway, rejections=batch.rejections, now=now)
+    await session.commit()
     return IngestResult(accepted_count=len(batch.points), rejected_readings=batch.rejections)
 
 
-async def select_samples_to_evaluate(
-    session: AsyncSession, batch: ReadingBatch, equipment_ids: Collection[UUID]
+def collect_samples(
+    batch: ReadingBatch, breaching_point_ids: set[UUID]
 ) -> dict[PointConfig, list[Sample]]:
     """Return the readings of the points that are in breach, or that `batch` puts in breach."""
-    point_ids = set(
-        await session.scalars(
-            select(PointBreach.point_id).where(match_any(PointBreach.equipment_id, equipment_ids))
-        )
-    )
-    point_ids.update(
+    point_ids = breaching_point_ids | {
         point.id
         for point, value in zip(batch.points, batch.values, strict=True)
         if not point.normal_low <= value <= point.normal_high
-    )
+    }
     samples = defaultdict(list)
     for point, timestamp, value in zip(batch.points, batch.timestamps, batch.values, strict=True):
         if point.id in point_ids:
@@ -138,20 +151,24 @@ def list_meter_readings(batch: ReadingBatch) -> list[tuple[int, float]]:
 
 async def mark_equipment_seen(
     session: AsyncSession, equipment_ids: Collection[UUID], now: datetime, *, pending_from: float
-) -> None:
+) -> set[UUID]:
+    """Return the ids of the equipment's points that are in breach, which saves a round trip."""
     parameters = {"equipment_ids": list(equipment_ids), "now": now, "pending_from": pending_from}
-    await session.execute(MARK_SEEN_STATEMENT, parameters)
+    return set(await session.scalars(MARK_SEEN_STATEMENT, parameters))
 
 
-async def insert_readings(session: AsyncSession, batch: ReadingBatch) -> None:
+async def insert_readings(session: AsyncSession, batch: ReadingBatch, *, deduplicate: bool) -> None:
+    statement = DEDUPLICATING_INSERT_STATEMENT if deduplicate else INSERT_STATEMENT
     parameters = {
-        "series_ids": [point.series_id for point in batch.points],
-        "timestamps": batch.timestamps,
-        "values": batch.values,
+        "series_ids": encode_number_array([point.series_id for point in batch.points]),
+        "timestamps": encode_number_array(batch.timestamps),
+        "values": encode_number_array(batch.values),
     }
     try:
-        await session.execute(INSERT_READINGS_STATEMENT, parameters)
+        await session.execute(statement, parameters)
     except IntegrityError as error:
+        if get_sqlstate(error) == UniqueViolationError.sqlstate:
+            raise RepeatedReadingError from error
         # `readings` has no CHECK constraint, so this state means that a row has no partition.
         if get_sqlstate(error) == CheckViolationError.sqlstate:
             raise MissingPartitionError(batch.timestamps) from error

@@ -4,12 +4,24 @@ from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.point_configs import PointConfig, load_point_configs
 from plantroom.equipment.models import Equipment, EquipmentStatus, Point
-from plantroom.filters import match_any
+from plantroom.filters import match_any, match_any_parameter
+
+IS_OFFLINE = Equipment.status == EquipmentStatus.OFFLINE
+LOCK_EQUIPMENT_STATEMENT = (
+    select(Equipment.id, Equipment.code, Equipment.points_version, IS_OFFLINE)
+    .where(
+        Equipment.project_id == bindparam("project_id"),
+        match_any_parameter(Equipment.code, "codes"),
+        Equipment.deleted_at.is_(None),
+    )
+    .order_by(Equipment.id)
+    .with_for_update(key_share=True)
+)
 
 
 class LockedEquipment(NamedTuple):
@@ -23,16 +35,10 @@ async def lock_equipment_by_code(
     session: AsyncSession, *, project_id: UUID, codes: Collection[str]
 ) -> list[LockedEquipment]:
     storable_codes = [code for code in codes if "\x00" not in code]
-    is_offline = Equipment.status == EquipmentStatus.OFFLINE
-    rows = await session.execute(
-        select(Equipment.id, Equipment.code, Equipment.points_version, is_offline)
-        .where(
-            Equipment.project_id == project_id,
-            match_any(Equipment.code, storable_codes),
-            Equipment.deleted_at.is_(None),
-        )
-        .order_by(Equipment.id)
-        .with_for_update(key_share=True)
+    # The session would pass every row through the ORM's loader.
+    connection = await session.connection()
+    rows = await connection.execute(
+        LOCK_EQUIPMENT_STATEMENT, {"project_id": project_id, "codes": storable_codes}
     )
     return [LockedEquipment._make(row) for row in rows.all()]
 

@@ -5,11 +5,10 @@ update that it makes anyway. Late readings are queued by point and week, so that
 does not cause every hour since then to be rolled up again.
 """
 
-from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import BigInteger, Date, case, delete, func, literal, select, true, tuple_, update
+from sqlalchemy import BigInteger, case, delete, select, text, true, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,7 +16,6 @@ from plantroom.bulk import TIMESTAMP, unnest_rows
 from plantroom.equipment.models import Equipment, Point
 from plantroom.filters import match_any
 from plantroom.telemetry.hourly_series import (
-    HOUR,
     HOUR_SEC,
     floor_to_hour,
     select_hourly_aggregates,
@@ -30,6 +28,19 @@ LATE_READING_AGE = timedelta(hours=3)
 # Ingest waits for the rows that a batch has locked, so batches are small.
 EQUIPMENT_BATCH_SIZE = 100
 QUEUE_BATCH_SIZE = 100
+QUEUE_HOURS_STATEMENT = text(
+    """
+    INSERT INTO pending_rollups (series_id, week_start, starts_at, ends_at, queued_at)
+    SELECT series_id, week_start, to_timestamp(min(hour)), to_timestamp(max(hour)) + '1 hour', :now
+    FROM unnest(
+        CAST(:series_ids AS bigint[]), CAST(:hours AS float8[]), CAST(:week_starts AS date[])
+    ) AS late (series_id, hour, week_start)
+    GROUP BY series_id, week_start
+    ON CONFLICT (series_id, week_start) DO UPDATE
+    SET starts_at = least(pending_rollups.starts_at, excluded.starts_at),
+        ends_at = greatest(pending_rollups.ends_at, excluded.ends_at)
+    """
+)
 
 
 async def queue_late_readings(session: AsyncSession, batch: ReadingBatch, now: datetime) -> None:
@@ -41,27 +52,12 @@ async def queue_late_readings(session: AsyncSession, batch: ReadingBatch, now: d
     }
     if not late_hours:
         return
-    hours_by_key = defaultdict(list)
-    for series_id, hour in late_hours:
-        hours_by_key[series_id, get_week_start(hour)].append(datetime.fromtimestamp(hour, UTC))
-    ranges = unnest_rows(
-        [(*key, min(hours), max(hours) + HOUR) for key, hours in hours_by_key.items()],
-        series_id=BigInteger(),
-        week_start=Date(),
-        starts_at=TIMESTAMP,
-        ends_at=TIMESTAMP,
-    )
-    statement = insert(PendingRollup).from_select(
-        [*ranges.c.keys(), "queued_at"], select(ranges, literal(now, TIMESTAMP))
-    )
-    merged_range = {
-        "starts_at": func.least(PendingRollup.starts_at, statement.excluded.starts_at),
-        "ends_at": func.greatest(PendingRollup.ends_at, statement.excluded.ends_at),
-    }
-    await session.execute(
-        statement.on_conflict_do_update(constraint="pk_pending_rollups", set_=merged_range)
-    )
-    await record_partition_writes(session, {week_start for _, week_start in hours_by_key}, now)
+    series_ids, hours = zip(*late_hours, strict=True)
+    weeks_by_hour = {hour: get_week_start(hour) for hour in set(hours)}
+    week_starts = [weeks_by_hour[hour] for hour in hours]
+    parameters = {"series_ids": series_ids, "hours": hours, "week_starts": week_starts, "now": now}
+    await session.execute(QUEUE_HOURS_STATEMENT, parameters)
+    await record_partition_writes(session, set(week_starts), now)
 
 
 async def roll_up_readings(session: AsyncSession, now: datetime) -> bool:

@@ -4,7 +4,6 @@ from fastapi import Depends, Query, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from plantroom.auth.dependencies import AnyStaff
-from plantroom.gateways.models import Gateway
 from plantroom.gateways.service import authenticate_gateway
 from plantroom.pagination import Page
 from plantroom.routing import AppSessionFactory, PathId, RequestSession, create_router
@@ -25,23 +24,19 @@ router = create_router("telemetry")
 api_key_scheme = HTTPBearer(scheme_name="GatewayKey", auto_error=False)
 
 
-async def require_gateway(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(api_key_scheme)],
-    session_factory: AppSessionFactory,
-) -> Gateway:
-    async with session_factory() as session:
-        api_key = credentials.credentials if credentials else ""
-        return await authenticate_gateway(session, api_key=api_key)
-
-
 @router.post("/readings", openapi_extra=PAYLOAD_DECLARATION)
 async def send_readings(
     request: Request,
-    gateway: Annotated[Gateway, Depends(require_gateway)],
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(api_key_scheme)],
     session_factory: AppSessionFactory,
 ) -> IngestResult:
     """Store readings, given as `{equipmentCode: [{ts, values: {pointKey: value}}]}`."""
-    return await ingest_readings(session_factory, gateway, parse_payload(await request.body()))
+    # Read first, so that a slow upload holds no database connection.
+    body = await request.body()
+    async with session_factory() as session:
+        api_key = credentials.credentials if credentials else ""
+        gateway = await authenticate_gateway(session, api_key=api_key)
+        return await ingest_readings(session, gateway, parse_payload(body))
 
 
 @router.get("/readings")

@@ -6,6 +6,7 @@ from plantroom.gateways.contact import MAX_REJECTION_COUNT
 from tests.support.api import get_refusal
 from tests.support.clock import START_TIME
 from tests.support.factories import create_gateway_client
+from tests.support.sockets import connect_socket
 
 pytestmark = pytest.mark.usefixtures("clock", "point")
 
@@ -70,6 +71,30 @@ async def test_repeated_timestamp_changes_nothing(admin, gateway, point):
     await gateway.send_value(40)
     assert await list_values(admin, point) == [20]
     assert await admin.list_items("/alarms") == []
+
+
+async def test_batch_with_a_repeat_stores_its_new_readings_and_alarms_once(admin, gateway, point):
+    entries = []
+    for index, value in enumerate((20, 40, 41)):
+        entries.append({"ts": NOW_MS + index, "temperature": value})
+        await gateway.send_readings({"CH-01": entries})
+    assert await list_values(admin, point) == [41, 40, 20]
+    [alarm] = await admin.list_items("/alarms")
+    assert (alarm["occurrenceCount"], alarm["value"]) == (1, 41)
+
+
+async def test_batch_with_a_repeat_announces_only_the_stored_alarm(admin, gateway):
+    await gateway.send_value(20, age_sec=1)
+    async with connect_socket(admin) as socket:
+        await gateway.send_readings({"CH-01": [{"temperature": 40}] * 2})
+        event = await socket.receive_event("alarm:new")
+    assert [alarm["id"] for alarm in await admin.list_items("/alarms")] == [event["id"]]
+
+
+@pytest.mark.parametrize("value", [0.1 + 0.2, 5e-324, -1.5e-7, 123456789012.345])
+async def test_value_is_stored_without_rounding(admin, gateway, point, value):
+    await gateway.send_value(value)
+    assert await list_values(admin, point) == [value]
 
 
 async def test_late_reading_is_stored_without_changing_live_state(admin, gateway, point):

@@ -135,10 +135,10 @@ async def test_concurrent_late_reading_is_not_dropped(
     insert_readings = ingest.insert_readings
     waiting_locks = "SELECT 1 FROM pg_locks WHERE relation = 'readings'::regclass AND NOT granted"
 
-    async def insert_during_compaction(session, batch):
+    async def insert_during_compaction(session, batch, **options):
         task_group.create_task(run_job("compact_readings"))
         await wait_until(lambda: execute_sql(waiting_locks))
-        await insert_readings(session, batch)
+        await insert_readings(session, batch, **options)
 
     monkeypatch.setattr("plantroom.telemetry.retention.LOCK_TIMEOUT", "30s")
     monkeypatch.setattr(ingest, "insert_readings", insert_during_compaction)

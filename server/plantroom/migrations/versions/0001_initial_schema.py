@@ -381,6 +381,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_equipment_status_code_id"), "equipment", ["status", "code", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_equipment_upstream_equipment_id"),
         "equipment",
         ["upstream_equipment_id"],
@@ -688,6 +691,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_maintenance_plans_next_date_id"),
+        "maintenance_plans",
+        ["next_date", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_maintenance_plans_project_id_next_date_id"),
         "maintenance_plans",
         ["project_id", "next_date", "id"],
@@ -731,6 +740,12 @@ def upgrade() -> None:
         op.f("ix_maintenance_windows_building_id"),
         "maintenance_windows",
         ["building_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_maintenance_windows_created_at"),
+        "maintenance_windows",
+        ["created_at"],
         unique=False,
     )
     op.create_index(
@@ -880,6 +895,13 @@ def upgrade() -> None:
         "ix_alarms_unresolved",
         "alarms",
         ["project_id", "severity", sa.literal_column("last_breach_started_at DESC")],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        "ix_alarms_unresolved_all_projects",
+        "alarms",
+        ["severity", sa.literal_column("last_breach_started_at DESC")],
         unique=False,
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
