@@ -9,8 +9,12 @@ import type { PlanPosition } from '../../utils/floorPlanGeometry';
 import { formatFloorName } from '../../utils/floorPlans';
 import { useWrites } from '../queue/useQueue';
 
-// Room names stay legible at this size. As base64, `maxBytes` takes 1.87 MB.
-const PLAN_LIMITS: ImageLimits = { maxEdgePixels: 3200, maxBytes: 1_400_000 };
+// Room names stay legible at this size.
+const PLAN_LIMITS: ImageLimits = {
+  maxEdgePixels: 3200,
+  maxBytes: 1_400_000,
+  keepsTransparency: true,
+};
 
 interface PlanActions {
   /** Opens the image library, and adds or replaces the plan unless the user cancels. */

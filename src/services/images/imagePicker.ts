@@ -14,11 +14,13 @@ export type ImageSource = 'camera' | 'library';
 export interface ImageLimits {
   maxEdgePixels: number;
   maxBytes: number;
+  /** Encodes as WebP instead of JPEG, in which transparent areas turn black. */
+  keepsTransparency?: boolean;
 }
 
 export const PHOTO_LIMITS: ImageLimits = { maxEdgePixels: 1600, maxBytes: 500_000 };
 
-const JPEG_QUALITY = 0.7;
+const ENCODING_QUALITY = 0.7;
 const SCALE_STEPS = [1, 0.75, 0.5, 0.3];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 const IOS_PICKER_DISMISSAL_MS = 700;
@@ -27,7 +29,7 @@ export async function requestCameraAccess(): Promise<boolean> {
   return (await ImagePicker.requestCameraPermissionsAsync()).granted;
 }
 
-/** Returns a JPEG data URI within `limits`, or null if the user cancels. */
+/** Returns a data URI within `limits`, or null if the user cancels. */
 export async function pickImage(source: ImageSource, limits: ImageLimits): Promise<string | null> {
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
@@ -53,15 +55,14 @@ async function downscaleImage(
 ): Promise<string> {
   // The picker's width and height can be 0, or ignore the orientation; those of a render do not.
   const original = await renderImage(ImageManipulator.manipulate(asset.uri));
+  const format = limits.keepsTransparency ? SaveFormat.WEBP : SaveFormat.JPEG;
   try {
     const maxScale = Math.min(1, limits.maxEdgePixels / Math.max(original.width, original.height));
     for (const step of SCALE_STEPS) {
-      const base64 = await encodeJpeg(
-        original,
-        Math.max(1, Math.round(original.width * maxScale * step)),
-      );
+      const width = Math.max(1, Math.round(original.width * maxScale * step));
+      const base64 = await encodeImage(original, width, format);
       if (base64 && base64.length * BYTES_PER_BASE64_CHARACTER <= limits.maxBytes) {
-        return `data:image/jpeg;base64,${base64}`;
+        return `data:image/${format};base64,${base64}`;
       }
     }
     throw new AppError('image_too_large');
@@ -70,9 +71,13 @@ async function downscaleImage(
   }
 }
 
-async function encodeJpeg(original: ImageRef, width: number): Promise<string | undefined> {
+async function encodeImage(
+  original: ImageRef,
+  width: number,
+  format: SaveFormat,
+): Promise<string | undefined> {
   const image = await renderImage(ImageManipulator.manipulate(original).resize({ width }));
-  const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true };
+  const options = { format, compress: ENCODING_QUALITY, base64: true };
   return (await image.saveAsync(options).finally(() => image.release())).base64;
 }
 
