@@ -21,6 +21,7 @@ import { formatRecentTime } from '../../utils/time';
 import { AlarmRow } from '../alarms/AlarmRow';
 import { EarlyWarningRow } from '../earlyWarnings/EarlyWarningRow';
 import { EquipmentMaintenance } from '../maintenance/EquipmentMaintenance';
+import { MaintenanceWindowNotices } from '../maintenance/MaintenanceWindowNotices';
 import { ScreenScroll } from '../shell';
 import { Button, ListCard, Notice, QueryView, Row } from '../ui';
 
@@ -116,6 +117,7 @@ function EquipmentContent({
         trailing={isTablet && actions}
       />
       {!isTablet && actions}
+      <MaintenanceWindowNotices equipment={equipment} />
       {status === 'offline' && (
         <Notice
           tone="offline"

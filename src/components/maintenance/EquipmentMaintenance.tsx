@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { MaintenanceHistoryCard } from './MaintenanceHistoryCard';
 import { MaintenancePlansCard } from './MaintenancePlansCard';
-import { MaintenanceWindowNotices } from './MaintenanceWindowNotices';
 import { StartWindowCard } from './StartWindowCard';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { EquipmentDetail } from '../../types/api';
@@ -11,7 +10,6 @@ export function EquipmentMaintenance({ equipment }: { equipment: EquipmentDetail
   const { canManage } = useProfile();
   return (
     <>
-      <MaintenanceWindowNotices equipment={equipment} />
       <MaintenanceHistoryCard equipment={equipment} />
       <MaintenancePlansCard equipment={equipment} />
       {canManage && <StartWindowCard equipment={equipment} />}
