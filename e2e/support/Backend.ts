@@ -22,6 +22,7 @@ export class Backend {
   private environment: Record<string, string>;
   private mailProcess;
   private serverProcess;
+  private serverExit;
   private replies;
 
   /** With `demoLanguage`, the database holds the demo and the simulator runs. */
@@ -46,6 +47,7 @@ export class Backend {
         stdio: ['pipe', 'pipe', 'inherit'],
       },
     );
+    this.serverExit = once(this.serverProcess, 'exit');
     this.replies = createInterface(this.serverProcess.stdout)[Symbol.asyncIterator]();
     ({ url: this.url, environment: this.environment } = await this.readReply());
   }
@@ -53,7 +55,7 @@ export class Backend {
   async stop() {
     this.mailProcess.kill();
     this.serverProcess.stdin.end();
-    await once(this.serverProcess, 'exit');
+    await this.serverExit;
   }
 
   /** For state that the API cannot reach, such as the passage of time. */

@@ -11,6 +11,7 @@ from dev.demo.language import DEMO_LANGUAGE, choose_text
 from dev.demo.sites import BAY, JINJIANG, RIVERSIDE, SITES, Site, derive_id
 from plantroom.auth.models import User
 from plantroom.auth.passwords import hash_password
+from plantroom.clock import get_current_time
 from plantroom.staff.models import Role, Staff, StaffProject
 
 ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
@@ -51,6 +52,7 @@ async def seed_staff(session: AsyncSession) -> None:
             email=account["email"] if account else f"{spec.key}@example.com",
             password_hash=await hash_password(account["password"]) if account else None,
             language=DEMO_LANGUAGE,
+            last_signed_in_at=get_current_time(),
         )
         memberships = [StaffProject(project_id=site.id) for site in spec.sites]
         session.add(Staff(user=user, name=spec.name, role=spec.role, memberships=memberships))

@@ -10,7 +10,7 @@ from sqlalchemy import BigInteger, exists, func, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from plantroom.alarms.models import Alarm
+from plantroom.alarms.models import IS_FAULTY, Alarm
 from plantroom.bulk import TIMESTAMP, unnest_rows
 from plantroom.early_warnings.detector import LOOKBACK, detect_latest_findings
 from plantroom.early_warnings.episodes import HOLD_DURATION, Finding, continues_episode
@@ -115,11 +115,7 @@ async def record_findings(session: AsyncSession, findings: Mapping[Point, Findin
     warnings = {warning.point_id: warning for warning in latest_warnings}
     breaching_point_ids = set(
         await session.scalars(
-            select(Alarm.point_id).where(
-                match_any(Alarm.point_id, point_ids),
-                Alarm.resolved_at.is_(None),
-                Alarm.recovered_at.is_(None),
-            )
+            select(Alarm.point_id).where(match_any(Alarm.point_id, point_ids), IS_FAULTY)
         )
     )
     for point, finding in findings.items():

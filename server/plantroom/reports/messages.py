@@ -8,8 +8,7 @@ from plantroom.language import Language
 from plantroom.mail.service import Attachment, MailContent
 from plantroom.reports.months import parse_first_day
 from plantroom.reports.schemas import MonthlyReport
-
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+from plantroom.xlsx import XLSX_MEDIA_TYPE
 
 
 @dataclass(frozen=True)

@@ -1,19 +1,18 @@
 """Renders a report as an XLSX file of one sheet. Call it in a worker thread."""
 
-import re
 from collections.abc import Sequence
 from io import BytesIO
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Alignment, Font, PatternFill
-from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.worksheet.properties import PageSetupProperties
 from openpyxl.worksheet.worksheet import Worksheet
 
 from plantroom.reports.messages import ReportTexts, fill_template, format_note
 from plantroom.reports.schemas import MonthlyReport
 from plantroom.reports.tables import CellValue, FormattedNumber, Table, build_tables
+from plantroom.xlsx import build_text_cell
 
 NO_VALUE = "—"
 COLUMN_WIDTHS = {"A": 36} | dict.fromkeys("BCDEF", 17)
@@ -21,8 +20,6 @@ TWO_LINE_ROW_HEIGHT = 32
 HEADER_FONT = Font(name="Calibri", size=11, bold=True, color="FFFFFF")
 HEADER_FILL = PatternFill("solid", fgColor="023E8A")
 TITLE_FONT = Font(name="Calibri", size=16, bold=True)
-# XML cannot hold most of these.
-CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\ufffe\uffff]")
 
 
 def render_workbook(report: MonthlyReport, texts: ReportTexts) -> bytes:
@@ -76,12 +73,4 @@ def build_cell(sheet: Worksheet, value: CellValue) -> Cell:
         return build_text_cell(sheet, NO_VALUE)
     cell = WriteOnlyCell(sheet, float(number.value))
     cell.number_format = number.number_format
-    return cell
-
-
-def build_text_cell(sheet: Worksheet, text: str) -> Cell:
-    """Return a cell that is never a formula, also after it is edited."""
-    cell = WriteOnlyCell(sheet, CONTROL_CHARACTER.sub(" ", text))
-    cell.data_type = "s"
-    cell.number_format = FORMAT_TEXT
     return cell
