@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryListCard } from './QueryListCard';
 import {
   HISTORY_FILTERS,
   useMaintenanceHistory,
@@ -13,7 +12,7 @@ import type { EquipmentDetail } from '../../types/api';
 import { getRecordTime, isWorkOrder, type HistoryRecord } from '../../utils/maintenanceHistory';
 import { joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
-import { Badge, Button, ChipGroup, IconTile, ListRow } from '../ui';
+import { Badge, Button, ChipGroup, IconTile, ListRow, QueryListCard } from '../ui';
 import { WorkOrderRow } from '../workOrders/WorkOrderRow';
 
 export function MaintenanceHistoryCard({ equipment }: { equipment: EquipmentDetail }): ReactNode {

@@ -10,7 +10,7 @@ import { planSchema, type LocalPlan } from '../../utils/maintenancePlans';
 import { formatDecimalInput } from '../../utils/numbers';
 import { getLocalDate } from '../../utils/time';
 import { DateField, FormDialog, NumberField, SelectField } from '../forms';
-import { Button, ConfirmDialog, Row } from '../ui';
+import { DestructiveButton, Row } from '../ui';
 import { DescriptionFields } from '../workOrders/WorkOrderFields';
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
 export function MaintenancePlanDialog({ equipment, plan, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const timeZone = useTimeZone(equipment.projectId);
-  const { createPlan, updatePlan } = usePlanActions();
+  const { createPlan, updatePlan, deletePlan } = usePlanActions();
   const [today] = useState(() => getLocalDate(Date.now(), timeZone));
 
   return (
@@ -45,7 +45,7 @@ export function MaintenancePlanDialog({ equipment, plan, onClose }: Props): Reac
       onClose={onClose}
     >
       <PlanFields equipment={equipment} plan={plan} />
-      {plan && <DeletePlanButton plan={plan} onDeleted={onClose} />}
+      {plan && <DestructiveButton label={t('maintenance.plans.delete')} title={t('maintenance.plans.deleteTitle', { title: plan.title })} message={t('maintenance.plans.deleteMessage')} onConfirm={() => deletePlan(plan).then(onClose)} />}
     </FormDialog>
   );
 }
@@ -114,39 +114,6 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
           />
         </View>
       </Row>
-    </>
-  );
-}
-
-function DeletePlanButton({
-  plan,
-  onDeleted,
-}: {
-  plan: LocalPlan;
-  onDeleted: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { deletePlan } = usePlanActions();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  return (
-    <>
-      <Button
-        variant="dangerSecondary"
-        icon="trash-outline"
-        label={t('maintenance.plans.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('maintenance.plans.deleteTitle', { title: plan.title })}
-          message={t('maintenance.plans.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          onConfirm={() => deletePlan(plan).then(onDeleted)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

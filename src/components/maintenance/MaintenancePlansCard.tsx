@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MaintenancePlanDialog } from './MaintenancePlanDialog';
-import { QueryListCard } from './QueryListCard';
 import { useMaintenancePlans } from '../../hooks/maintenance/useMaintenancePlans';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
@@ -11,7 +10,7 @@ import type { LocalPlan } from '../../utils/maintenancePlans';
 import { joinDetails } from '../../utils/text';
 import { formatLocalDate } from '../../utils/time';
 import { PendingBadge } from '../queue/PendingBadge';
-import { IconTile, ListRow } from '../ui';
+import { IconTile, ListRow, QueryListCard } from '../ui';
 
 export function MaintenancePlansCard({ equipment }: { equipment: EquipmentRead }): ReactNode {
   const { t } = useTranslation();

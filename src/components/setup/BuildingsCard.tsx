@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryListCard } from './QueryListCard';
 import { useBuildings } from '../../hooks/projects/useProjects';
 import type { BuildingRead } from '../../types/api';
 import { formatFloor, joinDetails } from '../../utils/text';
-import { IconTile } from '../ui';
+import { IconTile, QueryListCard } from '../ui';
 import { SplitRow } from './SplitRow';
 
 function formatFloorRange({ floors, basementFloorCount }: BuildingRead): string {
@@ -51,7 +50,6 @@ export function BuildingsCard({ projectId }: { projectId: string }): ReactNode {
       }}
       emptyText={t('portfolio.dashboard.noBuildings')}
       query={query}
-      renderItem={renderBuilding}
-    />
+>{query.data?.map(renderBuilding)}</QueryListCard>
   );
 }

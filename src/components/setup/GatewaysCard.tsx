@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CreateGatewayDialog } from './CreateGatewayDialog';
 import { GatewayIcon } from './GatewayStatusCard';
-import { QueryListCard } from './QueryListCard';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useGateways } from '../../hooks/setup/useGateways';
 import { describeGatewayState } from '../../utils/gateways';
-import { ListRow } from '../ui';
+import { ListRow, QueryListCard } from '../ui';
 
 export function GatewaysCard({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +23,7 @@ export function GatewaysCard({ projectId }: { projectId: string }): ReactNode {
         action={{ icon: 'add', label: t('setup.gateway.add'), onPress: () => setIsCreating(true) }}
         emptyText={t('setup.guide.gateway.message')}
         query={query}
-        renderItem={(gateway) => (
+        >{query.data?.map((gateway) => (
           <ListRow
             key={gateway.id}
             leading={<GatewayIcon gateway={gateway} />}
@@ -32,8 +31,7 @@ export function GatewaysCard({ projectId }: { projectId: string }): ReactNode {
             subtitle={describeGatewayState(gateway, timeZone)}
             onPress={() => navigation.navigate('GatewayDetail', { gatewayId: gateway.id })}
           />
-        )}
-      />
+))}</QueryListCard>
       {isCreating && (
         <CreateGatewayDialog projectId={projectId} onClose={() => setIsCreating(false)} />
       )}

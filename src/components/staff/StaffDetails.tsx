@@ -65,8 +65,8 @@ function AccountSection({ staff }: Props): ReactNode {
 
   return (
     <Column>
-      <DetailRow icon="mail" text={email} caption={t('staff.mailLanguageCaption', { language })} />
-      <DetailRow
+      <CaptionedRow icon="mail" text={email} caption={t('staff.mailLanguageCaption', { language })} />
+      <CaptionedRow
         icon="log-in"
         text={lastSignedInAt ? formatDateTime(lastSignedInAt, timeZone) : t('staff.neverSignedIn')}
         caption={t('staff.lastSignIn')}
@@ -121,7 +121,7 @@ function ScopeSection({ staff: { role, projectIds } }: Props): ReactNode {
             projects
               .filter(({ id }) => projectIds.includes(id))
               .map(({ id, name, city }) => (
-                <DetailRow key={id} icon="business" text={name} caption={city} />
+                <CaptionedRow key={id} icon="business" text={name} caption={city} />
               ))
           }
         </QueryView>
@@ -134,13 +134,13 @@ function ScopeSection({ staff: { role, projectIds } }: Props): ReactNode {
   );
 }
 
-interface DetailRowProps {
+interface CaptionedRowProps {
   icon: IconName;
   text: string;
   caption: string;
 }
 
-function DetailRow({ icon, text, caption }: DetailRowProps): ReactNode {
+function CaptionedRow({ icon, text, caption }: CaptionedRowProps): ReactNode {
   return (
     <Row>
       <IconTile icon={icon} />

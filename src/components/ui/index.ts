@@ -24,6 +24,7 @@ export * from './Notice';
 export * from './Overlay';
 export * from './PagedList';
 export * from './ProgressBar';
+export * from './QueryListCard';
 export * from './QueryView';
 export * from './ResponsiveColumns';
 export * from './SearchField';

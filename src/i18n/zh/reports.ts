@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reports: Translation<typeof en.reports> = {
   title: '月度报告',
-  email: '将报告发到我的邮箱',
+  email: '将报告发送到我的邮箱',
   emailAction: '发送月度报告',
   emailed: '报告正在发送至 {{email}}',
   unfinished: '本月尚未结束。数据截至 {{time}}，能耗与上月同期对比。',
@@ -26,7 +26,7 @@ export const reports: Translation<typeof en.reports> = {
     overdueCount: '逾期未完成',
     upcomingCount: '未到期',
   },
-  technicians: '人员工作量',
+  technicians: '技术员工作量',
   noWork: '当月没有已完成的工单或巡检。',
   workOrderCount_other: '{{count}} 张工单',
   workedHours: '{{hours}} 工时',

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenScroll } from '../../components/shell';
 import { StaffForm } from '../../components/staff/StaffForm';
-import { ConfirmDialog, QueryView } from '../../components/ui';
+import { ConfirmDialog } from '../../components/ui';
 import { useStaff } from '../../hooks/staff/useStaff';
 import { useStaffActions } from '../../hooks/staff/useStaffActions';
 import type { RouteProps } from '../../navigation/types';
@@ -11,6 +10,7 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import type { StaffRead } from '../../types/api';
 import { describeUnassignedWork, isScopeReduced } from '../../utils/staff';
 import type { StaffValues } from '../../utils/staffSchemas';
+import { FormLoader } from '../../components/forms';
 
 interface FormProps {
   onSaved: () => void;
@@ -22,7 +22,7 @@ interface Confirmation {
 }
 
 export function StaffFormScreen({ navigation, route }: RouteProps<'StaffForm'>): ReactNode {
-  const { userId } = route.params;
+  const { userId, projectId } = route.params;
 
   function closeForm(): void {
     // An admin who gives up that role has already lost this screen.
@@ -30,13 +30,13 @@ export function StaffFormScreen({ navigation, route }: RouteProps<'StaffForm'>):
   }
 
   return userId ? (
-    <EditFormLoader userId={userId} onSaved={closeForm} />
+    <EditStaff userId={userId} onSaved={closeForm} />
   ) : (
-    <InvitationForm onSaved={closeForm} />
+    <InvitationForm projectIds={projectId ? [projectId] : []} onSaved={closeForm} />
   );
 }
 
-function InvitationForm({ onSaved }: FormProps): ReactNode {
+function InvitationForm({ projectIds, onSaved }: FormProps & { projectIds: string[] }): ReactNode {
   const { t } = useTranslation();
   const { inviteStaff } = useStaffActions();
   const language = useSettingsStore((settings) => settings.language);
@@ -44,22 +44,19 @@ function InvitationForm({ onSaved }: FormProps): ReactNode {
     <StaffForm
       title={t('staff.inviteTitle')}
       submitLabel={t('staff.sendInvitation')}
-      initialValues={{ name: '', email: '', language, role: 'technician', projectIds: [] }}
+      initialValues={{ name: '', email: '', language, role: 'technician', projectIds }}
       onSubmit={(values) => inviteStaff(values).then(onSaved)}
     />
   );
 }
 
-function EditFormLoader({ userId, onSaved }: FormProps & { userId: string }): ReactNode {
+function EditStaff({ userId, onSaved }: FormProps & { userId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useStaff(userId);
-  if (query.data) return <EditForm initialStaff={query.data} onSaved={onSaved} />;
   return (
-    <Screen title={t('staff.editTitle')}>
-      <ScreenScroll layout="form">
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScreenScroll>
-    </Screen>
+    <FormLoader title={t('staff.editTitle')} query={query}>
+      {(staff) => <EditForm initialStaff={staff} onSaved={onSaved} />}
+    </FormLoader>
   );
 }
 

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { QueryState } from '../../types/queries';
 import { getFailure } from '../../utils/errors';
-import { Button, isUnavailableError, ListCard, ListRow, Skeleton } from '../ui';
+import { Button } from './Button';
+import { isUnavailableError } from './ErrorState';
+import { ListCard } from './Card';
+import { ListRow } from './ListRow';
+import { Skeleton } from './Skeleton';
 
 interface Props extends ComponentProps<typeof ListCard> {
   query: QueryState<unknown>;
