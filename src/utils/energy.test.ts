@@ -12,7 +12,7 @@ import {
   formatQuantity,
 } from './energyFormats';
 import { formatPeriod, getLastFinishedDay, getPeriod, shiftPeriod } from './energyPeriods';
-import { isCurrentRate } from './energySettings';
+import { formatWeekdays, isCurrentRate } from './energySettings';
 import { formatMedianDuration } from './reportFormats';
 import {
   buildBucket,
@@ -188,4 +188,13 @@ describe('a queued action that the data already includes', () => {
     });
     expect(applyOpeningHoursActions(hours, actions, 'project-1')).toEqual(hours);
   });
+});
+
+test.each([
+  [[1, 2, 3, 4, 5], 'Mon–Fri'],
+  [[1, 2, 4], 'Mon, Tue, Thu'],
+  [[6, 7], 'Sat, Sun'],
+  [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
+])('weekdays %j are formatted as %s', (weekdays, expectedText) => {
+  expect(formatWeekdays(weekdays)).toBe(expectedText);
 });

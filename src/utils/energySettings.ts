@@ -7,6 +7,7 @@ import { i18n } from '../i18n';
 import type { EnergyRateCreate, OpeningHoursRead } from '../types/api';
 
 const RATE_DECIMAL_PLACES = 6;
+const MIN_RANGE_DAY_COUNT = 3;
 
 /** A price, an emission factor or a corrected consumption. */
 export const amountRule = numberRule.min(0).max(1e12).required();
@@ -24,9 +25,13 @@ export function formatTimeRange({ opensAtMinute, closesAtMinute }: OpeningHoursR
 
 export function formatWeekdays(weekdays: readonly number[]): string {
   if (weekdays.length === WEEKDAYS.length) return i18n.t('energy.hours.everyDay');
-  return WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
-    .map((weekday) => i18n.t(`energy.weekdays.${weekday}`))
-    .join(i18n.t('energy.hours.daySeparator'));
+  const names = WEEKDAYS.filter((weekday) => weekdays.includes(weekday)).map((weekday) =>
+    i18n.t(`energy.weekdays.${weekday}`),
+  );
+  const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) + 1 === names.length;
+  return isConsecutive && names.length >= MIN_RANGE_DAY_COUNT
+    ? i18n.t('energy.hours.dayRange', { first: names[0], last: names.at(-1) })
+    : names.join(i18n.t('energy.hours.daySeparator'));
 }
 
 export function formatRate({ type, value, currency }: EnergyRateCreate): string {

@@ -78,7 +78,8 @@ export function EnergyChartCard({ selection, query }: Props): ReactNode {
     );
   }
 
-  const viewControls = query.data?.meters.length !== 0 && (
+  const hasNoMeters = query.data?.meters.length === 0;
+  const viewControls = !hasNoMeters && (
     <Row justify="space-between" rowGap="xs" wrap>
       <MeterFilter selection={selection} meters={query.data?.meters} />
       <SegmentedControl
@@ -90,7 +91,7 @@ export function EnergyChartCard({ selection, query }: Props): ReactNode {
     </Row>
   );
   return (
-    <Card>
+    <Card style={hasNoMeters && styles.grow}>
       <Row justify="space-between" rowGap="xs" wrap>
         <SegmentedControl
           label={t('energy.period')}
@@ -112,7 +113,7 @@ export function EnergyChartCard({ selection, query }: Props): ReactNode {
         </Row>
         {isWide && viewControls}
       </Row>
-      <View style={{ minHeight: height + textVariants.detail.lineHeight }}>
+      <View style={[styles.grow, { minHeight: height + textVariants.detail.lineHeight }]}>
         <QueryView query={query} skeleton={<Skeleton height={height} />}>
           {renderChart}
         </QueryView>

@@ -7,7 +7,7 @@ import { useProject } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { EnergyType } from '../../types/api';
 import { EquipmentPickerDialog } from '../pickers/EquipmentPickerDialog';
-import { EmptyState } from '../ui';
+import { EmptyState, type ButtonProps } from '../ui';
 
 export function NoMetersState({
   projectId,
@@ -20,8 +20,8 @@ export function NoMetersState({
   const navigation = useNavigation();
   const { isAdmin } = useProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const action = useProject(projectId)?.equipmentCount
-    ? { label: t('energy.noMeters.add'), onPress: () => setIsPickerOpen(true) }
+  const action: ButtonProps = useProject(projectId)?.equipmentCount
+    ? { icon: 'add', label: t('energy.noMeters.add'), onPress: () => setIsPickerOpen(true) }
     : {
         label: t('energy.noMeters.setUp'),
         onPress: () => navigation.navigate('ProjectSetup', { projectId }),

@@ -29,7 +29,11 @@ export function OpeningHoursCard({ projectId, hours }: Props): ReactNode {
     <>
       <ListCard
         title={t('energy.hours.title')}
-        action={{ label: t('common.edit'), onPress: () => setEditedHours(hours) }}
+        action={{
+          icon: 'create-outline',
+          label: t('common.edit'),
+          onPress: () => setEditedHours(hours),
+        }}
       >
         <ListRow
           leading={<IconTile icon="time" />}

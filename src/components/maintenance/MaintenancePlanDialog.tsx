@@ -45,7 +45,14 @@ export function MaintenancePlanDialog({ equipment, plan, onClose }: Props): Reac
       onClose={onClose}
     >
       <PlanFields equipment={equipment} plan={plan} />
-      {plan && <DestructiveButton label={t('maintenance.plans.delete')} title={t('maintenance.plans.deleteTitle', { title: plan.title })} message={t('maintenance.plans.deleteMessage')} onConfirm={() => deletePlan(plan).then(onClose)} />}
+      {plan && (
+        <DestructiveButton
+          label={t('maintenance.plans.delete')}
+          title={t('maintenance.plans.deleteTitle', { title: plan.title })}
+          message={t('maintenance.plans.deleteMessage')}
+          onConfirm={() => deletePlan(plan).then(onClose)}
+        />
+      )}
     </FormDialog>
   );
 }

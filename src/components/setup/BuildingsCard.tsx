@@ -50,6 +50,8 @@ export function BuildingsCard({ projectId }: { projectId: string }): ReactNode {
       }}
       emptyText={t('portfolio.dashboard.noBuildings')}
       query={query}
->{query.data?.map(renderBuilding)}</QueryListCard>
+    >
+      {query.data?.map(renderBuilding)}
+    </QueryListCard>
   );
 }

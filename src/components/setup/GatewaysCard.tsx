@@ -23,7 +23,8 @@ export function GatewaysCard({ projectId }: { projectId: string }): ReactNode {
         action={{ icon: 'add', label: t('setup.gateway.add'), onPress: () => setIsCreating(true) }}
         emptyText={t('setup.guide.gateway.message')}
         query={query}
-        >{query.data?.map((gateway) => (
+      >
+        {query.data?.map((gateway) => (
           <ListRow
             key={gateway.id}
             leading={<GatewayIcon gateway={gateway} />}
@@ -31,7 +32,8 @@ export function GatewaysCard({ projectId }: { projectId: string }): ReactNode {
             subtitle={describeGatewayState(gateway, timeZone)}
             onPress={() => navigation.navigate('GatewayDetail', { gatewayId: gateway.id })}
           />
-))}</QueryListCard>
+        ))}
+      </QueryListCard>
       {isCreating && (
         <CreateGatewayDialog projectId={projectId} onClose={() => setIsCreating(false)} />
       )}

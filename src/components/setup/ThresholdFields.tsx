@@ -39,7 +39,7 @@ export function LimitFields({ point }: Props): ReactNode {
         <SectionHeader title={point.name} />
         <Text variant="detail">{describeLimits(previewPoint)}</Text>
       </Column>
-      <TrendChart point={previewPoint} height={isTablet ? 180 : 150} />
+      {point.lastAt !== null && <TrendChart point={previewPoint} height={isTablet ? 180 : 150} />}
       {point.kind === 'binary' ? (
         <BinaryRuleField />
       ) : (

@@ -65,7 +65,11 @@ function AccountSection({ staff }: Props): ReactNode {
 
   return (
     <Column>
-      <CaptionedRow icon="mail" text={email} caption={t('staff.mailLanguageCaption', { language })} />
+      <CaptionedRow
+        icon="mail"
+        text={email}
+        caption={t('staff.mailLanguageCaption', { language })}
+      />
       <CaptionedRow
         icon="log-in"
         text={lastSignedInAt ? formatDateTime(lastSignedInAt, timeZone) : t('staff.neverSignedIn')}

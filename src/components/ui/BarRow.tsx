@@ -40,15 +40,10 @@ export function BarRow({
   const { isTablet } = useLayout();
   const totalWeight = sumBy(segments, ({ weight }) => weight);
   const percent = maxWeight > 0 ? (100 * totalWeight) / maxWeight : 0;
-  // Flex weights that add up to less than 1 would leave part of the bar empty.
-  const shares = segments.map(({ weight, color }) => ({
-    weight: weight && (100 * weight) / totalWeight,
-    color,
-  }));
   const paddingLeft = Math.min(indentLevel, MAX_INDENT_LEVEL) * spacing.md;
   const bar = (
     <View style={[styles.bar, { width: `${percent}%` }]}>
-      <SegmentBar segments={shares} />
+      <SegmentBar segments={segments} />
     </View>
   );
   const content = (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from './Flex';
 import { Text } from './Text';
 
-export interface LegendItem {
+interface LegendItem {
   label: string;
   marker: ReactNode;
 }

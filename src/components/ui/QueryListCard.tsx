@@ -1,13 +1,13 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { QueryState } from '../../types/queries';
-import { getFailure } from '../../utils/errors';
 import { Button } from './Button';
-import { isUnavailableError } from './ErrorState';
 import { ListCard } from './Card';
+import { isUnavailableError } from './ErrorState';
 import { ListRow } from './ListRow';
 import { Skeleton } from './Skeleton';
+import type { QueryState } from '../../types/queries';
+import { getFailure } from '../../utils/errors';
 
 interface Props extends ComponentProps<typeof ListCard> {
   query: QueryState<unknown>;

@@ -11,6 +11,7 @@ import { useLayout } from '../../hooks/common/useLayout';
 import { NO_VALUE } from '../../utils/numbers';
 
 const SKELETON_TILE_COUNT = 4;
+const MAX_PORTRAIT_ROW_TILE_COUNT = 3;
 const STATISTIC_HEIGHT = 70;
 
 export interface StatisticProps {
@@ -41,10 +42,11 @@ export function Statistic({ label, value, unit, color, detail }: StatisticProps)
 export function StatisticTiles({ items }: { items: StatisticProps[] | undefined }): ReactNode {
   const { isTablet, isWide } = useLayout();
   const tiles = items ?? Array.from({ length: SKELETON_TILE_COUNT }, () => undefined);
+  const fitsOneRow = isWide || (isTablet && tiles.length <= MAX_PORTRAIT_ROW_TILE_COUNT);
   return (
     <Row gap={isTablet ? 'lg' : 'md'} align="stretch" wrap>
       {tiles.map((item, index) => (
-        <Card key={index} style={isWide ? styles.equalShare : styles.half}>
+        <Card key={index} style={fitsOneRow ? styles.equalShare : styles.half}>
           {item ? <Statistic {...item} /> : <Skeleton height={STATISTIC_HEIGHT} />}
         </Card>
       ))}

@@ -107,6 +107,7 @@ export const energy = {
     days: 'Open on',
     daysRequired: 'Choose at least one day',
     everyDay: 'Every day',
+    dayRange: '{{first}}–{{last}}',
     daySeparator: ', ',
     hint: 'Energy used at any other time counts as outside opening hours, in past periods too.',
   },

@@ -12,7 +12,7 @@ export const maintenance = {
   },
   plans: {
     title: 'Preventive maintenance',
-    empty: 'A plan creates a work order every so many days, weeks or months.',
+    empty: 'A plan creates a work order at a set interval of days, weeks or months.',
     interval: {
       day_one: 'Every day',
       day_other: 'Every {{count}} days',

@@ -12,13 +12,13 @@ export const reports = {
   units: { seconds: 's', minutes: 'min', hours: 'h', days: 'days' },
   bySystem: 'Alarms by system',
   noAlarms: 'No alarms were raised in this month.',
-  topEquipment: 'Equipment that alarms most',
+  topEquipment: 'Equipment with the most alarms',
   occurrenceCount_one: '{{count}} time',
   occurrenceCount_other: '{{count}} times',
   ordersOnTime: 'Work orders done on time',
   roundsOnTime: 'Rounds done on time',
   onTimeOfTotal: '{{onTime}} of {{total}}',
-  nothingDue: 'None has fallen due in this month',
+  nothingDue: 'None came due in this month',
   outcomes: {
     onTimeCount: 'On time',
     lateCount: 'Late',
@@ -33,7 +33,7 @@ export const reports = {
   roundCount_one: '{{count}} round',
   roundCount_other: '{{count}} rounds',
   lateCount: '{{count}} late',
-  energy: 'Energy against {{month}}',
+  energy: 'Energy compared with {{month}}',
   noMeters: 'This project has no meters yet.',
 };
 

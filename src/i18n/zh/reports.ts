@@ -23,16 +23,16 @@ export const reports: Translation<typeof en.reports> = {
   outcomes: {
     onTimeCount: '按时完成',
     lateCount: '逾期完成',
-    overdueCount: '逾期未完成',
+    overdueCount: '已逾期',
     upcomingCount: '未到期',
   },
   technicians: '技术员工作量',
   noWork: '当月没有已完成的工单或巡检。',
   workOrderCount_other: '{{count}} 张工单',
   workedHours: '{{hours}} 工时',
-  roundCount_other: '{{count}} 次巡检',
+  roundCount_other: '{{count}} 项巡检',
   lateCount: '{{count}} 项逾期',
-  energy: '能耗（较{{month}}）',
+  energy: '能耗（与{{month}}相比）',
   noMeters: '该项目尚未添加表计。',
 };
 

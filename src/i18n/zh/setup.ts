@@ -33,7 +33,7 @@ export const setup: Translation<typeof en.setup> = {
     points: {
       label: '点位',
       title: '添加设备上报的点位',
-      message: '一个点位对应一项数据，如温度、运行状态或表计读数。',
+      message: '一个点位对应一项数据，如温度或运行状态。',
       action: '添加点位',
     },
     gateway: {
@@ -44,7 +44,7 @@ export const setup: Translation<typeof en.setup> = {
     },
     data: {
       label: '数据',
-      title: '等待第一条数据',
+      title: '等待第一条读数',
       message: '可先发送示例请求试一试，同时邀请负责处理告警的同事。',
       action: '查看网关',
     },
@@ -54,7 +54,7 @@ export const setup: Translation<typeof en.setup> = {
     create: '创建项目',
     edit: '编辑项目',
     delete: '删除项目',
-    deleteMessage: '该项目的楼栋、设备、读数、告警、工单和巡检记录将一并删除，且无法恢复。',
+    deleteMessage: '该项目的楼栋、设备、读数、告警、工单和巡检记录将一并删除，且无法撤销。',
     typeName: '请输入项目名称以确认',
     name: '项目名称',
     floorArea: '建筑面积',

@@ -27,7 +27,7 @@ export const staff: Translation<typeof en.staff> = {
   detailTitle: '人员详情',
   mailLanguageCaption: '邮件语言：{{language}}',
   lastSignIn: '最近登录',
-  neverSignedIn: '尚未登录',
+  neverSignedIn: '从未登录',
   projects: '负责项目',
   projectCount_other: '{{count}} 个项目',
   adminScope: '管理员可查看全部项目。',
@@ -49,7 +49,7 @@ export const staff: Translation<typeof en.staff> = {
   unassignment: {
     heading: '以下工作将变为未指派：',
     workOrderCount_other: '{{count}} 张工单',
-    roundCount_other: '{{count}} 项巡检任务',
+    roundCount_other: '{{count}} 项巡检',
     templateCount_other: '{{count}} 个巡检模板',
     planCount_other: '{{count}} 个保养计划',
     none: '没有未完成的工作受到影响。',
@@ -67,7 +67,7 @@ export const staff: Translation<typeof en.staff> = {
       technician: '处理所负责项目的告警、工单和巡检。',
     },
     projectSearch: '项目或城市',
-    scopeHint_other: '对方只能查看这 {{count}} 个项目。',
+    scopeHint_other: '对方只能查看所选项目。',
   },
   password: {
     title: '设置新密码',

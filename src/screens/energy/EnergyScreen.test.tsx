@@ -84,6 +84,16 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('"Add a meter" starts a meter of the selected energy type', async () => {
+  server.handle(api.getEnergy, () => buildEnergyReport({ meters: [] }));
+  server.handle(api.listPoints, () => buildPage([]));
+  await openEnergy('admin');
+  await pressControl('radio', 'Water');
+  await pressButton('Add a meter');
+  await pressButton(/Chiller 1/);
+  expect(await screen.findByText(/^The counter times this gives m³/)).toBeOnTheScreen();
+});
+
 test('a flagged day is corrected only with a reason', async () => {
   server.handle(api.createEnergyCorrection, () => buildCorrection());
   await openEnergy();

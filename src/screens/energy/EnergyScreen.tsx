@@ -24,9 +24,10 @@ export function EnergyScreen(): ReactNode {
   if (project) return <ProjectEnergy projectId={project.id} />;
 
   const createAction = {
+    icon: 'add',
     label: t('portfolio.newProject'),
     onPress: () => navigation.navigate('ProjectForm', {}),
-  };
+  } as const;
   return (
     <Screen title={t('common.destinations.Energy')}>
       <ScreenScroll onRefresh={projects.refetch}>

@@ -197,3 +197,9 @@ test.each([
   await pressButton('AHU-07 · supply_temp');
   expect(await screen.findByLabelText(label)).toHaveDisplayValue(expectedValue);
 });
+
+test('an invitation that starts from a project has that project selected', async () => {
+  await openSetup();
+  await pressButton(/^Invite staff/);
+  expect(await screen.findByRole('checkbox', { name: /Riverside Tower/ })).toBeChecked();
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormLoader } from '../../components/forms';
 import { StaffForm } from '../../components/staff/StaffForm';
 import { ConfirmDialog } from '../../components/ui';
 import { useStaff } from '../../hooks/staff/useStaff';
@@ -10,7 +11,6 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import type { StaffRead } from '../../types/api';
 import { describeUnassignedWork, isScopeReduced } from '../../utils/staff';
 import type { StaffValues } from '../../utils/staffSchemas';
-import { FormLoader } from '../../components/forms';
 
 interface FormProps {
   onSaved: () => void;
