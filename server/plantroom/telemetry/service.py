@@ -1,6 +1,9 @@
 """Queries of stored readings."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from itertools import pairwise
+from statistics import median_low
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -27,6 +30,8 @@ TREND_SPANS = {
     TrendRange.QUARTER: (timedelta(days=90), timedelta(hours=6)),
     TrendRange.YEAR: (timedelta(days=365), timedelta(days=1)),
 }
+# Fewer buckets do not show how often a point reports.
+MIN_BUCKET_COUNT_FOR_INTERVAL = 6
 
 
 async def list_readings(
@@ -55,13 +60,25 @@ async def get_trend(
     )
     origin = get_bucket_origin(now, project.zone)
     rows = await session.execute(select_buckets(source, bucket_span, origin))
+    buckets = [TrendBucket.model_validate(row) for row in rows]
     bucket_sec = int(bucket_span.total_seconds())
+    interval_sec = estimate_interval_sec(buckets) or bucket_sec
     return Trend(
         starts_at=starts_at,
         ends_at=now,
         bucket_sec=bucket_sec,
-        max_gap_sec=bucket_sec + point.equipment.offline_timeout_sec,
-        buckets=[TrendBucket.model_validate(row) for row in rows],
+        max_gap_sec=interval_sec + point.equipment.offline_timeout_sec,
+        buckets=buckets,
+    )
+
+
+def estimate_interval_sec(buckets: Sequence[TrendBucket]) -> int | None:
+    """Return the median distance of `buckets`, or None if there are too few."""
+    if len(buckets) < MIN_BUCKET_COUNT_FOR_INTERVAL:
+        return None
+    return median_low(
+        int((later.starts_at - earlier.starts_at).total_seconds())
+        for earlier, later in pairwise(buckets)
     )
 
 

@@ -61,3 +61,17 @@ async def test_daily_bucket_starts_at_local_midnight(admin, gateway, point):
 async def test_unknown_range_is_refused(admin, point):
     response = await admin.get(f"/points/{point['id']}/trend", params={"range": "2y"})
     assert get_refusal(response) == (422, "validation_failed")
+
+
+async def test_hourly_readings_have_no_gaps_between_them(admin, gateway, point):
+    for age_hours in (12, 5, 4, 3, 2, 1):
+        await gateway.send_value(1, age_sec=age_hours * 3600)
+    trend = await admin.get_json(f"/points/{point['id']}/trend")
+    assert 3600 <= trend["maxGapSec"] < 2 * 3600
+
+
+async def test_two_distant_readings_have_a_gap_between_them(admin, gateway, point):
+    for age_hours in (2, 1):
+        await gateway.send_value(1, age_sec=age_hours * 3600)
+    trend = await admin.get_json(f"/points/{point['id']}/trend")
+    assert trend["maxGapSec"] < 3600
