@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlanActions } from '../../hooks/maintenance/useMaintenancePlans';
+import { useMaintenancePlanActions } from '../../hooks/maintenance/useMaintenancePlans';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useAssignees } from '../../hooks/staff/useAssignees';
 import { IntervalUnit, WorkOrderPriority, type EquipmentRead } from '../../types/api';
@@ -23,7 +23,7 @@ interface Props {
 export function MaintenancePlanDialog({ equipment, plan, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const timeZone = useTimeZone(equipment.projectId);
-  const { createPlan, updatePlan, deletePlan } = usePlanActions();
+  const { createPlan, updatePlan, deletePlan } = useMaintenancePlanActions();
   const [today] = useState(() => getLocalDate(Date.now(), timeZone));
 
   return (

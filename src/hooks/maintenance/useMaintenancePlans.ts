@@ -7,7 +7,7 @@ import type { QueryState } from '../../types/queries';
 import { applyPlanActions, type LocalPlan, type PlanValues } from '../../utils/maintenancePlans';
 import { useUnreflectedActions, useWrites } from '../queue/useQueue';
 
-interface PlanActions {
+interface MaintenancePlanActions {
   createPlan: (equipmentId: string, values: PlanValues) => Promise<void>;
   updatePlan: (plan: LocalPlan, values: PlanValues) => Promise<void>;
   deletePlan: (plan: LocalPlan) => Promise<void>;
@@ -23,7 +23,7 @@ export function useMaintenancePlans(equipmentId: string): QueryState<readonly Lo
   return { data: data && applyPlanActions(data, actions, equipmentId), error, refetch };
 }
 
-export function usePlanActions(): PlanActions {
+export function useMaintenancePlanActions(): MaintenancePlanActions {
   const { t } = useTranslation();
   const { submitAction } = useWrites();
 

@@ -105,7 +105,7 @@ export const inspections: Translation<typeof en.inspections> = {
     title: '巡检模板',
     new: '新建模板',
     emptyTitle: '还没有巡检模板',
-    emptyMessage: '模板规定检查哪些内容、哪些设备，以及多久检查一次。',
+    emptyMessage: '模板规定巡检路线、检查项和频率。',
     itemCount_other: '{{count}} 项检查',
     name: '名称',
     namePlaceholder: '例如：冷冻机房日检',
