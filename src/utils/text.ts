@@ -1,3 +1,4 @@
+import { formatNumber } from './numbers';
 import type { EquipmentReference } from '../types/api';
 
 type OptionalText = string | null | undefined | false;
@@ -5,6 +6,11 @@ type OptionalText = string | null | undefined | false;
 /** Joins the parts that are present into one line of details. */
 export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the label of a filter, followed by its number of matches if there are any. */
+export function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} ${formatNumber(count)}` : label;
 }
 
 export function formatFloor(floor: number): string {

@@ -55,6 +55,8 @@ const LONGEST_TICK_STEP = { origin: 'year', count: 3, unit: 'month' } as const;
 // Ticks outside these positions would be cut off, or collide with the label of the end.
 const MIN_TICK_POSITION = 0.02;
 const MAX_TICK_POSITION = 0.8;
+// A wide plot also has ticks beyond that position, up to this many points from its end.
+const END_LABEL_CLEARANCE = 64;
 
 /** Returns chart rows from the start of `trend` to its end. A row of nulls breaks the line. */
 export function buildTrendRows(trend: Trend, latestReading: ReadingRead | undefined): TrendRow[] {
@@ -100,7 +102,8 @@ function getTimePosition(instant: string, { startMs, endMs }: TimeSpan): number 
 }
 
 /** Returns labels at round local times: hours for a day, dates for a longer trend. */
-export function listTimeTicks(span: TimeSpan, timeZone: string): TimeTick[] {
+export function listTimeTicks(span: TimeSpan, timeZone: string, plotWidth = 0): TimeTick[] {
+  const maxPosition = Math.max(MAX_TICK_POSITION, 1 - END_LABEL_CLEARANCE / plotWidth);
   const { origin, count, unit } =
     TICK_STEPS.find(({ maxSpanMs }) => span.endMs - span.startMs <= maxSpanMs) ?? LONGEST_TICK_STEP;
   const format = unit === 'hour' ? TIME_FORMAT : i18n.t('common.time.dayFormat');
@@ -115,7 +118,7 @@ export function listTimeTicks(span: TimeSpan, timeZone: string): TimeTick[] {
       timeZone,
     );
     const position = getTimePosition(instant, span);
-    if (position > MAX_TICK_POSITION) return ticks;
+    if (position > maxPosition) return ticks;
     if (position >= MIN_TICK_POSITION) ticks.push({ position, label: localTime.format(format) });
   }
 }

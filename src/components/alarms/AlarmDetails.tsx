@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AlarmTags } from './AlarmTags';
 import { AlarmTimeline } from './AlarmTimeline';
+import { useLayout } from '../../hooks/common/useLayout';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useEquipmentWatch, useLiveReading } from '../../hooks/equipment/useLiveReading';
 import { useProject, useTimeZone } from '../../hooks/projects/useProjects';
@@ -29,6 +30,7 @@ const STATE_BADGES: Record<AlarmState, Omit<BadgeProps, 'label'>> = {
 export function AlarmDetails({ alarm }: { alarm: LocalAlarm<AlarmDetail> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isTablet, isWide } = useLayout();
   const project = useProject(alarm.projectId);
   const timeZone = useTimeZone(alarm.projectId);
   const { equipment, equipmentId } = alarm;
@@ -67,7 +69,7 @@ export function AlarmDetails({ alarm }: { alarm: LocalAlarm<AlarmDetail> }): Rea
         onPress={equipment.deletedAt === null ? openEquipment : undefined}
       />
       {alarm.group && <Notice icon="locate" message={explainLikelySource(alarm.group)} />}
-      {point && <TrendChart point={point} height={130} />}
+      {point && <TrendChart point={point} height={isTablet && !isWide ? 260 : 130} />}
       {equipment.deletedAt === null && <FaultLocationPreview equipment={equipment} />}
       <AlarmTimeline alarm={alarm} />
     </Column>
@@ -97,5 +99,5 @@ function AlarmValue({ alarm, point }: { alarm: AlarmRead; point: PointRead }): R
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 240 },
+  title: { flexGrow: 1, flexBasis: 170 },
 });

@@ -25,6 +25,9 @@ import { MaintenanceWindowNotices } from '../maintenance/MaintenanceWindowNotice
 import { ScreenScroll } from '../shell';
 import { Button, ListCard, Notice, QueryView, Row } from '../ui';
 
+// Beside the buttons, a longer name would be squeezed into a narrow column.
+const MAX_INLINE_NAME_LENGTH = 20;
+
 interface Props {
   equipmentId: string;
   initialPointId?: string;
@@ -78,13 +81,14 @@ function EquipmentContent({
   const selectedPoint =
     points.find(({ id }) => id === (pointId ?? earlyWarnings[0]?.pointId)) ?? points[0];
 
+  const hasInlineActions = isTablet && equipment.name.length <= MAX_INLINE_NAME_LENGTH;
   const actions = (
     <Row gap="sm">
       <Button
         variant="secondary"
         icon="location-outline"
         label={t('equipment.locate')}
-        grow={!isTablet}
+        grow={!hasInlineActions}
         onPress={() => navigation.navigate('FaultLocation', { equipmentId })}
       />
       {isAdmin && selectedPoint && (
@@ -92,7 +96,7 @@ function EquipmentContent({
           variant="secondary"
           icon="options-outline"
           label={t('equipment.thresholds')}
-          grow={!isTablet}
+          grow={!hasInlineActions}
           onPress={() => navigation.navigate('Thresholds', { pointId: selectedPoint.id })}
         />
       )}
@@ -114,9 +118,9 @@ function EquipmentContent({
         equipment={equipment}
         isProminent
         tags={<StatusBadge status={status} isMonitored={equipment.isMonitored} />}
-        trailing={isTablet && actions}
+        trailing={hasInlineActions && actions}
       />
-      {!isTablet && actions}
+      {!hasInlineActions && actions}
       <MaintenanceWindowNotices equipment={equipment} />
       {status === 'offline' && (
         <Notice

@@ -27,7 +27,7 @@ export function EquipmentSummary({
     <Row>
       <IconTile icon={SYSTEM_ICONS[equipment.systemType]} size="medium" />
       <Column gap="none" grow>
-        <Row gap="sm" rowGap="none" wrap>
+        <Row gap="sm" rowGap="xs" wrap>
           <Text
             variant={isProminent ? 'heading' : 'bodyStrong'}
             role={isProminent ? 'heading' : undefined}

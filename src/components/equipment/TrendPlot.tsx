@@ -154,7 +154,7 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
         )}
       </View>
       <View style={[styles.timeAxis, { marginLeft: plotInsets.left }]}>
-        {listTimeTicks(timeSpan, timeZone).map(({ position, label }) => (
+        {listTimeTicks(timeSpan, timeZone, width - axisWidth).map(({ position, label }) => (
           <Text
             key={position}
             variant="detail"

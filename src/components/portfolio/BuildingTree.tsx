@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { EquipmentFilters } from '../../hooks/equipment/useEquipment';
+import { useLayout } from '../../hooks/common/useLayout';
 import { spacing } from '../../theme';
 import { Severity, type BuildingSummary, type StatusCounts } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
@@ -17,7 +18,9 @@ interface Props {
 
 export function BuildingTree({ buildings, onOpenEquipment }: Props): ReactNode {
   const { t } = useTranslation();
-  const [expandedId, setExpandedId] = useState(buildings[0]?.id);
+  // In a single column, an expanded building would push the latest alarms out of view.
+  const startsExpanded = useLayout().isWide || buildings.length === 1;
+  const [expandedId, setExpandedId] = useState(startsExpanded ? buildings[0]?.id : undefined);
 
   return (
     <ListCard
@@ -107,6 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   systemRow: { paddingLeft: 42 },
   label: { flex: 1 },

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/common/useLayout';
 import type { EquipmentStatus, StatusCounts } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
-import { STATUS_DISPLAY_ORDER } from '../equipment/StatusBadge';
+import { STATUS_DISPLAY_ORDER, StatusBadge } from '../equipment/StatusBadge';
 import { Card, Chevron, Column, Figure, IconTile, Row, Text, TONE_ICONS } from '../ui';
 
 interface Props {
@@ -16,6 +16,8 @@ interface Props {
 export function StatusTiles({ counts, onOpenStatus }: Props): ReactNode {
   const { t } = useTranslation();
   const { isTablet, isWide } = useLayout();
+  // A narrow tile has no room for both its icon and four digits.
+  const showsIcons = isWide || counts.total < 1000;
   return (
     <Row gap={isTablet ? 'lg' : 'md'} align="stretch" wrap>
       {STATUS_DISPLAY_ORDER.map((status) => (
@@ -25,10 +27,14 @@ export function StatusTiles({ counts, onOpenStatus }: Props): ReactNode {
           style={isTablet ? styles.quarter : styles.half}
         >
           <Row>
-            <IconTile icon={TONE_ICONS[status]} tone={status} size="medium" />
-            <Column gap="none" grow>
+            {showsIcons && <IconTile icon={TONE_ICONS[status]} tone={status} size="medium" />}
+            <Column gap="none" align="flex-start" grow>
               <Figure value={formatNumber(counts[status])} />
-              <Text variant="detail">{t(`equipment.status.${status}`)}</Text>
+              {showsIcons ? (
+                <Text variant="detail">{t(`equipment.status.${status}`)}</Text>
+              ) : (
+                <StatusBadge status={status} />
+              )}
             </Column>
             {isWide && <Chevron />}
           </Row>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useFilterableAssignees, useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
 import { WorkOrderState, type WorkOrderRead } from '../../types/api';
+import { appendCount } from '../../utils/text';
 import { getStateGroup, type WorkOrderFilters } from '../../utils/workOrders';
 import { Chip, FilterBar, FilterSelect } from '../ui';
 
@@ -66,8 +67,4 @@ export function WorkOrderFilterBar({ filters, listedOrders, onChange }: Props): 
       />
     </FilterBar>
   );
-}
-
-function appendCount(label: string, count: number | undefined): string {
-  return count ? `${label} ${count}` : label;
 }

@@ -1,6 +1,6 @@
 export const equipment = {
-  itemCount_one: '{{total}} item',
-  itemCount_other: '{{total}} items',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
   search: 'Name, code or room',
   emptyTitle: 'No equipment yet',
   emptyMessage: 'Equipment appears here once an administrator adds it.',

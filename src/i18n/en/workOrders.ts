@@ -20,13 +20,13 @@ export const workOrders = {
   dueTime: 'Due {{time}}',
   shortDueTime: 'due {{time}}',
   assignee: 'Assignee',
-  overdueCount: '{{count}} overdue',
-  unassignedCount: '{{count}} unassigned',
+  overdueCount: '{{count, number}} overdue',
+  unassignedCount: '{{count, number}} unassigned',
   list: {
     view: 'Open or finished orders',
     unfinished: 'Open',
     finished: 'Finished',
-    unfinishedSummary: '{{count}} open, most urgent first',
+    unfinishedSummary: '{{count, number}} open, most urgent first',
     finishedSummary: 'Most recently finished first',
     search: 'Search title, number or equipment',
     status: 'Status',
@@ -140,10 +140,10 @@ export const workOrders = {
     showMore: 'Show more',
     emptyTitle: 'You are all caught up',
     emptyMessage: 'Work orders and rounds assigned to you appear here.',
-    orderCount_one: '{{count}} work order',
-    orderCount_other: '{{count}} work orders',
-    roundCount_one: '{{count}} round',
-    roundCount_other: '{{count}} rounds',
+    orderCount_one: '{{count, number}} work order',
+    orderCount_other: '{{count, number}} work orders',
+    roundCount_one: '{{count, number}} round',
+    roundCount_other: '{{count, number}} rounds',
     offline: {
       saving: {
         title: 'Saving for offline use',
@@ -166,7 +166,7 @@ export const workOrders = {
   summary: {
     overdueWork: 'Overdue work',
     openUnit: 'open',
-    inProgressCount: '{{count}} in progress',
+    inProgressCount: '{{count, number}} in progress',
   },
   actions: {
     create: 'Create work order',

@@ -2,7 +2,7 @@ import type * as en from '../en/equipment';
 import type { Translation } from '../translation';
 
 export const equipment: Translation<typeof en.equipment> = {
-  itemCount_other: '共 {{total}} 台',
+  itemCount_other: '共 {{count, number}} 台',
   search: '名称、编号或房间',
   emptyTitle: '尚未添加设备',
   emptyMessage: '管理员添加设备后将显示在这里。',

@@ -3,8 +3,8 @@ import type { Translation } from '../translation';
 
 export const portfolio: Translation<typeof en.portfolio> = {
   summary: '{{greeting}}。{{cities}}，{{projects}}。',
-  projectCount_other: '{{count}} 个项目',
-  cityCount_other: '{{count}} 座城市',
+  projectCount_other: '{{count, number}} 个项目',
+  cityCount_other: '{{count, number}} 座城市',
   search: '搜索项目',
   newProject: '新建项目',
   view: '视图',
@@ -15,19 +15,19 @@ export const portfolio: Translation<typeof en.portfolio> = {
   noProjectsTitle: '暂无项目',
   noProjectsMessage: '请联系管理员将您加入项目。',
   openAlarms: '未处理告警',
-  unacknowledgedCount: '{{count}} 条未确认',
+  unacknowledgedCount: '{{count, number}} 条未确认',
   equipmentOnline: '设备在线率',
   onlineOfTotal: '{{online}} / {{total}} 台',
   equipmentCount: '{{total}} 台设备',
-  openAlarmCount_other: '{{count}} 条告警',
+  openAlarmCount_other: '{{count, number}} 条告警',
   allNormal: '全部正常',
   noOpenAlarms: '暂无告警',
   noEquipment: '尚未添加设备',
   online: '在线',
   statusCount: {
-    warning: '{{count}} 台预警',
-    alarm: '{{count}} 台告警',
-    offline: '{{count}} 台离线',
+    warning: '{{count, number}} 台预警',
+    alarm: '{{count, number}} 台告警',
+    offline: '{{count, number}} 台离线',
   },
   dashboard: {
     localTime: '当地时间 {{time}}',
@@ -37,6 +37,6 @@ export const portfolio: Translation<typeof en.portfolio> = {
     allEquipment: '全部设备',
     noBuildings: '尚未添加楼栋',
     latestAlarms: '最新告警',
-    seeAllCount: '查看全部 {{count}} 条',
+    seeAllCount: '查看全部 {{count, number}} 条',
   },
 };

@@ -23,13 +23,13 @@ export const workOrders: Translation<typeof en.workOrders> = {
   dueTime: '{{time}} 截止',
   shortDueTime: '{{time}}截止',
   assignee: '负责人',
-  overdueCount: '{{count}} 项逾期',
-  unassignedCount: '{{count}} 张未指派',
+  overdueCount: '{{count, number}} 项逾期',
+  unassignedCount: '{{count, number}} 张未指派',
   list: {
     view: '未完工或已结束的工单',
     unfinished: '未完工',
     finished: '已结束',
-    unfinishedSummary: '{{count}} 张未完工，按紧急程度排序',
+    unfinishedSummary: '{{count, number}} 张未完工，按紧急程度排序',
     finishedSummary: '最近结束的在前',
     search: '搜索标题、单号或设备',
     status: '状态',
@@ -143,8 +143,8 @@ export const workOrders: Translation<typeof en.workOrders> = {
     showMore: '显示更多',
     emptyTitle: '暂无待办任务',
     emptyMessage: '指派给您的工单和巡检会显示在这里。',
-    orderCount_other: '{{count}} 张工单',
-    roundCount_other: '{{count}} 项巡检',
+    orderCount_other: '{{count, number}} 张工单',
+    roundCount_other: '{{count, number}} 项巡检',
     offline: {
       saving: {
         title: '正在保存离线数据',
@@ -167,7 +167,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
   summary: {
     overdueWork: '逾期任务',
     openUnit: '张未完工',
-    inProgressCount: '{{count}} 张处理中',
+    inProgressCount: '{{count, number}} 张处理中',
   },
   actions: {
     create: '创建工单',

@@ -17,6 +17,7 @@ import { useEarlyWarningList } from '../../hooks/earlyWarnings/useEarlyWarnings'
 import { useFilteredProject } from '../../hooks/projects/useProjects';
 import type { RouteProps } from '../../navigation/types';
 import { Severity } from '../../types/api';
+import { appendCount } from '../../utils/text';
 
 export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
 
   const severityOptions = [undefined, ...Object.values(Severity)].map((value) => {
     const name = value ? t(`equipment.status.${value}`) : t('alarms.all');
-    return { value, label: isHistory || !counts ? name : `${name} ${counts[value ?? 'total']}` };
+    return { value, label: isHistory ? name : appendCount(name, counts?.[value ?? 'total']) };
   });
   const viewOptions = [
     { value: false, label: t('alarms.open') },

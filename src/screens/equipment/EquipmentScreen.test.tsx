@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEquipment, buildPoint, getPastTime } from '../../../test/factories/core';
 import { openDestination, pressButton, selectOption, typeText } from '../../../test/interactions';
 import { renderApp, server, serverData, setOnline } from '../../../test/renderApp';
 import * as liveReading from '../../hooks/equipment/useLiveReading';
+import { useLiveValueStore } from '../../stores/liveValueStore';
 
 // Without a ticking clock, a point renders again only when its data changes.
 jest.mock('../../hooks/common/useNow', () => ({ useNow: () => Date.now() }));
@@ -31,6 +32,13 @@ test('a search without a match can be cleared', async () => {
   expect(await screen.findByText('Chiller 1')).toBeOnTheScreen();
 });
 
+test('a point update from the socket replaces the value', async () => {
+  await openEquipment('tablet');
+  await screen.findByLabelText('Trend of Temperature');
+  server.emitEvent('point:update', { pointId: 'point-1', value: 4.25, ts: getPastTime(0) });
+  expect(await screen.findByText('4.25')).toBeOnTheScreen();
+});
+
 test('a point update re-renders that point only', async () => {
   serverData.equipment[0].points.push(
     buildPoint({ id: 'point-2', name: 'Pressure', lastValue: 3 }),
@@ -38,8 +46,9 @@ test('a point update re-renders that point only', async () => {
   await openEquipment('tablet');
   await screen.findByLabelText('Trend of Temperature');
   const readingHook = jest.spyOn(liveReading, 'useLiveReading');
-  server.emitEvent('point:update', { pointId: 'point-2', value: 4.25, ts: getPastTime(0) });
-  await screen.findByText('4.25');
+  // The update is synchronous, so that no response can cause a render meanwhile.
+  act(() => useLiveValueStore.setState({ 'point-2': { value: 4.25, ts: getPastTime(0) } }));
+  expect(screen.getByText('4.25')).toBeOnTheScreen();
   expect(readingHook.mock.calls.map(([point]) => point.id)).toEqual(['point-2']);
 });
 

@@ -18,7 +18,7 @@ import {
 } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { RouteProps } from '../../navigation/types';
-import { formatNumber, sumBy } from '../../utils/numbers';
+import { sumBy } from '../../utils/numbers';
 
 export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
   return (
     <Screen
       title={t('common.destinations.Equipment')}
-      subtitle={t('equipment.itemCount', { count: totalCount, total: formatNumber(totalCount) })}
+      subtitle={t('equipment.itemCount', { count: totalCount })}
       toolbar={projects.length > 1 && <ProjectFilter />}
       actions={
         canAdd && (

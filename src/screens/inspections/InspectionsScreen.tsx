@@ -13,6 +13,7 @@ import { useProfile } from '../../hooks/session/useProfile';
 import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
 import type { RouteProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { appendCount } from '../../utils/text';
 
 type ListView = RoundView | 'mine';
 
@@ -34,7 +35,7 @@ export function InspectionsScreen({ navigation }: RouteProps<'Inspections'>): Re
   };
   const viewOptions = (canManage ? MANAGER_VIEWS : TECHNICIAN_VIEWS).map((value) => ({
     value,
-    label: `${t(`inspections.views.${value}`)} ${counts[value] ?? ''}`.trim(),
+    label: appendCount(t(`inspections.views.${value}`), counts[value]),
   }));
   const empty: EmptyStateProps = {
     icon: 'clipboard',

@@ -114,14 +114,16 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
       {isTablet ? (
         <Column gap="lg" grow style={{ paddingHorizontal: gutter }}>
           {summary}
-          <Row gap="lg" align="stretch" grow>
+          <Column gap="lg" grow style={isWide ? styles.mapBeside : styles.mapAbove}>
             <View style={isWide ? styles.listColumn : styles.fill}>
               <ScreenScroll layout="pane" onRefresh={query.refetch}>
                 {cards}
               </ScreenScroll>
             </View>
-            <View style={[styles.fill, { paddingBottom: gutter }]}>{map}</View>
-          </Row>
+            <View style={isWide ? [styles.fill, { paddingBottom: gutter }] : styles.portraitMap}>
+              {map}
+            </View>
+          </Column>
         </Column>
       ) : (
         <ScreenScroll onRefresh={query.refetch}>
@@ -150,5 +152,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   inlineSearch: { width: 240 },
   listColumn: { flex: 1.32 },
+  mapBeside: { flexDirection: 'row' },
+  mapAbove: { flexDirection: 'column-reverse' },
+  portraitMap: { flex: 0.8 },
   phoneMap: { flexGrow: 1, minHeight: 380 },
 });

@@ -51,7 +51,7 @@ export function ProjectDashboardScreen({
         project &&
         joinDetails(
           project.city,
-          formatMeasurement(project.floorArea, 'm²'),
+          isTablet && formatMeasurement(project.floorArea, 'm²'),
           t('portfolio.dashboard.localTime', { time: formatTime(now, project.timeZone) }),
         )
       }
