@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { EquipmentFilters } from '../../hooks/equipment/useEquipment';
 import { useLayout } from '../../hooks/common/useLayout';
+import type { EquipmentFilters } from '../../hooks/equipment/useEquipment';
 import { spacing } from '../../theme';
 import { Severity, type BuildingSummary, type StatusCounts } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { SYSTEM_ICONS } from '../equipment/systemIcons';
-import { Badge, Icon, ListCard, Text, TONE_ICONS, Touchable, type IconName } from '../ui';
+import { Badge, Icon, ListCard, Row, Text, TONE_ICONS, Touchable, type IconName } from '../ui';
 
 interface Props {
   buildings: readonly BuildingSummary[];
@@ -84,18 +84,20 @@ function TreeRow({ icon, label, counts, isExpanded, onPress }: TreeRowProps): Re
       style={[styles.row, isSystem && styles.systemRow]}
     >
       <Icon name={icon} size={18} />
-      <Text variant={isSystem ? 'body' : 'bodyStrong'} numberOfLines={2} style={styles.label}>
-        {label}
-      </Text>
-      {!isExpanded &&
-        faultStatuses.map((status) => (
-          <Badge
-            key={status}
-            tone={status}
-            icon={TONE_ICONS[status]}
-            label={formatNumber(counts[status])}
-          />
-        ))}
+      <Row gap="sm" rowGap="xs" grow wrap>
+        <Text variant={isSystem ? 'body' : 'bodyStrong'} numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+        {!isExpanded &&
+          faultStatuses.map((status) => (
+            <Badge
+              key={status}
+              tone={status}
+              icon={TONE_ICONS[status]}
+              label={formatNumber(counts[status])}
+            />
+          ))}
+      </Row>
       <Text variant="detail" align="right" isTabular style={styles.total}>
         {total}
       </Text>
@@ -113,6 +115,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   systemRow: { paddingLeft: 42 },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
   total: { minWidth: spacing.xl, flexShrink: 0 },
 });
