@@ -180,6 +180,7 @@ def test_inconsistent_table_is_refused(content, expected_error):
         (b"", "empty_file"),
         (b"name,age\n", "missing_header"),
         (b"\x89PNG\xff\xff", "unsupported_encoding"),
+        (build_csv({"unit": "°C"}).decode().encode("cp1252"), "unsupported_encoding"),
         (b"\xd0\xcf\x11\xe0", "unsupported_format"),
         (b"PK\x03\x04 truncated", "invalid_xlsx"),
         (build_csv({}) + b'"unclosed\n', "invalid_csv"),
