@@ -7,5 +7,5 @@ module.exports = {
   orientation,
   platforms: ['ios', 'android', 'web'],
   ios: { supportsTablet: ios.supportsTablet },
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };

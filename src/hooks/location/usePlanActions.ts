@@ -40,7 +40,8 @@ export function usePlanActions(building: BuildingRead, floor: number): PlanActio
           kind: 'setFloorPlan',
           payload: { path, plan: { imageId, width, height } },
           subject,
-          recordIds: [building.id, imageId],
+          recordIds: [building.id],
+          imageIds: [imageId],
         },
         t(floor in building.floorPlans ? 'location.plans.replaced' : 'location.plans.added'),
       );

@@ -86,7 +86,7 @@ export const workOrders = {
     title: 'Title',
     titlePlaceholder: 'What needs to be done?',
     description: 'Details',
-    descriptionPlaceholder: 'Symptoms, parts or tools needed, how to get access',
+    descriptionPlaceholder: 'Details, parts or tools needed, how to get access',
     priority: 'Priority',
     dueDate: 'Due date',
     dueTime: 'Due time',

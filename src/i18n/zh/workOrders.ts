@@ -89,7 +89,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
     title: '标题',
     titlePlaceholder: '需要处理什么？',
     description: '详细说明',
-    descriptionPlaceholder: '故障现象、所需备件或工具、如何进入现场',
+    descriptionPlaceholder: '具体情况、所需备件或工具、如何进入现场',
     priority: '优先级',
     dueDate: '截止日期',
     dueTime: '截止时间',
