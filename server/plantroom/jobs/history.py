@@ -1,4 +1,4 @@
-"""The jobs that derive history from readings. The seed and the benchmarks also run them."""
+"""The jobs that derive history from readings. The seed also runs them."""
 
 from plantroom.energy.refresh import refresh_meters
 from plantroom.jobs.runner import Job

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import func, select
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.clock import get_current_time
@@ -15,6 +15,7 @@ from plantroom.database import SessionFactory
 from plantroom.logs import log_failure
 from plantroom.metrics import JOB_DURATION, JOB_FAILURES
 
+LOCK_STATEMENT = text("SELECT pg_try_advisory_xact_lock(hashtext(:key))")
 SCHEDULE_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
 
 
@@ -31,11 +32,10 @@ class Job:
 
 
 async def run_job(job: Job, session_factory: SessionFactory) -> None:
-    lock_statement = select(func.pg_try_advisory_xact_lock(func.hashtext(f"job:{job.name}")))
     has_more_work: bool | None = True
     while has_more_work:
         async with session_factory.begin() as session:
-            if not await session.scalar(lock_statement):
+            if not await session.scalar(LOCK_STATEMENT, {"key": f"job:{job.name}"}):
                 return
             with JOB_DURATION.labels(job.name).time():
                 has_more_work = await job.run_batch(session, get_current_time())

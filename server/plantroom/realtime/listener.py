@@ -50,5 +50,7 @@ async def dispatch_notifications(database_url: str, hub: Hub, ready: asyncio.Eve
             else:
                 for event in EVENT_LIST_ADAPTER.validate_json(payload):
                     await hub.dispatch_event(event)
+                    # Every socket sends this event before any sends the next.
+                    await asyncio.sleep(0)
     finally:
         connection.terminate()

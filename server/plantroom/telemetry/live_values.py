@@ -12,12 +12,17 @@ from sqlalchemy import select, true
 
 from plantroom.equipment.latest_readings import LATEST_READING
 from plantroom.equipment.models import Point
-from plantroom.filters import match_any
+from plantroom.filters import match_any_parameter
 from plantroom.realtime.hub import Hub
 from plantroom.realtime.protocol import encode_event
 from plantroom.telemetry.schemas import PointValueChange
 
 POLL_INTERVAL_SEC = 0.5
+LIVE_VALUES_STATEMENT = (
+    select(Point.id.label("point_id"), Point.project_id, Point.equipment_id, LATEST_READING)
+    .join_from(Point, LATEST_READING, true())
+    .where(match_any_parameter(Point.equipment_id, "equipment_ids"), Point.deleted_at.is_(None))
+)
 
 logger = structlog.get_logger()
 
@@ -40,11 +45,8 @@ async def send_point_updates(hub: Hub) -> None:
         return
 
     async with hub.session_factory() as session:
-        rows = await session.execute(
-            select(Point.id.label("point_id"), Point.project_id, Point.equipment_id, LATEST_READING)
-            .join_from(Point, LATEST_READING, true())
-            .where(match_any(Point.equipment_id, clients_by_equipment), Point.deleted_at.is_(None))
-        )
+        parameters = {"equipment_ids": list(clients_by_equipment)}
+        rows = await session.execute(LIVE_VALUES_STATEMENT, parameters)
     for row in rows:
         for client in clients_by_equipment[row.equipment_id]:
             is_sent = client.point_timestamps.get(row.point_id) == row.ts
