@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ChoiceProps } from './Select';
 import { Text } from './Text';
@@ -17,6 +17,8 @@ export function SegmentedControl<Value>({
   onChange,
   grow,
 }: ChoiceProps<Value> & { grow?: boolean }): ReactNode {
+  const paddingHorizontal = useWindowDimensions().fontScale > 1 ? 6 : 14;
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, grow && styles.grow]}>
       {options.map((option) => {
@@ -29,7 +31,9 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.target, grow && styles.grow]}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <View
+              style={[styles.segment, { paddingHorizontal }, isSelected && styles.selectedSegment]}
+            >
               <Text
                 variant="bodyStrong"
                 color={isSelected ? colors.text : colors.textOnTint}
@@ -58,7 +62,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
     borderRadius: radius.control - 3,
   },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
