@@ -1,7 +1,7 @@
 // Everything that exists once per signed-in user: cache, queue, drafts and socket.
 import type { QueryClient } from '@tanstack/react-query';
 
-import { createAccountStorage, type AccountStorage } from './accountStorage';
+import { createAccountStorage, createCacheStorage, type AccountStorage } from './accountStorage';
 import { createQueryClient } from './queryCache';
 import { selectIsOffline, useConnectionStore } from '../../stores/connectionStore';
 import { useLiveValueStore } from '../../stores/liveValueStore';
@@ -33,7 +33,7 @@ export interface Account {
 }
 
 export async function openAccount(key: string, services: DeviceServices): Promise<Account> {
-  const queryClient = createQueryClient(createAccountStorage(key, 'cache'));
+  const queryClient = createQueryClient(createCacheStorage(key));
   const images = createAccountStorage(key, 'images');
   const queue = await ActionQueue.open({
     storage: createAccountStorage(key, 'queue'),

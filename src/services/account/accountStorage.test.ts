@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-import { createAccountStorage } from './accountStorage';
+import { createAccountStorage, createCacheStorage } from './accountStorage';
 
 const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 const LONG_VALUE = '机'.repeat(1_500_000);
@@ -44,4 +44,9 @@ test('removing a value removes all of its rows and no others', async () => {
   await storage.setItem('key-2', 'other');
   await storage.removeItem('key');
   expect(await listStoredRows()).toEqual(['other']);
+});
+
+test('nothing is cached for an account that has signed out', async () => {
+  await createCacheStorage('user@server').setItem('key', 'value');
+  expect(await listStoredRows()).toEqual([]);
 });

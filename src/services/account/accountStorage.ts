@@ -1,4 +1,5 @@
 import { listKeys, readValue, removeValues, writeValue } from './chunkedStorage';
+import { getAccountSession } from '../../stores/sessionStore';
 import { AppError } from '../../utils/errors';
 
 type Entry = [key: string, value: string];
@@ -36,5 +37,16 @@ export function createAccountStorage(
       return entries.filter((entry) => entry !== null);
     },
     clear: () => removeValues(hasPrefix),
+  };
+}
+
+/** The query cache saves after a delay. A save that comes after the sign-out is dropped. */
+export function createCacheStorage(accountKey: string): AccountStorage {
+  const storage = createAccountStorage(accountKey, 'cache');
+  return {
+    ...storage,
+    async setItem(key, value) {
+      if (getAccountSession(accountKey)) await storage.setItem(key, value);
+    },
   };
 }
