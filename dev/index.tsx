@@ -17,6 +17,7 @@ const DevelopmentApp = lazy(async () => {
       ? createBrowserServices()
       : (await import('../src/services/device')).deviceServices),
     defaultServerUrl: `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`,
+    allowsHttp: true,
   };
   return { default: () => <App services={services} /> };
 });

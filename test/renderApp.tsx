@@ -30,6 +30,7 @@ function createServices() {
     QrScanner: (props) => createElement('QrScanner', { testID: 'qr-scanner', ...props }),
     createUploadPart: async (dataUri) => new Blob([dataUri]),
     openSystemSettings: jest.fn(async () => undefined),
+    allowsHttp: true,
   };
 }
 

@@ -60,4 +60,6 @@ export interface DeviceServices {
   openSystemSettings: () => Promise<void>;
   /** Prefills the server address at the first sign-in. */
   defaultServerUrl?: string;
+  /** Permits an `http://` server address, over which passwords and tokens travel unencrypted. */
+  allowsHttp?: boolean;
 }

@@ -1,6 +1,7 @@
 import { convertToInstant, DAY_MS, HOUR_MS } from './time';
 import { longTextRule, yup } from './validation';
 import { i18n } from '../i18n';
+import { getServerTime } from './serverClock';
 import type { EquipmentRead, MaintenanceWindowCreate, StaffReference } from '../types/api';
 import type { PendingAction } from '../types/queue';
 
@@ -35,7 +36,7 @@ export function getWindowEnd(
 
 export function createWindowSchema(timeZone: string): yup.ObjectSchema<WindowValues> {
   function getDurationMs({ parent }: yup.TestContext): number {
-    const now = Date.now();
+    const now = getServerTime();
     return getWindowEnd(parent as WindowValues, timeZone, now) - now;
   }
 

@@ -1,5 +1,6 @@
 import { formatNumber } from './numbers';
 import type { Answer } from './roundAnswers';
+import { getServerTime } from './serverClock';
 import { formatLocalDate, getLocalDate, parseLocalDate } from './time';
 import { i18n } from '../i18n';
 import type { CheckItem, RoundRead } from '../types/api';
@@ -8,7 +9,7 @@ import type { CheckItem, RoundRead } from '../types/api';
 const MAX_DECIMAL_PLACES = 10;
 
 export function formatDueDate({ dueDate, timeZone }: RoundRead): string {
-  const today = parseLocalDate(getLocalDate(Date.now(), timeZone));
+  const today = parseLocalDate(getLocalDate(getServerTime(), timeZone));
   const date = formatLocalDate(dueDate, timeZone);
   // "Today" and its neighbours are lowercase within a phrase. A month's name is not.
   const isRelative = Math.abs(parseLocalDate(dueDate).diff(today, 'day')) <= 1;

@@ -2,6 +2,7 @@
 import type { Failure } from './errors';
 import { selectUnreflectedActions } from './queueRules';
 import { evaluateSubmission, type RoundEntries } from './roundAnswers';
+import { getServerTime } from './serverClock';
 import { getLocalDate } from './time';
 import type { RoundDetail, RoundRead, StaffReference } from '../types/api';
 import type { PendingAction } from '../types/queue';
@@ -99,7 +100,8 @@ export function applyLocalChanges<Round extends RoundRead>(
     snapshot.round,
   );
   // Cached data can predate the end of the due date.
-  const isOverdue = round.state !== 'submitted' && dueDate < getLocalDate(Date.now(), timeZone);
+  const isOverdue =
+    round.state !== 'submitted' && dueDate < getLocalDate(getServerTime(), timeZone);
   return {
     ...round,
     state: isOverdue ? 'overdue' : round.state,

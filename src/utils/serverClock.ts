@@ -6,9 +6,14 @@ const DATE_HEADER_MAX_AGE_MS = 2000;
 
 let offsetMs = 0;
 
-/** Returns the time in Unix milliseconds. It is the device's until the server has answered. */
-export function getServerTime(): number {
-  return Date.now() + offsetMs;
+/** Converts `deviceTime`, in Unix milliseconds. It is unchanged until the server has answered. */
+export function getServerTime(deviceTime = Date.now()): number {
+  return deviceTime + offsetMs;
+}
+
+/** Returns `getServerTime()` as ISO text. */
+export function getServerInstant(): string {
+  return new Date(getServerTime()).toISOString();
 }
 
 /** Takes the `Date` header of the response to a request that was sent at device time `sentAt`. */

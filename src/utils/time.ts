@@ -3,6 +3,7 @@ import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 
 import { i18n } from '../i18n';
+import { getServerTime } from './serverClock';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -42,7 +43,7 @@ export function formatTime(instant: ConfigType, timeZone: string): string {
 /** Formats a `YYYY-MM-DD` date relative to today in `timeZone`: "Yesterday", "18 Dec". */
 export function formatLocalDate(localDate: string, timeZone: string): string {
   const date = parseLocalDate(localDate);
-  const today = parseLocalDate(getLocalDate(Date.now(), timeZone));
+  const today = parseLocalDate(getLocalDate(getServerTime(), timeZone));
   const dayOffset = date.diff(today, 'day');
   if (dayOffset === 0) return i18n.t('common.time.today');
   if (dayOffset === -1) return i18n.t('common.time.yesterday');
@@ -62,7 +63,7 @@ export function formatDateTime(instant: ConfigType, timeZone: string): string {
 
 /** Like `formatDateTime`, but without the date for an instant of today. */
 export function formatRecentTime(instant: ConfigType, timeZone: string): string {
-  const isToday = getLocalDate(instant, timeZone) === getLocalDate(Date.now(), timeZone);
+  const isToday = getLocalDate(instant, timeZone) === getLocalDate(getServerTime(), timeZone);
   return isToday ? formatTime(instant, timeZone) : formatDateTime(instant, timeZone);
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Field, useFormField, type FieldProps } from './Field';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { colors } from '../../theme';
+import { getServerTime } from '../../utils/serverClock';
 import { formatLocalDate, formatTime, getLocalDate } from '../../utils/time';
 import { Button, InputFrame, Text, Touchable } from '../ui';
 
@@ -23,7 +24,7 @@ export function DateField({ mode = 'date', timeZone, ...field }: Props): ReactNo
 
   function openPicker(): void {
     const formatInstant = mode === 'date' ? getLocalDate : formatTime;
-    setPickerValue(value || formatInstant(Date.now(), timeZone));
+    setPickerValue(value || formatInstant(getServerTime(), timeZone));
   }
 
   function confirmValue(nextValue: string): void {

@@ -8,6 +8,7 @@ import { useAssignees } from '../../hooks/staff/useAssignees';
 import { IntervalUnit, WorkOrderPriority, type EquipmentRead } from '../../types/api';
 import { planSchema, type LocalPlan } from '../../utils/maintenancePlans';
 import { formatDecimalInput } from '../../utils/numbers';
+import { getServerTime } from '../../utils/serverClock';
 import { getLocalDate } from '../../utils/time';
 import { DateField, FormDialog, NumberField, SelectField } from '../forms';
 import { DestructiveButton, Row } from '../ui';
@@ -24,7 +25,7 @@ export function MaintenancePlanDialog({ equipment, plan, onClose }: Props): Reac
   const { t } = useTranslation();
   const timeZone = useTimeZone(equipment.projectId);
   const { createPlan, updatePlan, deletePlan } = useMaintenancePlanActions();
-  const [today] = useState(() => getLocalDate(Date.now(), timeZone));
+  const [today] = useState(() => getLocalDate(getServerTime(), timeZone));
 
   return (
     <FormDialog

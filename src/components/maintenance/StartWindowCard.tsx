@@ -5,6 +5,7 @@ import { useWindowActions } from '../../hooks/maintenance/useMaintenanceWindows'
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import type { EquipmentRead } from '../../types/api';
 import { createWindowSchema, type WindowValues } from '../../utils/maintenanceWindows';
+import { getServerTime } from '../../utils/serverClock';
 import { DAY_MS, formatDuration, getLocalDate, HOUR_MS } from '../../utils/time';
 import { DateField, Field, FormDialog, NoteField, SegmentedField } from '../forms';
 import { ChipGroup, IconTile, ListCard, ListRow, Notice, Row } from '../ui';
@@ -44,7 +45,7 @@ function WindowDialog({ equipment, onClose }: Props & { onClose: () => void }): 
   const [initialValues] = useState<WindowValues>(() => ({
     isWholeBuilding: false,
     durationHours: DEFAULT_DURATION_HOURS,
-    endDate: getLocalDate(Date.now() + DAY_MS, timeZone),
+    endDate: getLocalDate(getServerTime() + DAY_MS, timeZone),
     endTime: DEFAULT_END_TIME,
     note: '',
   }));

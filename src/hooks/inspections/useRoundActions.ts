@@ -5,6 +5,7 @@ import { useAccount } from '../../context/AccountContext';
 import type { RoundDetail, StaffReference } from '../../types/api';
 import { buildSubmission, EMPTY_ENTRIES, type RoundEntries } from '../../utils/roundAnswers';
 import { selectRoundActions } from '../../utils/rounds';
+import { getServerInstant } from '../../utils/serverClock';
 import { useWrites } from '../queue/useQueue';
 
 interface RoundActions {
@@ -42,12 +43,12 @@ export function useRoundActions(round: RoundDetail): RoundActions {
     async startRound() {
       // `useRound` replaces this snapshot with the latest one from the server.
       await saveDraft({ snapshot: { round, fetchedAt: 0 }, entries: EMPTY_ENTRIES });
-      const body = { performedAt: new Date().toISOString() };
+      const body = { performedAt: getServerInstant() };
       // Without `recordIds`, a refused start blocks nothing. The server needs none for a submission.
       await enqueueAction({ kind: 'startRound', payload: { path, body }, subject, recordIds: [] });
     },
     async submitRound(entries) {
-      const body = { ...buildSubmission(round, entries), performedAt: new Date().toISOString() };
+      const body = { ...buildSubmission(round, entries), performedAt: getServerInstant() };
       const imageIds = body.results.flatMap(({ photos = [] }) => photos);
       // This submission supersedes them, and would otherwise wait behind them.
       await discardFailedActions();

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useDraftUpdate, useRoundDrafts } from './useRoundDrafts';
 import type { SaveStatus } from '../../stores/roundDraftStore';
 import { listImageIds, type AnswerInput, type RoundEntries } from '../../utils/roundAnswers';
+import { getServerInstant } from '../../utils/serverClock';
 
 /** No method rejects: `useSaveStatus` reports a failed write. */
 export interface RoundEditor {
@@ -34,7 +35,7 @@ function createEditor(updateDraft: ReturnType<typeof useDraftUpdate>): RoundEdit
     recordScan: (equipmentId, stopIndex) =>
       void updateEntries(({ scanTimes }) => ({
         stopIndex,
-        scanTimes: { ...scanTimes, [equipmentId]: new Date().toISOString() },
+        scanTimes: { ...scanTimes, [equipmentId]: getServerInstant() },
       })),
     setInput: (answerKey, input) =>
       void updateEntries(({ inputs }) => ({ inputs: { ...inputs, [answerKey]: input } })),

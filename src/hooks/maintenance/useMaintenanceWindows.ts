@@ -10,6 +10,7 @@ import {
   type LocalWindow,
   type WindowValues,
 } from '../../utils/maintenanceWindows';
+import { getServerTime } from '../../utils/serverClock';
 import { MINUTE_MS } from '../../utils/time';
 import { useNow } from '../common/useNow';
 import { useTimeZone } from '../projects/useProjects';
@@ -45,7 +46,7 @@ export function useWindowActions(equipment: EquipmentRead): WindowActions {
     async startWindow(values) {
       const { isWholeBuilding, note } = values;
       const id = randomUUID();
-      const endsAt = new Date(getWindowEnd(values, timeZone, Date.now())).toISOString();
+      const endsAt = new Date(getWindowEnd(values, timeZone, getServerTime())).toISOString();
       const target = isWholeBuilding
         ? { buildingId: equipment.buildingId }
         : { equipmentId: equipment.id };

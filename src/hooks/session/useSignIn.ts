@@ -6,6 +6,7 @@ import {
 } from '../../services/session/authentication';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { AppError } from '../../utils/errors';
 
 interface SignIn {
   initialServerUrl: string;
@@ -16,14 +17,23 @@ interface SignIn {
 }
 
 export function useSignIn(): SignIn {
-  const { defaultServerUrl = '' } = useDeviceServices();
+  const { defaultServerUrl = '', allowsHttp } = useDeviceServices();
   const lastServerUrl = useSettingsStore((settings) => settings.lastServerUrl);
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
+
+  // A release on Android blocks plain HTTP without a reason, and iOS permits it on a local network.
+  function validateScheme(serverUrl: string): string {
+    if (!allowsHttp && serverUrl.startsWith('http:')) throw new AppError('https_required');
+    return serverUrl;
+  }
+
   return {
     initialServerUrl: lastServerUrl ?? defaultServerUrl,
     hasSessionExpired,
-    signInWithPassword,
-    requestSignInCode,
+    signInWithPassword: async (serverUrl, body) =>
+      signInWithPassword(validateScheme(serverUrl), body),
+    requestSignInCode: async (serverUrl, email) =>
+      requestSignInCode(validateScheme(serverUrl), email),
     signInWithCode,
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffReference, WorkOrderCreate, WorkOrderRead } from '../../types/api';
 import type { ActionPayload } from '../../types/queue';
+import { getServerInstant } from '../../utils/serverClock';
 import type { EditableFields } from '../../utils/workOrderForm';
 import { formatOrderName } from '../../utils/workOrders';
 import { useWrites } from '../queue/useQueue';
@@ -26,8 +27,8 @@ interface WorkOrderActions {
   removePhoto: (imageId: string) => Promise<unknown>;
 }
 
-function addDeviceTime<Body>(body: Body): Body & { performedAt: string } {
-  return { ...body, performedAt: new Date().toISOString() };
+function addPerformedAt<Body>(body: Body): Body & { performedAt: string } {
+  return { ...body, performedAt: getServerInstant() };
 }
 
 /** Returns a function that creates an order and resolves to an id for `useWorkOrder`. */
@@ -37,7 +38,7 @@ export function useCreateWorkOrder(): CreateWorkOrder {
 
   return async (fields, display) => {
     const id = randomUUID();
-    const body = addDeviceTime({
+    const body = addPerformedAt({
       ...fields,
       id,
       equipmentId: display.equipment.id,
@@ -66,7 +67,7 @@ export function useWorkOrderActions(order: WorkOrderRead): WorkOrderActions {
   const target = { subject: formatOrderName(order), recordIds: [order.id] };
 
   function submitAssignment(assignee: StaffReference | null, message: string): Promise<unknown> {
-    const body = addDeviceTime({ assigneeId: assignee?.userId ?? null });
+    const body = addPerformedAt({ assigneeId: assignee?.userId ?? null });
     const payload = { path, body, display: { assignee } };
     return submitAction({ ...target, kind: 'assignWorkOrder', payload }, message);
   }
@@ -89,27 +90,27 @@ export function useWorkOrderActions(order: WorkOrderRead): WorkOrderActions {
       enqueueAction({
         ...target,
         kind: 'startWorkOrder',
-        payload: { path, body: addDeviceTime({}) },
+        payload: { path, body: addPerformedAt({}) },
       }),
     pauseWork: (reason) =>
       enqueueAction({
         ...target,
         kind: 'pauseWorkOrder',
-        payload: { path, body: addDeviceTime({ reason }) },
+        payload: { path, body: addPerformedAt({ reason }) },
       }),
     completeWork: (completion) =>
       enqueueAction(
         {
           ...target,
           kind: 'completeWorkOrder',
-          payload: { path, body: addDeviceTime(completion), display: { alarmId: order.alarmId } },
+          payload: { path, body: addPerformedAt(completion), display: { alarmId: order.alarmId } },
           imageIds: order.photos,
         },
         t('workOrders.toasts.completed'),
       ),
     cancelOrder: (reason) =>
       submitAction(
-        { ...target, kind: 'cancelWorkOrder', payload: { path, body: addDeviceTime({ reason }) } },
+        { ...target, kind: 'cancelWorkOrder', payload: { path, body: addPerformedAt({ reason }) } },
         t('workOrders.toasts.cancelled'),
       ),
     addPhoto: (imageId) =>

@@ -11,6 +11,7 @@ import {
 import { useIsOffline } from '../../stores/connectionStore';
 import type { StaffReference, WorkSummary } from '../../types/api';
 import type { ListState, QueryState } from '../../types/queries';
+import { getServerTime } from '../../utils/serverClock';
 import { MINUTE_MS } from '../../utils/time';
 import {
   getStateGroup,
@@ -42,7 +43,7 @@ export function useWorkOrderList(filters: WorkOrderFilters): ListState<LocalWork
   const orders = selectWorkOrders(
     isListNewer ? [...otherOrders, ...listedOrders] : [...listedOrders, ...otherOrders],
     { ...filters, search },
-    Math.max(now, list.dataUpdatedAt),
+    Math.max(now, getServerTime(list.dataUpdatedAt)),
   );
   return { ...list, data: list.dataUpdatedAt > 0 || orders.length > 0 ? orders : undefined };
 }

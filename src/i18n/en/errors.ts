@@ -14,6 +14,7 @@ export const errors = {
   invalid_credentials: 'The email or password is not correct.',
   invalid_code: 'That code is not correct or has expired.',
   not_a_server: 'There is no Plantroom server at this address.',
+  https_required: 'This address is not secure. Use one that starts with https://.',
   no_profile: 'Ask your administrator for access',
   alarm_already_resolved: 'Someone else has already resolved this alarm.',
   invalid_image: 'This file is not a picture that can be used.',

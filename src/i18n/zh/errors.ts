@@ -16,6 +16,7 @@ export const errors: Translation<typeof en.errors> = {
   invalid_credentials: '邮箱或密码不正确。',
   invalid_code: '验证码不正确或已过期。',
   not_a_server: '该地址不是机房管家服务器。',
+  https_required: '该地址不安全，请使用以 https:// 开头的地址。',
   no_profile: '请联系管理员开通权限',
   alarm_already_resolved: '该告警已被他人处理。',
   invalid_image: '无法使用该图片文件。',

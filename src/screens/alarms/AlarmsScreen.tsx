@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { HeaderButton, ListDetailLayout, Screen } from '../../components/shell';
 import { Button, ChipGroup, FilterBar, SegmentedControl } from '../../components/ui';
 import { useAlarmActions, type AlarmTarget } from '../../hooks/alarms/useAlarmActions';
 import { useAlarmCounts, useAlarmList } from '../../hooks/alarms/useAlarms';
+import { useBackButton } from '../../hooks/common/useBackButton';
 import { useListSelection } from '../../hooks/common/useListSelection';
 import { useEarlyWarningList } from '../../hooks/earlyWarnings/useEarlyWarnings';
 import { useFilteredProject } from '../../hooks/projects/useProjects';
@@ -51,6 +53,7 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
     { value: true, label: t('alarms.state.resolved') },
   ];
   const endSelection = (): void => setCheckedIds(null);
+  useBackButton(useIsFocused() && checkedIds !== null, endSelection);
 
   function getSubtitle(): string | undefined {
     if (checkedIds) return t('alarms.selection.count', { count: checkedIds.length });

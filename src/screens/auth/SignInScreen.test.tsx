@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { Refusal } from '../../../test/FakeServer';
 import { pressButton, typeText } from '../../../test/interactions';
-import { renderApp, renderSignedOutApp, restartApp, server } from '../../../test/renderApp';
+import {
+  renderApp,
+  renderSignedOutApp,
+  restartApp,
+  server,
+  services,
+} from '../../../test/renderApp';
 import * as api from '../../services/api';
 
 async function submitPassword() {
@@ -64,4 +70,13 @@ test('the session survives a restart', async () => {
   await renderApp();
   await restartApp();
   expect(await screen.findByText('Riverside Tower')).toBeOnTheScreen();
+});
+
+test('a release refuses a plain HTTP address', async () => {
+  services.allowsHttp = false;
+  renderSignedOutApp();
+  await typeText('Email', 'user@example.com');
+  await typeText('Password', 'a password');
+  await pressButton('Sign in');
+  expect(await screen.findByText(/^This address is not secure/)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CodeForm } from '../../components/auth/CodeForm';
 import { PasswordForm, type SignInTarget } from '../../components/auth/PasswordForm';
 import { Button, Column, Gradient, Logo, Text } from '../../components/ui';
+import { useBackButton } from '../../hooks/common/useBackButton';
 import { useLayout } from '../../hooks/common/useLayout';
 import { useSignIn } from '../../hooks/session/useSignIn';
 import { LANGUAGE_OPTIONS } from '../../i18n/languages';
@@ -22,6 +23,7 @@ export function SignInScreen(): ReactNode {
   const { initialServerUrl } = useSignIn();
   const [target, setTarget] = useState<SignInTarget>({ serverUrl: initialServerUrl, email: '' });
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useBackButton(isCodeSent, () => setIsCodeSent(false));
 
   function showCodeForm(codeTarget: SignInTarget): void {
     setTarget(codeTarget);
@@ -57,7 +59,12 @@ export function SignInScreen(): ReactNode {
             gap="lg"
             style={[
               styles.panel,
-              isTablet ? styles.floatingPanel : { paddingBottom: insets.bottom + spacing.sm },
+              isTablet
+                ? styles.floatingPanel
+                : {
+                    paddingBottom: insets.bottom + spacing.sm,
+                    paddingHorizontal: Math.max(insets.left, insets.right, spacing.xl),
+                  },
             ]}
           >
             {isCodeSent ? (

@@ -44,6 +44,7 @@ export function SettingsScreen(): ReactNode {
                   options={LANGUAGE_OPTIONS}
                   value={language}
                   onChange={setLanguage}
+                  grow
                 />
               </Card>
               <NotificationSettings />

@@ -11,6 +11,7 @@ import {
   findNextAction,
   getRetryDelayMs,
 } from '../../utils/queueRules';
+import { getServerTime } from '../../utils/serverClock';
 import type { AccountStorage } from '../account/accountStorage';
 
 const MAX_SENT_ACTION_COUNT = 200;
@@ -127,7 +128,7 @@ export class ActionQueue {
         ...newAction,
         id,
         sequence,
-        createdAt: Date.now(),
+        createdAt: getServerTime(),
         attempts: 0,
         status: 'pending',
       } as PendingAction;
