@@ -42,5 +42,5 @@ export function FlagList({ round }: { round: RoundDetail }): ReactNode {
 const styles = StyleSheet.create({
   card: { borderColor: tones.warning.border },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  text: { flexGrow: 1, flexBasis: 220 },
 });

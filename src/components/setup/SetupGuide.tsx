@@ -83,6 +83,6 @@ function NextStepCard({ projectId }: { projectId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderColor: tones.info.border },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  text: { flexGrow: 1, flexBasis: 240 },
   fullWidth: { width: '100%' },
 });
