@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from plantroom.body_limit import BodyLimitMiddleware
+from plantroom.cache_control import CacheControlMiddleware
 from plantroom.config import Settings, load_settings
 from plantroom.database import open_database
 from plantroom.error_handlers import add_error_handlers
@@ -32,6 +33,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(RequestTrackingMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

@@ -99,3 +99,7 @@ async def test_unsafe_request_id_is_replaced(anonymous, request_id):
 
 async def test_metrics_are_not_served_on_the_api_port(admin):
     assert get_refusal(await admin.get("/metrics")) == (404, "not_found")
+
+
+async def test_response_is_not_stored_in_http_caches(admin):
+    assert (await admin.get("/me")).headers["Cache-Control"] == "no-store"
