@@ -50,6 +50,11 @@ export function formatPointValue(value: number, kind: PointRead['kind']): string
   return formatMeasurement(value);
 }
 
+/** The axis of a binary point is labelled only at its two states. */
+export function formatAxisValue(value: number, kind: PointRead['kind']): string {
+  return kind === 'binary' && value !== 0 && value !== 1 ? '' : formatPointValue(value, kind);
+}
+
 export function describeBand(
   zone: Zone,
   low: number | null,

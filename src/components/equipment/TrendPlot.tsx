@@ -14,7 +14,12 @@ import { colors, tones } from '../../theme';
 import { chartTheme } from '../../theme/charts';
 import type { PointRead, Trend } from '../../types/api';
 import { formatMeasurement } from '../../utils/numbers';
-import { getDisplayRange, getValueZone, splitIntoZones } from '../../utils/thresholds';
+import {
+  formatAxisValue,
+  getDisplayRange,
+  getValueZone,
+  splitIntoZones,
+} from '../../utils/thresholds';
 import { DAY_MS, formatDate, formatDateTime, SECOND_MS } from '../../utils/time';
 import {
   buildTrendRows,
@@ -56,7 +61,9 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
     return <TrendPlaceholder message={t('equipment.trend.empty')} height={height} />;
   }
 
-  const valueRange = getDisplayRange(values, point);
+  const isBinary = point.kind === 'binary';
+  const valueRange = getDisplayRange(isBinary ? [0, 1, ...values] : values, point);
+  const zones = isBinary ? [] : splitIntoZones(valueRange, point);
   const axisWidth =
     DIGIT_WIDTH *
     Math.max(
@@ -124,11 +131,11 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
             width={width}
             height={height}
             theme={THEME}
-            curve={point.kind === 'binary' ? 'step' : 'linear'}
+            curve={isBinary ? 'step' : 'linear'}
             decimation={false}
             yDomain={[valueRange.min, valueRange.max]}
             yAxisLabelWidth={axisWidth}
-            referenceBands={splitIntoZones(valueRange, point)
+            referenceBands={zones
               .filter(({ zone }) => zone !== 'normal')
               .flatMap(({ min: y1, max: y2, zone }) => [
                 // The backing keeps the shading from changing the colour of the band.
@@ -149,7 +156,7 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
             formatXLabel={(time, index) =>
               index === selectedIndex ? formatBucketTime(time, timeZone) : ''
             }
-            formatYLabel={(value) => formatMeasurement(value)}
+            formatYLabel={(value) => formatAxisValue(value, point.kind)}
           />
         )}
       </View>

@@ -3,6 +3,7 @@ import type { LineChartTooltipRenderProps } from 'react-native-chart-kit/v2';
 import { G, Rect, Text } from 'react-native-svg';
 
 import { colors, fontFamilies, spacing } from '../../theme';
+import { formatMeasurement, NO_VALUE } from '../../utils/numbers';
 import type { TrendRow } from '../../utils/trend';
 
 const WIDTH = 152;
@@ -32,13 +33,13 @@ export function TrendTooltip({ series, xLabel, chartWidth }: Props): ReactNode {
       <Text x={left + spacing.md} y={getBaseline(0)}>
         {xLabel}
       </Text>
-      {series.map(({ key, label, formattedValue }, index) => (
+      {series.map(({ key, label, value }, index) => (
         <Fragment key={key}>
           <Text x={left + spacing.md} y={getBaseline(index + 1)} fill={colors.borderStrong}>
             {label}
           </Text>
           <Text x={left + WIDTH - spacing.md} y={getBaseline(index + 1)} textAnchor="end">
-            {formattedValue}
+            {value == null ? NO_VALUE : formatMeasurement(value)}
           </Text>
         </Fragment>
       ))}
