@@ -134,6 +134,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_size=POOL_SIZE,
         pool_timeout=POOL_TIMEOUT_SEC,
         max_overflow=0,
+        # The connection that was used last has the statements prepared and their types loaded.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", ping_connection)
@@ -155,6 +157,21 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         yield async_sessionmaker(engine, expire_on_commit=False)
     finally:
         await engine.dispose()
+
+
+@asynccontextmanager
+async def open_driver_connection(session: AsyncSession) -> AsyncIterator[asyncpg.Connection]:
+    """Yield the asyncpg connection of `session`, whose transaction a statement must have begun."""
+    connection = await session.connection()
+    pooled_connection = await connection.get_raw_connection()
+    driver_connection: asyncpg.Connection = pooled_connection.driver_connection
+    try:
+        yield driver_connection
+    except Exception as error:
+        if not driver_connection.is_closed():
+            raise
+        await connection.invalidate()
+        raise DatabaseConnectError(f"the connection was lost: {summarize_error(error)}") from None
 
 
 async def run_with_connection(

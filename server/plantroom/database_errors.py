@@ -20,7 +20,7 @@ logger = structlog.get_logger()
 
 
 class DatabaseConnectError(Exception):
-    """No connection could be opened. The message is one line."""
+    """A connection could not be opened, or was lost. The message is one line."""
 
 
 def get_sqlstate(error: BaseException) -> str:
@@ -53,7 +53,7 @@ async def retry_on_conflict(run_transaction: Callable[[], Awaitable[ResultT]]) -
     for _ in range(MAX_CONFLICT_RETRY_COUNT):
         try:
             return await run_transaction()
-        except DBAPIError as error:
+        except Exception as error:
             if not is_transaction_conflict(error):
                 raise
             logger.warning("transaction_retried", error=summarize_error(error))

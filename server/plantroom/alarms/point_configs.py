@@ -21,7 +21,7 @@ class PointConfig:
     equipment_id: UUID
     series_id: int
     key: str
-    kind: PointKind
+    is_meter: bool
     thresholds: ThresholdSettings
     # The limits of the values that breach neither band.
     normal_low: float
@@ -59,7 +59,7 @@ async def load_point_configs(
                 equipment_id=row.equipment_id,
                 series_id=row.series_id,
                 key=row.key,
-                kind=row.kind,
+                is_meter=row.kind is PointKind.METER,
                 thresholds=thresholds,
                 normal_low=max(thresholds.warning.low, thresholds.alarm.low),
                 normal_high=min(thresholds.warning.high, thresholds.alarm.high),

@@ -5,20 +5,15 @@ from collections.abc import Collection
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from asyncpg import CheckViolationError, UniqueViolationError
 from sqlalchemy import text
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.breaches import evaluate_samples
 from plantroom.alarms.offline import recover_offline_equipment
 from plantroom.alarms.point_configs import PointConfig
 from plantroom.alarms.thresholds import Sample
-from plantroom.bulk import encode_number_array
 from plantroom.clock import get_current_time
-from plantroom.database_errors import get_sqlstate
 from plantroom.energy.refresh import queue_meter_readings
-from plantroom.equipment.models import PointKind
 from plantroom.gateways.contact import record_contact
 from plantroom.gateways.models import Gateway
 from plantroom.realtime.events import discard_events
@@ -28,6 +23,7 @@ from plantroom.telemetry.point_cache import PointCache, lock_equipment_by_code
 from plantroom.telemetry.retention import COMPACTION_CHECK_AGE, reject_compacted_hours
 from plantroom.telemetry.rollups import LATE_READING_AGE, queue_late_readings
 from plantroom.telemetry.schemas import IngestResult
+from plantroom.telemetry.storage import MissingPartitionError, RepeatedReadingError, insert_readings
 
 MARK_SEEN_STATEMENT = text(
     """
@@ -36,34 +32,16 @@ MARK_SEEN_STATEMENT = text(
         SET last_seen_at = :now,
             rollup_pending_from = least(rollup_pending_from, to_timestamp(:pending_from))
         WHERE id = ANY(:equipment_ids)
+        RETURNING id
     )
-    SELECT point_id FROM point_breaches WHERE equipment_id = ANY(:equipment_ids)
+    SELECT point_id FROM point_breaches JOIN seen ON equipment_id = seen.id
     """
 )
-INSERT_STATEMENT = text(
-    """
-    INSERT INTO readings (series_id, ts, value)
-    SELECT
-        unnest(CAST(CAST(:series_ids AS text) AS bigint[])),
-        to_timestamp(unnest(CAST(CAST(:timestamps AS text) AS float8[]))),
-        unnest(CAST(CAST(:values AS text) AS float8[]))
-    """
-)
-# This takes about twice as long, so it is used only for a while after a gateway repeats a reading.
-DEDUPLICATING_INSERT_STATEMENT = text(f"{INSERT_STATEMENT.text} ON CONFLICT DO NOTHING")
+# Skipping repeats takes about twice as long, so it lasts only this long after a gateway's repeat.
 DEDUPLICATION_PERIOD = timedelta(hours=1)
 
 point_cache = PointCache()
 repeat_times_by_gateway: dict[UUID, datetime] = {}
-
-
-class MissingPartitionError(Exception):
-    def __init__(self, timestamps: Collection[float]) -> None:
-        self.timestamps = timestamps
-
-
-class RepeatedReadingError(Exception):
-    """A (point, ts) of the batch is already stored, or occurs twice in it."""
 
 
 async def ingest_readings(
@@ -145,7 +123,7 @@ def list_meter_readings(batch: ReadingBatch) -> list[tuple[int, float]]:
     return [
         (point.series_id, timestamp)
         for point, timestamp in zip(batch.points, batch.timestamps, strict=True)
-        if point.kind is PointKind.METER
+        if point.is_meter
     ]
 
 
@@ -155,21 +133,3 @@ async def mark_equipment_seen(
     """Return the ids of the equipment's points that are in breach, which saves a round trip."""
     parameters = {"equipment_ids": list(equipment_ids), "now": now, "pending_from": pending_from}
     return set(await session.scalars(MARK_SEEN_STATEMENT, parameters))
-
-
-async def insert_readings(session: AsyncSession, batch: ReadingBatch, *, deduplicate: bool) -> None:
-    statement = DEDUPLICATING_INSERT_STATEMENT if deduplicate else INSERT_STATEMENT
-    parameters = {
-        "series_ids": encode_number_array([point.series_id for point in batch.points]),
-        "timestamps": encode_number_array(batch.timestamps),
-        "values": encode_number_array(batch.values),
-    }
-    try:
-        await session.execute(statement, parameters)
-    except IntegrityError as error:
-        if get_sqlstate(error) == UniqueViolationError.sqlstate:
-            raise RepeatedReadingError from error
-        # `readings` has no CHECK constraint, so this state means that a row has no partition.
-        if get_sqlstate(error) == CheckViolationError.sqlstate:
-            raise MissingPartitionError(batch.timestamps) from error
-        raise
