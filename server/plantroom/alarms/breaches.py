@@ -2,29 +2,22 @@
 
 from collections.abc import AsyncIterator, Collection, Mapping, Sequence
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, text, true
+from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.equipment_status import refresh_equipment_status
 from plantroom.alarms.models import PointBreach
 from plantroom.alarms.point_configs import PointConfig, load_point_configs
+from plantroom.alarms.point_states import PointEvaluation, load_evaluations, store_evaluations
 from plantroom.alarms.recording import record_transitions
-from plantroom.alarms.thresholds import IDLE_STATE, Sample, ThresholdEvaluator, ThresholdState
-from plantroom.equipment.latest_readings import LATEST_READING
+from plantroom.alarms.thresholds import IDLE_STATE, Sample
 from plantroom.equipment.models import Equipment, EquipmentStatus, Point
 from plantroom.equipment.service import lock_equipment
-from plantroom.filters import match_any, match_any_parameter
+from plantroom.filters import match_any
 
-LOAD_STATES_STATEMENT = (
-    select(Point.id, PointBreach, LATEST_READING.c.ts, LATEST_READING.c.value)
-    .outerjoin_from(Point, PointBreach)
-    .outerjoin(LATEST_READING, true())
-    .where(match_any_parameter(Point.id, "point_ids"))
-)
 # The redundant ANY keeps a plan that was cached with few alarms fast when there are many.
 UPDATE_ALARM_VALUES_STATEMENT = text(
     """
@@ -33,14 +26,6 @@ UPDATE_ALARM_VALUES_STATEMENT = text(
     WHERE point_id = latest.id AND point_id = ANY(:point_ids) AND resolved_at IS NULL
     """
 )
-
-
-@dataclass(frozen=True)
-class PointEvaluation:
-    point: PointConfig
-    stored_breach: PointBreach | None
-    stored_state: ThresholdState
-    evaluator: ThresholdEvaluator
 
 
 async def evaluate_samples(
@@ -54,7 +39,7 @@ async def evaluate_samples(
             previous_sample = evaluator.latest_sample
             evaluator.apply_samples(samples[evaluation.point], received_at=now)
             sample = evaluator.latest_sample
-            if evaluator.state.severity and sample and sample is not previous_sample:
+            if sample and sample is not previous_sample and evaluator.has_unreported_value:
                 breach_values[evaluation.point.id] = sample.value
     if breach_values:
         await update_alarm_values(session, breach_values)
@@ -78,7 +63,7 @@ async def reevaluate_points(
             sample = evaluator.latest_sample
             is_value_held = sample and now - sample.ts < evaluator.settings.offline_timeout
             # A value that no longer holds can end a breach, but not start one.
-            if is_value_held or evaluation.stored_breach:
+            if is_value_held or evaluator.state != IDLE_STATE:
                 evaluator.evaluate_latest_sample(received_at=now)
 
 
@@ -100,11 +85,11 @@ async def expire_delays(session: AsyncSession, now: datetime) -> None:
     )
     async with open_evaluations(session, points, now) as evaluations:
         for evaluation in evaluations:
-            evaluator, breach = evaluation.evaluator, evaluation.stored_breach
+            evaluator, next_alarm_at = evaluation.evaluator, evaluation.next_alarm_at
             evaluator.expire_timers(now)
-            if breach and breach.next_alarm_at and breach.next_alarm_at <= now:
-                evaluator.report_breach(started_at=breach.next_alarm_at - evaluator.settings.delay)
-                breach.next_alarm_at = None
+            if next_alarm_at and next_alarm_at <= now:
+                evaluator.report_breach(started_at=next_alarm_at - evaluator.settings.delay)
+                evaluation.next_alarm_at = None
 
 
 @asynccontextmanager
@@ -115,11 +100,12 @@ async def open_evaluations(
     evaluations = await load_evaluations(session, points)
     yield evaluations
 
-    changed_equipment_ids = set()
-    for evaluation in evaluations:
-        await store_state(session, evaluation)
-        if evaluation.evaluator.state.severity is not evaluation.stored_state.severity:
-            changed_equipment_ids.add(evaluation.point.equipment_id)
+    await store_evaluations(session, evaluations)
+    changed_equipment_ids = {
+        evaluation.point.equipment_id
+        for evaluation in evaluations
+        if evaluation.evaluator.state.severity is not evaluation.stored.state.severity
+    }
     transitions_by_source = {
         evaluation.point.alarm_source: evaluation.evaluator.transitions
         for evaluation in evaluations
@@ -127,32 +113,3 @@ async def open_evaluations(
     }
     await record_transitions(session, transitions_by_source, now)
     await refresh_equipment_status(session, changed_equipment_ids, now)
-
-
-async def load_evaluations(
-    session: AsyncSession, points: Collection[PointConfig]
-) -> list[PointEvaluation]:
-    if not points:
-        return []
-    points_by_id = {point.id: point for point in points}
-    rows = await session.execute(LOAD_STATES_STATEMENT, {"point_ids": list(points_by_id)})
-    evaluations = []
-    for point_id, breach, ts, value in rows:
-        point = points_by_id[point_id]
-        state = ThresholdState(breach.warning, breach.alarm) if breach else IDLE_STATE
-        latest_sample = Sample(ts, value) if ts else None
-        evaluator = ThresholdEvaluator(point.thresholds, state, latest_sample, transitions=[])
-        evaluations.append(PointEvaluation(point, breach, state, evaluator))
-    return evaluations
-
-
-async def store_state(session: AsyncSession, evaluation: PointEvaluation) -> None:
-    point, state, breach = evaluation.point, evaluation.evaluator.state, evaluation.stored_breach
-    if state == evaluation.stored_state:
-        return
-    if state == IDLE_STATE:
-        await session.delete(breach)
-        return
-    breach = breach or PointBreach(point_id=point.id, equipment_id=point.equipment_id)
-    breach.warning, breach.alarm = state.warning, state.alarm
-    session.add(breach)

@@ -4,9 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, desc, false, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from plantroom.alarms.thresholds import BandTimer
 from plantroom.alarms.transitions import AlarmCode, AlarmSource, Severity
 from plantroom.database import Base, ProjectRecord, Record
 from plantroom.equipment.models import Equipment, Point
@@ -185,11 +184,6 @@ class PointBreach(Base):
     alarm_has_expired: Mapped[bool]
     # Set when the alarm is resolved during the breach. A new alarm follows one delay later.
     next_alarm_at: Mapped[datetime | None]
-
-    warning: Mapped[BandTimer] = composite(
-        "warning_started_at", "warning_due_at", "warning_has_expired"
-    )
-    alarm: Mapped[BandTimer] = composite("alarm_started_at", "alarm_due_at", "alarm_has_expired")
 
 
 class ServerHeartbeat(Base):

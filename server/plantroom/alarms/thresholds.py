@@ -85,6 +85,14 @@ class ThresholdEvaluator:
     latest_sample: Sample | None
     transitions: list[Transition]
 
+    @property
+    def has_unreported_value(self) -> bool:
+        """Whether the point is in breach with a value that the last transition does not carry."""
+        match self.transitions, self.latest_sample:
+            case [*_, Breach(value=reported_value)], Sample(value=value):
+                return value != reported_value
+        return self.state.severity is not None
+
     def apply_samples(self, samples: Iterable[Sample], *, received_at: datetime) -> None:
         """Evaluate the `samples` that are newer than `latest_sample`, in timestamp order."""
         for sample in sorted(samples, key=lambda sample: sample.ts):

@@ -1,4 +1,5 @@
 import asyncio
+import time
 
 import pytest
 
@@ -32,6 +33,12 @@ async def test_resolved_alarm_is_final(technician, alarm):
 async def test_equipment_stays_in_alarm_when_resolved_during_the_breach(admin, equipment, alarm):
     await admin.post_json(f"/alarms/{alarm['id']}/resolve", note="Checked")
     assert (await admin.get_json(f"/equipment/{equipment['id']}"))["status"] == "alarm"
+
+
+async def test_new_alarm_shows_the_last_value_of_its_batch(admin, gateway, point):
+    entries = [{"ts": time.time() * 1000 - 1000, "temperature": 32}, {"temperature": 35}]
+    await gateway.send_readings({"CH-01": entries})
+    assert [alarm["value"] for alarm in await admin.list_items("/alarms")] == [35]
 
 
 async def test_further_breaching_reading_updates_the_alarm(admin, gateway, alarm):
