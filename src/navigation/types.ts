@@ -9,9 +9,9 @@ type TabParams = {
   Portfolio: undefined;
   ProjectDashboard: { projectId: string };
   MyWork: undefined;
-  Alarms: undefined;
+  Alarms: { view: 'open' } | undefined;
   WorkOrders: { filter?: 'overdue' | 'unassigned'; assigneeId?: string } | undefined;
-  Inspections: undefined;
+  Inspections: { view: 'today' | 'overdue' } | undefined;
   Equipment: { filters?: EquipmentFilters } | undefined;
   Energy: undefined;
   Staff: undefined;

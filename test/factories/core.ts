@@ -155,6 +155,7 @@ export function buildAlarm(fields: Partial<AlarmDetail> = {}): AlarmDetail {
 export function buildAlarmGroup(alarmIds: string[], fields: Partial<AlarmGroup> = {}): AlarmGroup {
   return {
     id: alarmIds[0],
+    alarms: alarmIds.map((id) => buildAlarm({ id })),
     alarmIds,
     buildingName: 'Tower A',
     unacknowledgedCount: alarmIds.length,

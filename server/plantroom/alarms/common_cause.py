@@ -7,6 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from plantroom.alarms.models import AlarmState
+from plantroom.alarms.transitions import Severity
 from plantroom.equipment.hierarchy import find_ancestors
 
 GROUP_WINDOW = timedelta(minutes=10)
@@ -15,10 +16,13 @@ GROUP_WINDOW = timedelta(minutes=10)
 class GroupMember(NamedTuple):
     alarm_id: UUID
     started_at: datetime
+    severity: Severity
     state: AlarmState
+    recovered_at: datetime | None
     equipment_id: UUID
     equipment_name: str
     building_id: UUID
+    project_id: UUID
 
 
 def group_alarms(alarms: Iterable[GroupMember]) -> list[list[GroupMember]]:

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.common_cause import GroupMember, find_likely_source, group_alarms
 from plantroom.alarms.models import Alarm, AlarmState
-from plantroom.alarms.schemas import AlarmGroup
+from plantroom.alarms.schemas import AlarmGroup, AlarmSummary
 from plantroom.equipment.hierarchy import load_parent_links
 from plantroom.equipment.models import Equipment
 from plantroom.filters import match_any
@@ -28,10 +28,13 @@ async def load_groups(session: AsyncSession, alarms: Sequence[Alarm]) -> list[Al
         select(
             Alarm.id,
             Alarm.last_breach_started_at,
+            Alarm.severity,
             Alarm.state,
+            Alarm.recovered_at,
             Alarm.equipment_id,
             Equipment.name,
             Equipment.building_id,
+            Alarm.project_id,
         )
         .join(Alarm.equipment)
         .where(
@@ -58,6 +61,7 @@ async def load_groups(session: AsyncSession, alarms: Sequence[Alarm]) -> list[Al
             AlarmGroup(
                 id=group[0].alarm_id,
                 building_name=building_names[source.building_id],
+                alarms=[build_alarm_summary(member) for member in group],
                 alarm_ids=[member.alarm_id for member in group],
                 unacknowledged_count=sum(member.state is AlarmState.ACTIVE for member in group),
                 span_sec=round((group[-1].started_at - group[0].started_at).total_seconds()),
@@ -70,3 +74,13 @@ async def load_groups(session: AsyncSession, alarms: Sequence[Alarm]) -> list[Al
             )
         )
     return summaries
+
+
+def build_alarm_summary(member: GroupMember) -> AlarmSummary:
+    return AlarmSummary(
+        id=member.alarm_id,
+        project_id=member.project_id,
+        severity=member.severity,
+        state=member.state,
+        recovered_at=member.recovered_at,
+    )

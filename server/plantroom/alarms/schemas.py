@@ -52,11 +52,20 @@ class AlarmRead(AlarmChange):
         return render_alarm_message(self.code, point_name=self.point_name, language=Language.EN)
 
 
+class AlarmSummary(Schema):
+    id: UUID
+    project_id: UUID
+    severity: Severity
+    state: AlarmState
+    recovered_at: datetime | None
+
+
 class AlarmGroup(Schema):
     """Unresolved alarms with a likely common cause."""
 
     id: UUID = Field(description="The id of the earliest alarm.")
     building_name: str
+    alarms: list[AlarmSummary] = Field(description="All of them, on any page, earliest first.")
     alarm_ids: list[UUID]
     unacknowledged_count: int
     span_sec: int = Field(description="From the earliest onset to the latest.")

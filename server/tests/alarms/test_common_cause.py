@@ -9,7 +9,8 @@ START = datetime(2026, 6, 10, tzinfo=UTC)
 
 
 def build_member(name, minute, building="A"):
-    return GroupMember(name, START + timedelta(minutes=minute), "active", name, name, building)
+    started_at = START + timedelta(minutes=minute)
+    return GroupMember(name, started_at, "alarm", "active", None, name, name, building, "P")
 
 
 @pytest.mark.parametrize(
