@@ -1,8 +1,9 @@
 import BigNumber from 'bignumber.js';
 
+import { formatPeriodName, shiftPeriod, type Period } from './energyPeriods';
 import { formatMeasurement, formatNumber, NO_VALUE } from './numbers';
 import { i18n } from '../i18n';
-import type { EnergyType, TodayConsumption } from '../types/api';
+import type { EnergyComparison, EnergyType, TodayConsumption } from '../types/api';
 
 export const ENERGY_UNITS: Record<EnergyType, string> = {
   electricity: 'kWh',
@@ -57,6 +58,20 @@ export function formatAxisValue(value: number): string {
   );
   const scaledValue = new BigNumber(value).shiftedBy(-3 * suffixIndex);
   return `${formatNumber(scaledValue, 2)}${AXIS_SUFFIXES[suffixIndex]}`;
+}
+
+/** Describes the value that `period` is compared with: "November: 1,200 kWh". */
+export function describePreviousConsumption(
+  { previousConsumption, isSameSpan, isPreviousPartial }: EnergyComparison,
+  period: Period,
+  unit: string,
+): string {
+  return i18n.t(isSameSpan ? 'energy.tiles.sameSpan' : 'energy.tiles.wholeSpan', {
+    period: formatPeriodName(shiftPeriod(period, -1)),
+    consumption: isPreviousPartial
+      ? i18n.t('energy.partialData')
+      : formatQuantityWithUnit(previousConsumption, unit),
+  });
 }
 
 export function describeTodayChange({ consumption, changePercent }: TodayConsumption): string {

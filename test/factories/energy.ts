@@ -1,6 +1,7 @@
 import { getPastTime } from './core';
 import type {
   EnergyBucket,
+  EnergyComparison,
   EnergyCorrectionRead,
   EnergyFlag,
   EnergyRateRead,
@@ -35,18 +36,24 @@ export function buildBucket(
   };
 }
 
+export function buildComparison(fields: Partial<EnergyComparison> = {}): EnergyComparison {
+  return {
+    previousFrom: '2025-02-01',
+    previousTo: '2025-02-28',
+    previousConsumption: null,
+    changePercent: null,
+    isSameSpan: true,
+    isPreviousPartial: false,
+    ...fields,
+  };
+}
+
 export function buildEnergyReport(fields: Partial<EnergyReport> = {}): EnergyReport {
   return {
     totalConsumption: 120,
     intensity: 0.06,
     outsideHoursPercent: 31,
-    comparison: {
-      previousFrom: '2025-02-01',
-      previousTo: '2025-02-28',
-      previousConsumption: 0,
-      changePercent: null,
-      isSameSpan: true,
-    },
+    comparison: buildComparison(),
     cost: null,
     emissions: null,
     buckets: [

@@ -1,4 +1,5 @@
 import { getPastTime } from './core';
+import { buildComparison } from './energy';
 import type { MonthlyReport } from '../../src/types/api';
 
 export function buildMonthlyReport(fields: Partial<MonthlyReport> = {}): MonthlyReport {
@@ -49,7 +50,12 @@ export function buildMonthlyReport(fields: Partial<MonthlyReport> = {}): Monthly
       },
     ],
     energy: [
-      { type: 'electricity', consumption: 120, previousConsumption: 100, changePercent: 20 },
+      {
+        type: 'electricity',
+        consumption: 120,
+        comparison: buildComparison({ previousConsumption: 100, changePercent: 20 }),
+      },
+      { type: 'water', consumption: 8, comparison: buildComparison({ isPreviousPartial: true }) },
     ],
     ...fields,
   };

@@ -10,9 +10,10 @@ from plantroom.auth.principal import Principal
 from plantroom.auth.scope import select_scoped
 from plantroom.clock import get_current_time
 from plantroom.energy.arithmetic import compute_change_percent, compute_intensity, sum_known
+from plantroom.energy.coverage import load_first_metered_days
 from plantroom.energy.intraday import load_partial_days
 from plantroom.energy.meters import Meter, load_meters
-from plantroom.energy.periods import Period, get_comparison_cutoff, get_local_period
+from plantroom.energy.periods import DayCutoff, Period, get_comparison_cutoff, get_local_period
 from plantroom.energy.queries import load_meter_sums
 from plantroom.energy.schemas import (
     EnergyToday,
@@ -65,7 +66,7 @@ async def get_energy_today(
     for period in set(periods.values()):  # All time zones together span at most three dates.
         period_meters = [meter for meter in meters if periods[meter.project_id] == period]
         totals |= await load_project_totals(session, period_meters, period)
-    previous_totals = sum_by_project(meters, await load_partial_days(session, meters, cutoffs))
+    previous_totals = await load_previous_totals(session, projects, meters, cutoffs)
     return EnergyToday(
         total=compare_days(periods, totals, previous_totals),
         projects=[
@@ -76,6 +77,22 @@ async def get_energy_today(
             for project in projects
         ],
     )
+
+
+async def load_previous_totals(
+    session: AsyncSession,
+    projects: Collection[Project],
+    meters: Collection[Meter],
+    cutoffs: Mapping[UUID, DayCutoff],
+) -> dict[UUID, Decimal]:
+    """Return the total up to its cutoff of each project that was metered from that midnight."""
+    totals = sum_by_project(meters, await load_partial_days(session, meters, cutoffs))
+    first_days = await load_first_metered_days(session, projects, meters)
+    return {
+        project_id: total
+        for project_id, total in totals.items()
+        if first_days[project_id] <= cutoffs[project_id].day
+    }
 
 
 def compare_days(

@@ -63,6 +63,9 @@ class EnergyComparison(Schema):
         description="The period is unfinished, and `previousConsumption` covers as much of the "
         "previous one as has passed of it."
     )
+    is_previous_partial: bool = Field(
+        description="Metering began during the previous period, so `previousConsumption` is null."
+    )
 
 
 class MeterConsumption(Schema):
@@ -109,7 +112,9 @@ class IntensityRanking(Schema):
 
 class TodayConsumption(Schema):
     consumption: Quantity | None
-    previous_consumption: Quantity | None = Field(description="Yesterday, up to the same time.")
+    previous_consumption: Quantity | None = Field(
+        description="Yesterday, up to the same time. Null if metering began during yesterday."
+    )
     change_percent: Quantity | None
 
 

@@ -4,7 +4,6 @@ from bisect import bisect_right
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from datetime import date, datetime
-from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,29 +12,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import get_scoped
 from plantroom.clock import get_current_time
-from plantroom.energy.arithmetic import (
-    compute_change_percent,
-    compute_intensity,
-    compute_percent,
-    sum_known,
-)
+from plantroom.energy.arithmetic import compute_intensity, compute_percent, sum_known
+from plantroom.energy.comparison import load_comparison
 from plantroom.energy.flags import EnergyFlag, decode_flags
-from plantroom.energy.intraday import load_hourly_portions, load_partial_days
+from plantroom.energy.intraday import load_hourly_portions
 from plantroom.energy.meters import Meter, isolate_meter, load_meters
 from plantroom.energy.models import RateKind
-from plantroom.energy.periods import (
-    BucketInterval,
-    Period,
-    get_comparison_cutoff,
-    get_previous_period,
-    list_bucket_starts,
-)
+from plantroom.energy.periods import BucketInterval, Period, get_previous_period, list_bucket_starts
 from plantroom.energy.queries import MeterSum, Portion, load_meter_sums, load_portions
 from plantroom.energy.rates import apply_rates, load_rates
 from plantroom.energy.refresh import refresh_meters
 from plantroom.energy.schemas import (
     EnergyBucket,
-    EnergyComparison,
     EnergyQuery,
     EnergyReport,
     FlagSource,
@@ -44,7 +32,6 @@ from plantroom.energy.schemas import (
 )
 from plantroom.equipment.models import EnergyType
 from plantroom.errors import InvalidInputError
-from plantroom.local_time import DAY, get_day_start, get_local_day
 from plantroom.projects.models import Project
 
 MAX_DAY_COUNTS = {BucketInterval.HOUR: 400, BucketInterval.DAY: 4000}
@@ -72,12 +59,6 @@ async def get_energy_report(
     sums = await load_meter_sums(session, meters, period)
 
     total = sum_known(portion.consumption for portion in portions)
-    is_unfinished = get_local_day(now, zone) in period
-    previous_total = (
-        await load_same_span_total(session, project, meters, period, previous_portions, now)
-        if is_unfinished
-        else sum_known(portion.consumption for portion in previous_portions)
-    )
     is_electricity = query.type is EnergyType.ELECTRICITY
     return EnergyReport(
         total_consumption=total,
@@ -86,12 +67,14 @@ async def get_energy_report(
             sum_known(item.outside_hours for item in sums.values()),
             sum_known(item.measured for item in sums.values()),
         ),
-        comparison=EnergyComparison(
-            previous_from=previous_period.first_day,
-            previous_to=previous_period.last_day,
-            previous_consumption=previous_total,
-            change_percent=compute_change_percent(total, previous_total),
-            is_same_span=is_unfinished,
+        comparison=await load_comparison(
+            session,
+            project,
+            meters,
+            period,
+            total=total,
+            previous_portions=previous_portions,
+            now=now,
         ),
         cost=apply_rates(rates[RateKind.PRICE], portions, zone),
         emissions=apply_rates(rates[RateKind.EMISSION_FACTOR], portions, zone),
@@ -132,31 +115,6 @@ async def load_bucket_portions(
     if interval is BucketInterval.DAY:
         cut_days = period.list_days()
     return await load_portions(session, meters, period, zone, cut_days=cut_days)
-
-
-async def load_same_span_total(
-    session: AsyncSession,
-    project: Project,
-    meters: Collection[Meter],
-    period: Period,
-    previous_portions: Iterable[Portion],
-    now: datetime,
-) -> Decimal | None:
-    """Return the consumption of the period before `period`, up to the time that matches `now`."""
-    zone = project.zone
-    cutoff = get_comparison_cutoff(period, zone, now)
-    # A portion can be a whole month, so only those before the cutoff's month are of use.
-    first_day = max(get_previous_period(period).first_day, cutoff.day.replace(day=1))
-    starts_at = get_day_start(first_day, zone)
-    whole_days = await load_meter_sums(session, meters, Period(first_day, cutoff.day - DAY))
-    partial_days = await load_partial_days(session, meters, {project.id: cutoff})
-    return sum_known(
-        [
-            *(item.consumption for item in previous_portions if item.starts_at < starts_at),
-            *(item.counted for item in whole_days.values()),
-            *partial_days.values(),
-        ]
-    )
 
 
 def build_buckets(

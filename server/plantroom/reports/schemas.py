@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from plantroom.energy.schemas import Quantity
+from plantroom.energy.schemas import EnergyComparison, Quantity
 from plantroom.equipment.models import EnergyType, SystemType
 from plantroom.schemas import Schema
 from plantroom.staff.schemas import StaffReference
@@ -62,10 +62,7 @@ class TechnicianWork(StaffReference):
 class MonthlyEnergy(Schema):
     type: EnergyType
     consumption: Quantity | None
-    previous_consumption: Quantity | None = Field(
-        description="For an unfinished month, the same span of the previous one."
-    )
-    change_percent: Quantity | None
+    comparison: EnergyComparison
 
 
 class MonthlyReport(Schema):

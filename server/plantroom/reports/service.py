@@ -1,6 +1,5 @@
 import asyncio
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -34,7 +33,7 @@ async def get_monthly_report(
     session: AsyncSession, principal: Principal, *, selection: ReportSelection
 ) -> MonthlyReport:
     project = await get_scoped(session, principal, Project, selection.project_id)
-    zone = ZoneInfo(project.time_zone)
+    zone = project.zone
     month = parse_month(selection.month, zone)
     now = get_current_time().astimezone(zone)
     if now < month.starts_at:
@@ -74,8 +73,7 @@ async def list_monthly_energy(
                 MonthlyEnergy(
                     type=energy_type,
                     consumption=report.total_consumption,
-                    previous_consumption=report.comparison.previous_consumption,
-                    change_percent=report.comparison.change_percent,
+                    comparison=report.comparison,
                 )
             )
     return items

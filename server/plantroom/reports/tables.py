@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from plantroom.reports.messages import ReportTexts
-from plantroom.reports.schemas import AlarmStatistics, MonthlyReport, Punctuality
+from plantroom.reports.schemas import AlarmStatistics, MonthlyEnergy, MonthlyReport, Punctuality
 
 
 class FormattedNumber(NamedTuple):
@@ -25,7 +25,7 @@ def build_tables(report: MonthlyReport, texts: ReportTexts) -> list[Table]:
     return [
         *build_alarm_tables(report.alarms, texts),
         *build_work_tables(report, texts),
-        build_energy_table(report, texts),
+        Table(texts.energy_header, [build_energy_row(item, texts) for item in report.energy]),
     ]
 
 
@@ -83,14 +83,11 @@ def build_punctuality_row(label: str, counts: Punctuality) -> list[CellValue]:
     ]
 
 
-def build_energy_table(report: MonthlyReport, texts: ReportTexts) -> Table:
-    rows = [
-        (
-            texts.energy_types[item.type],
-            FormattedNumber(item.consumption, "#,##0.0##"),
-            FormattedNumber(item.previous_consumption, "#,##0.0##"),
-            FormattedNumber(item.change_percent and item.change_percent / 100, "+0.0%;-0.0%;0.0%"),
-        )
-        for item in report.energy
+def build_energy_row(energy: MonthlyEnergy, texts: ReportTexts) -> list[CellValue]:
+    change_percent = energy.comparison.change_percent
+    return [
+        texts.energy_types[energy.type],
+        FormattedNumber(energy.consumption, "#,##0.0##"),
+        FormattedNumber(energy.comparison.previous_consumption, "#,##0.0##"),
+        FormattedNumber(change_percent and change_percent / 100, "+0.0%;-0.0%;0.0%"),
     ]
-    return Table(texts.energy_header, rows)

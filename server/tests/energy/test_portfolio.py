@@ -34,6 +34,16 @@ async def test_total_compares_the_projects_that_have_both_days(admin):
     assert total == {"consumption": 200, "previousConsumption": 40, "changePercent": 25}
 
 
+async def test_day_on_which_metering_began_is_not_compared(admin, run_job):
+    project, gateway = await create_metered_project(admin)
+    await send_counter(
+        gateway, {"2026-06-09 09:00": 0, "2026-06-09 10:00": 5, "2026-06-10 10:00": 99}
+    )
+    await run_job("refresh_meters")
+    total = (await admin.get_json("/energy/today", projectId=project["id"]))["total"]
+    assert total == {"consumption": 94, "previousConsumption": None, "changePercent": None}
+
+
 async def test_ranking_is_by_intensity(admin):
     items = (await admin.get_json("/energy/ranking", **JUNE))["projects"]
     assert [(item["name"], item["intensity"]) for item in items] == [

@@ -35,12 +35,18 @@ async def test_report_is_mailed_to_the_caller(request_mail, manager, deliver_mai
     assert find_row(message, "All systems") == [1, 1, "—", "—"]
 
 
-async def test_energy_is_written_as_numbers(request_mail, admin, equipment, gateway, deliver_mail):
+@pytest.mark.parametrize(
+    ("first_day", "expected_row"),
+    [("2026-04-01", [75.5, 100, -0.245]), ("2026-04-02", [75.5, "—", "—"])],
+)
+async def test_energy_is_compared_only_with_a_fully_metered_month(
+    request_mail, admin, equipment, gateway, deliver_mail, first_day, expected_row
+):
     await create_meter(admin, equipment)
-    await send_counter(gateway, {"2026-04-02": 1000, "2026-04-03": 1100, "2026-05-03": 1175.5})
+    await send_counter(gateway, {first_day: 1000, "2026-04-03": 1100, "2026-05-03": 1175.5})
     await request_mail("2026-05")
     [message] = await deliver_mail()
-    assert find_row(message, "Electricity (kWh)") == [75.5, 100, -0.245]
+    assert find_row(message, "Electricity (kWh)") == expected_row
 
 
 @pytest.mark.parametrize(("month", "is_unfinished"), [("2026-06", True), ("2026-05", False)])

@@ -8,10 +8,10 @@ import { useProject } from '../../hooks/projects/useProjects';
 import { tones } from '../../theme';
 import type { EnergyReport } from '../../types/api';
 import {
+  describePreviousConsumption,
   ENERGY_UNITS,
   formatChange,
   formatQuantity,
-  formatQuantityWithUnit,
   INTENSITY_UNIT,
 } from '../../utils/energyFormats';
 import { formatPeriodName, shiftPeriod } from '../../utils/energyPeriods';
@@ -45,7 +45,7 @@ function useConsumptionFigures({
   const { isTablet } = useLayout();
   if (!report) return undefined;
 
-  const { changePercent, previousConsumption, isSameSpan } = report.comparison;
+  const { changePercent, isSameSpan } = report.comparison;
   const unit = ENERGY_UNITS[type];
   const periodName = formatPeriodName(period);
   const previousName = formatPeriodName(shiftPeriod(period, -1));
@@ -63,10 +63,7 @@ function useConsumptionFigures({
     value: formatChange(changePercent),
     unit: '%',
     color: (changePercent ?? 0) < 0 ? tones.normal.foreground : undefined,
-    detail: t(isSameSpan ? 'energy.tiles.sameSpan' : 'energy.tiles.wholeSpan', {
-      consumption: formatQuantityWithUnit(previousConsumption, unit),
-      period: previousName,
-    }),
+    detail: describePreviousConsumption(report.comparison, period, unit),
   };
   return [consumption, comparison];
 }

@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthlyReport } from '../../types/api';
-import { ENERGY_UNITS, formatChange, formatQuantityWithUnit } from '../../utils/energyFormats';
+import type { MonthlyEnergy } from '../../types/api';
+import {
+  describePreviousConsumption,
+  ENERGY_UNITS,
+  formatChange,
+  formatQuantityWithUnit,
+} from '../../utils/energyFormats';
 import { formatPeriodName, shiftPeriod, type Period } from '../../utils/energyPeriods';
 import { NO_VALUE } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { ENERGY_ICONS } from '../energy/energyIcons';
 import { Badge, IconTile, ListCard, ListRow } from '../ui';
 
-export function MonthlyEnergyCard({
-  report,
-  month,
-}: {
-  report: MonthlyReport;
+interface Props {
+  energy: readonly MonthlyEnergy[];
   month: Period;
-}): ReactNode {
+}
+
+export function MonthlyEnergyCard({ energy, month }: Props): ReactNode {
   const { t } = useTranslation();
   const previousName = formatPeriodName(shiftPeriod(month, -1));
   return (
@@ -23,7 +27,7 @@ export function MonthlyEnergyCard({
       title={t('reports.energy', { month: previousName })}
       emptyText={t('reports.noMeters')}
     >
-      {report.energy.map(({ type, consumption, previousConsumption, changePercent }) => (
+      {energy.map(({ type, consumption, comparison }) => (
         <ListRow
           key={type}
           leading={<IconTile icon={ENERGY_ICONS[type]} />}
@@ -31,18 +35,15 @@ export function MonthlyEnergyCard({
             t(`energy.types.${type}`),
             formatQuantityWithUnit(consumption, ENERGY_UNITS[type]),
           )}
-          subtitle={t(report.isUnfinished ? 'energy.tiles.sameSpan' : 'energy.tiles.wholeSpan', {
-            consumption: formatQuantityWithUnit(previousConsumption, ENERGY_UNITS[type]),
-            period: previousName,
-          })}
-          trailing={
-            <Badge
-              tone={(changePercent ?? 0) < 0 ? 'normal' : 'offline'}
-              label={changePercent === null ? NO_VALUE : `${formatChange(changePercent)}%`}
-            />
-          }
+          subtitle={describePreviousConsumption(comparison, month, ENERGY_UNITS[type])}
+          trailing={<ChangeBadge percent={comparison.changePercent} />}
         />
       ))}
     </ListCard>
   );
+}
+
+function ChangeBadge({ percent }: { percent: number | null }): ReactNode {
+  if (percent === null) return <Badge tone="offline" label={NO_VALUE} />;
+  return <Badge tone={percent < 0 ? 'normal' : 'offline'} label={`${formatChange(percent)}%`} />;
 }

@@ -4,6 +4,7 @@ export const energy = {
   meter: 'Meter',
   allMeters: 'All meters',
   noData: 'No data',
+  partialData: 'Partial data',
   settings: 'Energy settings',
   period: 'Period',
   periodUnits: { day: 'Day', month: 'Month', year: 'Year' },

@@ -7,6 +7,7 @@ export const energy: Translation<typeof en.energy> = {
   meter: '表计',
   allMeters: '全部表计',
   noData: '无数据',
+  partialData: '数据不完整',
   settings: '能耗设置',
   period: '统计周期',
   periodUnits: { day: '日', month: '月', year: '年' },

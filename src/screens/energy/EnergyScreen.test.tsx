@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/factories/core';
 import {
+  buildComparison,
   buildCorrection,
   buildEnergyReport,
   buildOpeningHours,
@@ -41,9 +42,16 @@ function expectRequest(call, expectedRequest) {
   return waitFor(() => expect(server.listRequests(call).at(-1)).toMatchObject(expectedRequest));
 }
 
-test('a previous consumption of 0 gives no percentage, and the same span is named', async () => {
+test.each([
+  [{ previousConsumption: 150, changePercent: -20 }, '−20 % Same span: 150 kWh'],
+  [{ previousConsumption: 0 }, '— Same span: 0 kWh'],
+  [{ previousConsumption: null }, '— Same span: No data'],
+  [{ isPreviousPartial: true }, '— Same span: Partial data'],
+])('the comparison %j reads "%s"', async (fields, expectedText) => {
+  server.handle(api.getEnergy, () => buildEnergyReport({ comparison: buildComparison(fields) }));
   await openEnergy();
-  expect(await screen.findByLabelText(/^Compared with \w+ — Same span: 0 kWh$/)).toBeOnTheScreen();
+  const labelPattern = new RegExp(`^Compared with \\w+ ${expectedText}$`);
+  expect(await screen.findByLabelText(labelPattern)).toBeOnTheScreen();
 });
 
 test('a day without data differs from a day of 0', async () => {

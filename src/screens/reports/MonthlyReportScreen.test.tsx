@@ -35,6 +35,11 @@ test('the share on time leaves out work that is not due yet', () => {
   expect(screen.getByLabelText('Work orders done on time 75 % 3 of 4')).toBeOnTheScreen();
 });
 
+test('energy has a change only where the previous month is complete', () => {
+  expect(screen.getByText(/^[+−][\d.]+%$/)).toHaveTextContent('+20%');
+  expect(screen.getByText('Same span: Partial data')).toBeOnTheScreen();
+});
+
 test('the month in view is the one that is mailed', async () => {
   server.handle(api.emailMonthlyReport, () => ({ email: 'user@example.com' }));
   await pressButton('Previous month');

@@ -92,7 +92,7 @@ function ReportContent({ report, month, timeZone }: ContentProps): ReactNode {
         }
         second={
           <>
-            <MonthlyEnergyCard report={report} month={month} />
+            <MonthlyEnergyCard energy={report.energy} month={month} />
             <TechnicianWorkCard technicians={report.technicians} />
           </>
         }
