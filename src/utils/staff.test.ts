@@ -61,5 +61,5 @@ test.each([
 test('a password must match its confirmation', () => {
   expect(() =>
     passwordSchema.validateSync({ password: 'password 1', confirmation: 'password 2' }),
-  ).toThrow('The two passwords differ');
+  ).toThrow('The passwords do not match');
 });

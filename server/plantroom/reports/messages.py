@@ -50,7 +50,7 @@ ENGLISH_TEXTS = ReportTexts(
         "Median minutes to resolve",
     ),
     system_header=("Alarms by system", "Total", "Alarm", "Offline", "Warning"),
-    equipment_header=("Equipment that alarms most", "Code", "Alarms and repeats"),
+    equipment_header=("Equipment with the most alarms", "Code", "Alarms and repeats"),
     punctuality_header=(
         "Work due in the month",
         "On time",
@@ -81,7 +81,7 @@ ENGLISH_TEXTS = ReportTexts(
     },
 )
 CHINESE_TEXTS = ReportTexts(
-    title="{project} {month.year}年{month.month}月月度报告",
+    title="{project}月度报告（{month.year}年{month.month}月）",
     mail_body="附件是{project} {month.year}年{month.month}月的月度报告。",
     file_name="月度报告-{month:%Y-%m}.xlsx",
     finished_note="数据截至项目当地时间 {time:%Y-%m-%d %H:%M}。",
@@ -92,7 +92,7 @@ CHINESE_TEXTS = ReportTexts(
     system_header=("各系统告警", "合计", "告警", "离线", "预警"),
     equipment_header=("告警最多的设备", "编号", "告警次数（含重复）"),
     punctuality_header=("当月到期任务", "按时完成", "逾期完成", "逾期未完成", "未到期", "按时率"),
-    technician_header=("人员工作量", "工单", "工单工时", "巡检", "逾期完成"),
+    technician_header=("技术员工作量", "工单", "工单工时", "巡检", "逾期完成"),
     energy_header=("能耗", "当月", "上月", "环比"),
     all_systems="全部系统",
     work_orders="工单",

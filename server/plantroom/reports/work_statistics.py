@@ -41,11 +41,11 @@ async def load_round_punctuality(
 
 
 def select_punctuality(
-    completion: SQLColumnExpression[Any], deadline: SQLColumnExpression[Any], present: date
+    completion: SQLColumnExpression[Any], deadline: SQLColumnExpression[Any], now: date
 ) -> Select[Any]:
     """The three arguments are either all times or all local dates."""
     on_time_count = func.count().filter(completion <= deadline)
-    upcoming_count = func.count().filter(completion.is_(None), deadline >= present)
+    upcoming_count = func.count().filter(completion.is_(None), deadline >= now)
     # Rounded down, so that only all of the work shows as 100%.
     percent = func.trunc(
         100 * on_time_count / func.nullif(func.count() - upcoming_count, 0, type_=Integer), 1
@@ -54,7 +54,7 @@ def select_punctuality(
         percent.label("on_time_percent"),
         on_time_count.label("on_time_count"),
         func.count().filter(completion > deadline).label("late_count"),
-        func.count().filter(completion.is_(None), deadline < present).label("overdue_count"),
+        func.count().filter(completion.is_(None), deadline < now).label("overdue_count"),
         upcoming_count.label("upcoming_count"),
     )
 

@@ -61,7 +61,7 @@ async def test_mail_is_in_the_language_of_the_caller(request_mail, admin, manage
     await admin.patch_json(f"/staff/{manager.user_id}", language="zh")
     await request_mail()
     [message] = await deliver_mail()
-    assert message["Subject"] == "Riverside 2026年6月月度报告"
+    assert message["Subject"] == "Riverside月度报告（2026年6月）"
     assert find_row(message, "暖通空调") == [1, 1, 0, 0]
 
 

@@ -173,7 +173,7 @@ export const setup = {
     notSet: 'Not set',
     delayHint: 'How long the value must stay past a limit.',
     binaryDelayHint: 'We suggest 0, so that a change of state alarms at once.',
-    hysteresisHint: 'How far back inside it must come to clear.',
+    hysteresisHint: 'How far back inside a limit the value must be to clear.',
     binaryRules: {
       none: 'No alarm',
       on: 'Alarm when on',
@@ -232,7 +232,7 @@ export const setup = {
       unknown_equipment: 'Unknown equipment',
       unknown_point: 'Unknown point',
       invalid_value: 'Not a usable number',
-      invalid_timestamp: 'Its time is unreadable',
+      invalid_timestamp: 'Unreadable timestamp',
       timestamp_in_future: 'The gateway’s clock is ahead',
       timestamp_too_old: 'Dated over 3 years ago',
       hour_compacted: 'That hour is already archived',
@@ -241,7 +241,7 @@ export const setup = {
     revoke: 'Revoke key',
     revokeTitle: 'Revoke the key of {{name}}?',
     revokeMessage:
-      'Its readings are refused from now on, and the equipment that it reports for will go offline. This cannot be undone.',
+      'Its readings will be refused from now on, and the equipment that it reports for will go offline. This cannot be undone.',
     revoked: 'Key revoked',
   },
   labels: {
@@ -276,7 +276,7 @@ export const setupErrors = {
   sub_meter_type_mismatch:
     'Its sub-meters measure something else. Move them to another parent first.',
   meter_cycle: 'That meter is one of this meter’s own sub-meters.',
-  inverted_band: 'The limits are out of order. Warnings lie inside the alarm limits.',
+  inverted_band: 'The limits are out of order. Warning limits must be inside the alarm limits.',
   hysteresis_too_large: 'Use less than half of the normal range, or an alarm could never clear.',
   incompatible_point:
     'The thresholds were saved here, but one of the chosen points now has another type or unit. Choose again.',

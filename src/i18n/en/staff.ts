@@ -39,14 +39,14 @@ export const staff = {
   deactivate: 'Deactivate',
   deactivateTitle: 'Deactivate {{name}}?',
   deactivateMessage:
-    'They are signed out on every device and cannot sign in until you reactivate them.',
+    'They will be signed out on every device and cannot sign in until you reactivate them.',
   deactivated: '{{name}} is deactivated',
   reactivate: 'Reactivate',
   reactivated: '{{name}} can sign in again',
   reduceScope: 'Reduce access',
   reduceScopeTitle: 'Reduce access for {{name}}?',
   unassignment: {
-    heading: 'This work returns to unassigned:',
+    heading: 'This work will become unassigned:',
     workOrderCount_one: '{{count}} work order',
     workOrderCount_other: '{{count}} work orders',
     roundCount_one: '{{count}} inspection round',
@@ -57,7 +57,7 @@ export const staff = {
     planCount_other: '{{count}} maintenance plans',
     none: 'No unfinished work is affected.',
     unknown:
-      'Unfinished work that they can no longer open returns to unassigned. It cannot be counted while the server is out of reach.',
+      'Unfinished work that they can no longer open will become unassigned. It cannot be counted while you are offline.',
   },
   form: {
     name: 'Name',
@@ -81,7 +81,7 @@ export const staff = {
     confirmation: 'Repeat the password',
     lengthHint: 'At least {{min}} characters',
     tooLong: 'Use a shorter password',
-    mismatch: 'The two passwords differ',
+    mismatch: 'The passwords do not match',
     otherDevices: 'You stay signed in here, and are signed out on your other devices.',
     saved: 'Password saved',
   },
@@ -89,6 +89,6 @@ export const staff = {
 
 export const staffErrors = {
   duplicate_email: 'Someone on the staff list already has this email.',
-  last_admin: 'This is the only active administrator. Make someone else one first.',
+  last_admin: 'This is the only active administrator. Make someone else an administrator first.',
   staff_inactive: 'This person is deactivated. Reactivate them first.',
 };

@@ -23,7 +23,7 @@ export const reports: Translation<typeof en.reports> = {
   outcomes: {
     onTimeCount: '按时完成',
     lateCount: '逾期完成',
-    overdueCount: '已逾期',
+    overdueCount: '逾期未完成',
     upcomingCount: '未到期',
   },
   technicians: '技术员工作量',

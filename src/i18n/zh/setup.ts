@@ -225,7 +225,7 @@ export const setup: Translation<typeof en.setup> = {
       invalid_value: '数值无效',
       invalid_timestamp: '时间格式无法识别',
       timestamp_in_future: '网关时钟超前',
-      timestamp_too_old: '数据时间早于 3 年前',
+      timestamp_too_old: '数据时间已超过 3 年',
       hour_compacted: '该时段的数据已归档',
       malformed_message: '消息格式不正确',
     },

@@ -53,7 +53,7 @@ export const staff: Translation<typeof en.staff> = {
     templateCount_other: '{{count}} 个巡检模板',
     planCount_other: '{{count}} 个保养计划',
     none: '没有未完成的工作受到影响。',
-    unknown: '其无权再查看的未完成工作将变为未指派。当前无法连接服务器，暂不能统计数量。',
+    unknown: '超出其权限范围的未完成工作将变为未指派。当前无法连接服务器，暂不能统计数量。',
   },
   form: {
     name: '姓名',
@@ -84,6 +84,6 @@ export const staff: Translation<typeof en.staff> = {
 
 export const staffErrors: Translation<typeof en.staffErrors> = {
   duplicate_email: '该邮箱已被其他人员使用。',
-  last_admin: '这是唯一在用的管理员，请先将其他人设为管理员。',
+  last_admin: '至少须保留一名未停用的管理员，请先将其他人设为管理员。',
   staff_inactive: '该人员已停用，请先重新启用。',
 };

@@ -108,7 +108,7 @@ test('a flagged day is corrected only with a reason', async () => {
   await pressButton('Correct');
   await typeText('Actual consumption', '95,5');
   await submitDialog('Save correction');
-  await screen.findByText('Say why this day is corrected');
+  await screen.findByText('Give a reason for the correction');
   await pressButton('Meter replaced');
   await submitDialog('Save correction');
   await expectRequest(api.createEnergyCorrection, {
