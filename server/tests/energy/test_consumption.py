@@ -23,7 +23,7 @@ from tests.energy.support import build_timed_values, list_consumption, list_flag
         ([50000, 3, 3, 3, 3, 3, 50010], 50010, ["reset"]),
     ],
 )
-async def test_counter_read_every_15_minutes(
+async def test_counter_values_give_the_consumption_and_flags(
     gateway, get_report, values, expected_consumption, expected_flags
 ):
     await send_counter(gateway, build_timed_values("2026-06-09 08:00", values))
@@ -64,6 +64,10 @@ async def test_day_after_missing_data_is_flagged_as_a_gap(gateway, get_report):
     await send_counter(gateway, {"2026-06-07 08:00": 0, "2026-06-08": 5, "2026-06-09 00:30": 50})
     report = await get_report("2026-06-07", "2026-06-09")
     assert (list_consumption(report), list_flags(report)) == ([5, None, 45], [[], [], ["gap"]])
+
+
+async def test_hour_that_ends_a_gap_is_flagged(gateway, get_report):
+    await send_counter(gateway, {"2026-06-08": 5, "2026-06-09 00:30": 50, "2026-06-09 01:30": 51})
     assert list_flags(await get_report("2026-06-09", interval="hour"))[:2] == [["gap"], []]
 
 

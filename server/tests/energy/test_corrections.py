@@ -18,6 +18,13 @@ async def correction(manager, correction_fields):
     return await manager.post_json(PATH, **correction_fields)
 
 
+@pytest.fixture
+async def unmeasured_correction(manager, meter):
+    """A correction to 48 of 9 June, which has no readings."""
+    fields = {"pointId": meter["id"], "day": "2026-06-09", "consumption": 48, "reason": "Bill"}
+    return await manager.post_json(PATH, **fields)
+
+
 async def test_correction_records_the_original_value_and_its_author(manager, project, correction):
     [item] = await manager.list_items(PATH, projectId=project["id"])
     assert (item["originalConsumption"], item["reason"], item["author"]["userId"]) == (
@@ -33,23 +40,19 @@ async def test_correction_replaces_and_flags_the_day(get_report, correction):
 
 
 async def test_corrected_hours_keep_their_proportions(get_report, correction):
-    assert list_consumption(await get_report("2026-06-09", interval="hour"))[8:12] == [
-        None,
-        5,
-        15,
-        None,
-    ]
+    report = await get_report("2026-06-09", interval="hour")
+    assert list_consumption(report)[8:12] == [None, 5, 15, None]
 
 
 async def test_same_span_uses_the_corrected_hours(get_report, correction):
     assert (await get_report("2026-06-10"))["comparison"]["previousConsumption"] == 5
 
 
-async def test_day_without_data_is_spread_evenly(manager, get_report, meter):
-    await manager.post_json(
-        PATH, pointId=meter["id"], day="2026-06-09", consumption=48, reason="Bill"
-    )
+async def test_day_without_data_is_spread_evenly(get_report, unmeasured_correction):
     assert list_consumption(await get_report("2026-06-09", interval="hour")) == [2] * 24
+
+
+async def test_same_span_of_a_day_without_data_is_prorated(get_report, unmeasured_correction):
     assert (await get_report("2026-06-10"))["comparison"]["previousConsumption"] == 20
 
 
@@ -87,9 +90,17 @@ async def test_second_revert_is_a_conflict(manager, correction):
     assert get_refusal(await manager.post(path)) == (409, "correction_reverted")
 
 
-@pytest.mark.parametrize("filters", [{"type": "gas"}, {"from": "2026-06-10"}, {"to": "2026-06-08"}])
-async def test_list_is_filtered(manager, project, correction, filters):
-    assert await manager.list_items(PATH, projectId=project["id"], **filters) == []
+@pytest.mark.parametrize(
+    ("filters", "expected_count"),
+    [
+        ({"type": "electricity", "from": "2026-06-09", "to": "2026-06-09"}, 1),
+        ({"type": "gas"}, 0),
+        ({"from": "2026-06-10"}, 0),
+        ({"to": "2026-06-08"}, 0),
+    ],
+)
+async def test_list_is_filtered(manager, project, correction, filters, expected_count):
+    assert len(await manager.list_items(PATH, projectId=project["id"], **filters)) == expected_count
 
 
 @pytest.mark.parametrize(
@@ -103,7 +114,5 @@ async def test_list_is_filtered(manager, project, correction, filters):
     ],
 )
 async def test_invalid_correction_is_refused(manager, correction_fields, changes, expected_code):
-    assert get_refusal(await manager.post(PATH, json=correction_fields | changes)) == (
-        422,
-        expected_code,
-    )
+    response = await manager.post(PATH, json=correction_fields | changes)
+    assert get_refusal(response) == (422, expected_code)

@@ -17,9 +17,8 @@ pytestmark = pytest.mark.usefixtures("sub_meter")
 
 @pytest.mark.parametrize("interval", ["hour", "day", "month"])
 async def test_project_total_leaves_out_sub_meters(get_report, interval):
-    assert (await get_report("2026-06-01", "2026-06-30", interval=interval))[
-        "totalConsumption"
-    ] == 100
+    report = await get_report("2026-06-01", "2026-06-30", interval=interval)
+    assert report["totalConsumption"] == 100
 
 
 async def test_sub_meter_has_its_own_report(get_report, sub_meter):
@@ -60,9 +59,8 @@ async def test_sub_meter_counts_from_the_day_after_its_parent_is_deleted(
     await admin.delete(f"/points/{meter['id']}")
     clock.shift(86_400)
     await send_counter(gateway, {"2026-06-10 09:00": 50, "2026-06-11 09:00": 57}, key="sub")
-    assert (await get_report("2026-06-01", "2026-06-30", interval=interval))[
-        "totalConsumption"
-    ] == 107
+    report = await get_report("2026-06-01", "2026-06-30", interval=interval)
+    assert report["totalConsumption"] == 107
 
 
 async def test_unlinking_from_a_deleted_parent_does_not_change_past_totals(

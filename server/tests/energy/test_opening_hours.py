@@ -41,7 +41,5 @@ async def test_edit_is_stored(manager, opening_hours_path):
     ],
 )
 async def test_invalid_edit_is_refused(manager, opening_hours_path, changes, expected_refusal):
-    assert (
-        get_refusal(await manager.put(opening_hours_path, json=FIELDS | changes))
-        == expected_refusal
-    )
+    response = await manager.put(opening_hours_path, json=FIELDS | changes)
+    assert get_refusal(response) == expected_refusal

@@ -43,9 +43,24 @@ async def test_meter_cycle_is_refused(admin, equipment):
     assert get_refusal(response) == (422, "meter_cycle")
 
 
+async def test_parent_of_another_energy_type_is_refused(admin, equipment):
+    parent = await create_point(admin, equipment, key="water", kind="meter", energyType="water")
+    fields = build_point_fields(equipment, parentPointId=parent["id"], **METER)
+    assert get_refusal(await admin.post("/points", json=fields)) == (422, "invalid_parent_meter")
+
+
+async def test_meter_keeps_the_energy_type_of_its_sub_meters(admin, equipment):
+    main_meter = await create_point(admin, equipment, key="main", **METER)
+    await create_point(admin, equipment, parentPointId=main_meter["id"], **METER)
+    response = await admin.patch(f"/points/{main_meter['id']}", json={"energyType": "gas"})
+    assert get_refusal(response) == (422, "sub_meter_type_mismatch")
+
+
+@pytest.mark.usefixtures("clock")
 async def test_raising_a_limit_ends_the_breach(admin, point, alarm):
     await admin.patch_json(f"/points/{point['id']}", alarmHigh=40)
-    assert (await admin.get_json(f"/alarms/{alarm['id']}"))["recoveredAt"]
+    recovered_alarm = await admin.get_json(f"/alarms/{alarm['id']}")
+    assert recovered_alarm["recoveredAt"] == "2026-06-10T02:00:00Z"
 
 
 async def test_lowering_a_limit_applies_to_the_live_value(admin, gateway, point):

@@ -10,7 +10,8 @@ async def test_time_zone_defaults_to_shanghai(project):
 
 async def test_unknown_time_zone_is_refused(admin):
     response = await admin.post("/projects", json=PROJECT_FIELDS | {"timeZone": "Asia/Beijing"})
-    assert response.status_code == 422
+    assert get_refusal(response) == (422, "validation_failed")
+    assert [error["field"] for error in response.json()["fieldErrors"]] == ["timeZone"]
 
 
 async def test_edit_from_a_stale_version_is_a_conflict(admin, project):

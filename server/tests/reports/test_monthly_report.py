@@ -64,11 +64,16 @@ async def test_alarms_are_counted_by_system(get_report, raise_alarm):
     ]
 
 
-async def test_month_ends_at_local_midnight(get_report, raise_alarm, clock):
+async def test_alarm_at_local_midnight_belongs_to_the_new_month(get_report, raise_alarm, clock):
     clock.move_to("2026-06-30T16:00:00+00:00", tick=False)
     await raise_alarm("A")
     reports = [await get_report(month) for month in ("2026-06", "2026-07")]
     assert [report["alarms"]["alarmCount"] for report in reports] == [0, 1]
+
+
+async def test_month_is_finished_at_local_midnight(get_report, clock):
+    clock.move_to("2026-06-30T16:00:00+00:00", tick=False)
+    reports = [await get_report(month) for month in ("2026-06", "2026-07")]
     assert [report["isUnfinished"] for report in reports] == [False, True]
 
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from plantroom.workflows.deletion import SYSTEM_NOTE
 from tests.support.api import get_refusal, parse_success
 from tests.support.clock import DAY_SEC
 from tests.support.factories import create_equipment
@@ -41,6 +42,12 @@ async def test_deletion_and_order_creation_never_both_succeed(admin, equipment):
         admin.delete(f"/equipment/{equipment['id']}"), post_work_order(admin, equipment)
     )
     assert [response.status_code for response in responses] in ([204, 404], [409, 201])
+
+
+async def test_alarms_are_resolved_with_a_system_note(admin, equipment, alarm):
+    await delete_equipment(admin, equipment)
+    expected = {"state": "resolved", "resolvedBy": None, "resolveNote": SYSTEM_NOTE}
+    assert expected.items() <= (await admin.get_json(f"/alarms/{alarm['id']}")).items()
 
 
 async def test_finished_order_stays_readable(admin, equipment):

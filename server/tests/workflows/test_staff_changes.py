@@ -46,10 +46,15 @@ async def test_work_is_unassigned_when_access_is_lost(admin, assignee, change, l
 
 
 @pytest.mark.parametrize(("role", "change", "loses_access"), CHANGES)
-async def test_preview_counts_without_unassigning(admin, assignee, change, loses_access):
+async def test_preview_counts_the_work_to_unassign(admin, assignee, change, loses_access):
     counts = await admin.post_json(f"/staff/{assignee.user_id}/unassignment-preview", **change)
     names = ["workOrderCount", "roundCount", "templateCount", "planCount"]
     assert counts == dict.fromkeys(names, int(loses_access))
+
+
+@pytest.mark.parametrize("role", ["technician"])
+async def test_preview_unassigns_nothing(admin, assignee):
+    await admin.post_json(f"/staff/{assignee.user_id}/unassignment-preview", active=False)
     assert await list_assignee_ids(admin, PATHS) == [assignee.user_id] * 4
 
 

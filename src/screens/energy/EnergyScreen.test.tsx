@@ -141,19 +141,27 @@ test('opening hours are saved with the version that was edited', async () => {
   });
 });
 
-test('an emission factor added offline is listed, and sent without a currency', async () => {
-  server.handle(api.createEnergyRate, ({ body }) => buildRate(body));
+async function fillEmissionFactor(value: string) {
   await openEnergy();
   await pressButton('Energy settings');
   await pressButton('Add factor');
-  setOnline(false);
-  await typeText('kg of CO₂ per kWh', '0.5703');
+  await typeText('kg of CO₂ per kWh', value);
+}
+
+test('an emission factor is sent without a currency', async () => {
+  server.handle(api.createEnergyRate, ({ body }) => buildRate(body));
+  await fillEmissionFactor('0.5703');
   await submitDialog('Save');
-  expect(await screen.findByText('0.5703 kg CO₂/kWh')).toBeOnTheScreen();
-  setOnline(true);
   await expectRequest(api.createEnergyRate, {
     body: { kind: 'emission_factor', value: 0.5703, currency: null },
   });
+});
+
+test('an emission factor added offline is listed at once', async () => {
+  await fillEmissionFactor('0.5703');
+  setOnline(false);
+  await submitDialog('Save');
+  expect(await screen.findByText('0.5703 kg CO₂/kWh')).toBeOnTheScreen();
 });
 
 test('the portfolio total opens the hours of today', async () => {

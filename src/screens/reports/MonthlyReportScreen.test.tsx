@@ -21,8 +21,11 @@ beforeEach(async () => {
   await screen.findByText('Alarms by system');
 });
 
-test('an unfinished month says so, and has no next month', () => {
+test('an unfinished month says so', () => {
   expect(screen.getByText(/^This month is not over yet/)).toBeOnTheScreen();
+});
+
+test('a future month cannot be opened', () => {
   expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 });
 

@@ -44,7 +44,7 @@ beforeEach(() => {
   }));
 });
 
-test('a manager sees only the workload, busiest first', async () => {
+test('the workload is listed busiest first', async () => {
   server.handle(api.listWorkloads, () =>
     buildPage([buildWorkload('A'), buildWorkload('B', { openCount: 4, overdueCount: 1 })]),
   );
@@ -55,7 +55,14 @@ test('a manager sees only the workload, busiest first', async () => {
     'B: 4 open, 0 in progress, 1 overdue',
     'A: 0 open, 0 in progress, 0 overdue',
   ]);
+});
+
+test('a manager has no controls for managing staff', async () => {
+  await renderApp({ role: 'manager' });
+  await openDestination('Staff');
+  await screen.findByText('Work orders per technician, busiest first');
   expect(screen.queryByRole('radio', { name: 'People' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Invite' })).toBeNull();
 });
 
 test('a workload row opens the orders of its technician', async () => {
