@@ -3,7 +3,7 @@ import BigNumber from 'bignumber.js';
 import { formatPeriodName, shiftPeriod, type Period } from './energyPeriods';
 import { formatMeasurement, formatNumber, NO_VALUE } from './numbers';
 import { i18n } from '../i18n';
-import type { EnergyComparison, EnergyType, TodayConsumption } from '../types/api';
+import { EnergyType, type EnergyComparison, type TodayConsumption } from '../types/api';
 
 export const ENERGY_UNITS: Record<EnergyType, string> = {
   electricity: 'kWh',
@@ -14,6 +14,13 @@ export const INTENSITY_UNIT = 'kWh/m²';
 
 const MIN_SIGNIFICANT_DIGIT_COUNT = 3;
 const AXIS_SUFFIXES = ['', 'k', 'M', 'G', 'T'];
+
+export function listEnergyTypeOptions(): { value: EnergyType; label: string }[] {
+  return Object.values(EnergyType).map((value) => ({
+    value,
+    label: i18n.t(`energy.types.${value}`),
+  }));
+}
 
 /** Keeps every integer digit and at least three significant ones, so that only 0 shows as 0. */
 export function formatQuantity(value: BigNumber.Value | null | undefined): string {

@@ -27,6 +27,10 @@ export function formatMinutesInput(seconds: number): string {
   return new BigNumber(seconds).div(SECONDS_PER_MINUTE).decimalPlaces(2).toFixed();
 }
 
+export function formatTimeout(seconds: number): string {
+  return `${formatMinutesInput(seconds)} ${i18n.t('setup.minuteUnit')}`;
+}
+
 export function convertMinutesToSeconds(minutes: number): number {
   return Math.round(minutes * SECONDS_PER_MINUTE);
 }

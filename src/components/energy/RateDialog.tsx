@@ -5,7 +5,7 @@ import { useEnergySettingsActions } from '../../hooks/energy/useEnergySettings';
 import { useProjectClock } from '../../hooks/energy/useProjectClock';
 import { EnergyType, type RateKind } from '../../types/api';
 import type { LocalRate } from '../../utils/energyActions';
-import { ENERGY_UNITS } from '../../utils/energyFormats';
+import { ENERGY_UNITS, listEnergyTypeOptions } from '../../utils/energyFormats';
 import { amountRule } from '../../utils/energySettings';
 import { yup } from '../../utils/validation';
 import { DateField, FormDialog, NumberField, SegmentedField, TextField } from '../forms';
@@ -64,14 +64,7 @@ export function RateDialog({ projectId, kind, rates, onClose }: Props): ReactNod
     >
       {({ values }) => (
         <>
-          <SegmentedField
-            name="type"
-            label={t('energy.type')}
-            options={Object.values(EnergyType).map((value) => ({
-              value,
-              label: t(`energy.types.${value}`),
-            }))}
-          />
+          <SegmentedField name="type" label={t('energy.type')} options={listEnergyTypeOptions()} />
           <Row align="flex-start">
             <NumberField
               name="value"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProject } from '../../hooks/projects/useProjects';
-import { useProjectActions } from '../../hooks/setup/useProjectActions';
+import { useBuildingActions } from '../../hooks/setup/useBuildingActions';
 import type { BuildingRead } from '../../types/api';
 import { formatDecimalInput } from '../../utils/numbers';
 import { buildingSchema } from '../../utils/setupForms';
@@ -20,7 +20,7 @@ export function BuildingForm({ projectId, building }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useProject(projectId);
-  const { createBuilding, updateBuilding, deleteBuilding } = useProjectActions();
+  const { createBuilding, updateBuilding, deleteBuilding } = useBuildingActions();
 
   return (
     <FormScreen

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBuildings } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
-import { useProjectActions } from '../../hooks/setup/useProjectActions';
+import { useEmailLabels } from '../../hooks/setup/useEmailLabels';
 import { yup } from '../../utils/validation';
 import { FormDialog, SelectField } from '../forms';
 import { IconTile, ListRow, Text } from '../ui';
@@ -22,7 +22,7 @@ export function EmailLabelsRow({ projectId, equipmentId, subject }: Props): Reac
   const { t } = useTranslation();
   const { email } = useProfile();
   const buildings = useBuildings(projectId).data ?? [];
-  const { emailLabels } = useProjectActions();
+  const emailLabels = useEmailLabels();
   const [isOpen, setIsOpen] = useState(false);
   const scope = equipmentId ? 'equipment' : 'project';
   const equipmentIds = equipmentId ? [equipmentId] : null;

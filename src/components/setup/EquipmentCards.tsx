@@ -6,7 +6,7 @@ import { DuplicateEquipmentDialog } from './DuplicateEquipmentDialog';
 import { EmailLabelsRow } from './EmailLabelsRow';
 import { useLayout } from '../../hooks/common/useLayout';
 import type { EquipmentDetail, PointKind } from '../../types/api';
-import { formatMinutesInput } from '../../utils/setupForms';
+import { formatTimeout } from '../../utils/setupForms';
 import { formatLocation, joinDetails } from '../../utils/text';
 import { describeLimits } from '../../utils/thresholds';
 import {
@@ -48,7 +48,7 @@ export function EquipmentDetailsCard({ equipment }: Props): ReactNode {
       {equipment.isMonitored ? (
         <DetailRow
           label={t('setup.equipment.offlineTimeout')}
-          value={`${formatMinutesInput(equipment.offlineTimeoutSec)} ${t('setup.minuteUnit')}`}
+          value={formatTimeout(equipment.offlineTimeoutSec)}
         />
       ) : (
         <DetailRow label={t('setup.equipment.monitoring')} value={t('equipment.notMonitored')} />

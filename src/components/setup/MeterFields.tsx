@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePoints } from '../../hooks/setup/usePoints';
-import { EnergyType, type PointDetail } from '../../types/api';
-import { ENERGY_UNITS } from '../../utils/energyFormats';
+import type { EnergyType, PointDetail } from '../../types/api';
+import { ENERGY_UNITS, listEnergyTypeOptions } from '../../utils/energyFormats';
 import { getMeterDefaults, type PointFormValues } from '../../utils/setupForms';
 import { joinDetails } from '../../utils/text';
 import { FormSection, NumberField, SegmentedField, SelectField } from '../forms';
@@ -38,10 +38,7 @@ export function MeterFields({ projectId, pointId }: Props): ReactNode {
       <SegmentedField
         name="energyType"
         label={t('setup.point.energyType')}
-        options={Object.values(EnergyType).map((value) => ({
-          value,
-          label: t(`energy.types.${value}`),
-        }))}
+        options={listEnergyTypeOptions()}
         onChange={selectEnergyType}
       />
       <NumberField

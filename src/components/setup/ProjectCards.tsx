@@ -9,8 +9,8 @@ import { useProject } from '../../hooks/projects/useProjects';
 import { setProjectFilter } from '../../stores/projectFilterStore';
 import { spacing } from '../../theme';
 import type { ProjectRead } from '../../types/api';
-import { formatMeasurement, formatNumber } from '../../utils/numbers';
-import { formatMinutesInput } from '../../utils/setupForms';
+import { formatMeasurement } from '../../utils/numbers';
+import { formatTimeout } from '../../utils/setupForms';
 import { IconTile, ListCard, ListRow, Text } from '../ui';
 import { DetailRow, DetailsCard } from './DetailsCard';
 
@@ -31,7 +31,7 @@ export function ProjectDetailsCard({ project }: Props): ReactNode {
       <DetailRow label={t('setup.project.timeZone')} value={project.timeZone} />
       <DetailRow
         label={t('setup.project.escalation')}
-        value={`${formatMinutesInput(project.escalationTimeoutSec)} ${t('setup.minuteUnit')}`}
+        value={formatTimeout(project.escalationTimeoutSec)}
       />
     </DetailsCard>
   );
@@ -54,7 +54,7 @@ export function ProjectEquipmentCard({ project: { id: projectId, name } }: Props
       <ListRow
         leading={<IconTile icon="hardware-chip" />}
         title={t('portfolio.dashboard.allEquipment')}
-        subtitle={t('equipment.itemCount', { count, total: formatNumber(count) })}
+        subtitle={t('equipment.itemCount', { count })}
         onPress={() => openTab('Equipment', { filters: {} })}
       />
       {count > 0 && <EmailLabelsRow projectId={projectId} subject={name} />}

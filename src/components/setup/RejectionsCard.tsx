@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import type { GatewayDetail } from '../../types/api';
 import { groupRejections, type RejectionGroup } from '../../utils/gateways';
-import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { formatRecentTime } from '../../utils/time';
 import { Badge, IconTile, ListCard, ListRow } from '../ui';
@@ -45,10 +44,7 @@ function RejectionRow({
       title={joinDetails(equipmentCode, pointKeys.join(', ')) || t('setup.gateway.wholeMessage')}
       subtitle={joinDetails(
         t(`setup.gateway.reasons.${reason}`),
-        t('setup.gateway.rejectionCount', {
-          count: readingCount,
-          total: formatNumber(readingCount),
-        }),
+        t('setup.gateway.rejectionCount', { count: readingCount }),
         formatRecentTime(lastRejectedAt, timeZone),
       )}
       trailing={isUnknown && <Badge tone="info" icon="add" label={t('common.add')} />}

@@ -2,25 +2,18 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { allProjectsOptions } from '../../services/projects';
-import type { BuildingRead, LabelSelection, ProjectCreate, ProjectRead } from '../../types/api';
-import type { BuildingFormOutput } from '../../utils/setupForms';
+import type { ProjectCreate, ProjectRead } from '../../types/api';
 import { useWrites } from '../queue/useQueue';
-import { useProfile } from '../session/useProfile';
 
 interface ProjectActions {
   /** Returns the id of the new project, or undefined while the write is queued. */
   createProject: (values: ProjectCreate) => Promise<string | undefined>;
   updateProject: (project: ProjectRead, values: ProjectCreate) => Promise<unknown>;
   deleteProject: (project: ProjectRead, typedName: string) => Promise<unknown>;
-  createBuilding: (projectId: string, values: BuildingFormOutput) => Promise<unknown>;
-  updateBuilding: (building: BuildingRead, values: BuildingFormOutput) => Promise<unknown>;
-  deleteBuilding: (building: BuildingRead) => Promise<unknown>;
-  emailLabels: (selection: LabelSelection, subject: string) => Promise<unknown>;
 }
 
 export function useProjectActions(): ProjectActions {
   const { t } = useTranslation();
-  const { email } = useProfile();
   const queryClient = useQueryClient();
   const { submitAction } = useWrites();
 
@@ -49,32 +42,6 @@ export function useProjectActions(): ProjectActions {
       // Portfolio opens before its list is refetched.
       queryClient.setQueryData(allProjectsOptions.queryKey, (projects) =>
         projects?.filter((project) => project.id !== id),
-      );
-    },
-    createBuilding(projectId, values) {
-      const payload = { body: { ...values, projectId } };
-      return submitAction(
-        { kind: 'createBuilding', payload, subject: values.name, recordIds: [] },
-        t('setup.added', { name: values.name }),
-      );
-    },
-    updateBuilding({ id, version }, values) {
-      const payload = { path: { id }, body: { ...values, version } };
-      return submitAction(
-        { kind: 'updateBuilding', payload, subject: values.name, recordIds: [id] },
-        t('common.saved'),
-      );
-    },
-    deleteBuilding({ id, name }) {
-      return submitAction(
-        { kind: 'deleteBuilding', payload: { path: { id } }, subject: name, recordIds: [id] },
-        t('setup.deleted', { name }),
-      );
-    },
-    emailLabels(body, subject) {
-      return submitAction(
-        { kind: 'emailLabels', payload: { body }, subject, recordIds: [] },
-        t('setup.labels.sent', { email }),
       );
     },
   };

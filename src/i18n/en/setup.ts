@@ -87,8 +87,8 @@ export const setup = {
     basementFloors: 'Basement floors',
     floorsHint: 'Removing a floor also removes its floor plan.',
     floorPlans: 'Floor plans',
-    planCount_one: '{{count}} plan',
-    planCount_other: '{{count}} plans',
+    planCount_one: '{{count, number}} plan',
+    planCount_other: '{{count, number}} plans',
   },
   equipment: {
     title: 'Set-up',
@@ -181,8 +181,8 @@ export const setup = {
     },
     apply: 'Apply to other equipment',
     applyHint: 'For equipment that has the same point',
-    targetCount_one: 'Saving also changes {{count}} other item',
-    targetCount_other: 'Saving also changes {{count}} other items',
+    targetCount_one: 'Saving also changes {{count, number}} other item',
+    targetCount_other: 'Saving also changes {{count, number}} other items',
     selectAll: 'Select all',
     noTargetsTitle: 'No equipment to apply it to',
     noTargetsMessage:
@@ -226,7 +226,7 @@ export const setup = {
     rejections: 'Rejected readings',
     noRejections: 'Nothing was rejected. Unknown codes and keys appear here, ready to add.',
     rejectionCount_one: 'once',
-    rejectionCount_other: '{{total}} times',
+    rejectionCount_other: '{{count, number}} times',
     wholeMessage: 'Whole message',
     reasons: {
       unknown_equipment: 'Unknown equipment',

@@ -86,7 +86,7 @@ export const setup: Translation<typeof en.setup> = {
     basementFloors: '地下层数',
     floorsHint: '减少楼层时，对应的平面图会一并删除。',
     floorPlans: '平面图',
-    planCount_other: '{{count}} 张平面图',
+    planCount_other: '{{count, number}} 张平面图',
   },
   equipment: {
     title: '设备配置',
@@ -178,7 +178,7 @@ export const setup: Translation<typeof en.setup> = {
     },
     apply: '应用到其他设备',
     applyHint: '适用于有相同点位的设备',
-    targetCount_other: '保存时将同时修改另外 {{count}} 台设备',
+    targetCount_other: '保存时将同时修改另外 {{count, number}} 台设备',
     selectAll: '全选',
     noTargetsTitle: '没有可应用的设备',
     noTargetsMessage: '本项目的其他设备没有标识为“{{key}}”且类型、单位相同的点位。',
@@ -217,7 +217,7 @@ export const setup: Translation<typeof en.setup> = {
     mqttHint: '如服务器已接入 MQTT 代理，网关也可将相同的 JSON 发布到此主题。',
     rejections: '被拒收的读数',
     noRejections: '暂无拒收记录。未知的设备编号和点位标识会列在这里，可直接添加。',
-    rejectionCount_other: '{{total}} 次',
+    rejectionCount_other: '{{count, number}} 次',
     wholeMessage: '整条消息',
     reasons: {
       unknown_equipment: '设备编号不存在',

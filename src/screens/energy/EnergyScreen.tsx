@@ -13,7 +13,7 @@ import { useEnergyReport, useRefreshEnergy } from '../../hooks/energy/useEnergy'
 import { useEnergySelection } from '../../hooks/energy/useEnergySelection';
 import { useFilteredProject, useProjects } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
-import { EnergyType } from '../../types/api';
+import { listEnergyTypeOptions } from '../../utils/energyFormats';
 
 export function EnergyScreen(): ReactNode {
   const { t } = useTranslation();
@@ -74,10 +74,7 @@ function ProjectEnergy({ projectId }: { projectId: string }): ReactNode {
         <>
           <SegmentedControl
             label={t('energy.type')}
-            options={Object.values(EnergyType).map((value) => ({
-              value,
-              label: t(`energy.types.${value}`),
-            }))}
+            options={listEnergyTypeOptions()}
             value={selection.type}
             onChange={selection.selectType}
             grow={!isTablet}

@@ -6,7 +6,7 @@ import { FormLoader, FormScreen } from '../../components/forms';
 import { LimitFields, TimingFields } from '../../components/setup/ThresholdFields';
 import { ThresholdHistoryCard } from '../../components/setup/ThresholdHistoryCard';
 import { ThresholdTargetsField } from '../../components/setup/ThresholdTargetsField';
-import { useSaveThresholds } from '../../hooks/setup/usePointActions';
+import { useSaveThresholds } from '../../hooks/setup/useSaveThresholds';
 import { usePointSnapshot } from '../../hooks/setup/useSnapshots';
 import type { RouteProps } from '../../navigation/types';
 import type { PointDetail } from '../../types/api';
