@@ -49,11 +49,14 @@ async def list_selected_equipment(
     session: AsyncSession, principal: Principal, selection: LabelSelection
 ) -> Sequence[Equipment]:
     """Return the equipment by location, so that one walk attaches the labels in sheet order."""
+    is_at_location = match_values(
+        {Equipment.building_id: selection.building_id, Equipment.floor: selection.floor}
+    )
     statement = (
         select_scoped(principal, Equipment, selection.project_id)
         .join(Equipment.building)
         .options(contains_eager(Equipment.building))
-        .where(match_values({Equipment.building_id: selection.building_id}))
+        .where(is_at_location)
         .order_by(Building.name, Equipment.floor, Equipment.room, Equipment.code)
         .limit(MAX_LABEL_COUNT + 1)
     )
@@ -68,6 +71,6 @@ async def list_selected_equipment(
     if len(equipment) > MAX_LABEL_COUNT:
         raise InvalidInputError(
             "too_many_labels",
-            f"The selection exceeds {MAX_LABEL_COUNT} labels; pass buildingId or equipmentIds",
+            f"The selection exceeds {MAX_LABEL_COUNT} labels; narrow it by buildingId and floor",
         )
     return equipment

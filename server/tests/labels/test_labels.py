@@ -50,12 +50,16 @@ async def test_markup_in_a_name_is_printed_as_text(admin, building, request_labe
     assert read_lines(message)[1] == "<b>Fan &amp; <img>"
 
 
-@pytest.mark.parametrize("field", ["buildingId", "equipmentIds"])
+@pytest.mark.parametrize("field", ["buildingId", "floor", "equipmentIds"])
 async def test_selection_narrows_the_labels(
     admin, project, equipment, request_labels, deliver_mail, field
 ):
-    await create_equipment(admin, await create_building(admin, project, name="Podium"))
-    selections = {"buildingId": equipment["buildingId"], "equipmentIds": [equipment["id"]]}
+    await create_equipment(admin, await create_building(admin, project, name="Podium"), floor=2)
+    selections = {
+        "buildingId": equipment["buildingId"],
+        "floor": 1,
+        "equipmentIds": [equipment["id"]],
+    }
     await request_labels(**{field: selections[field]})
     [message] = await deliver_mail()
     assert read_lines(message)[::3] == ["CH-01"]

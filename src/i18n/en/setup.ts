@@ -281,5 +281,5 @@ export const setupErrors = {
   incompatible_point:
     'The thresholds were saved here, but one of the chosen points now has another type or unit. Choose again.',
   no_equipment: 'There is no equipment here to make labels for.',
-  too_many_labels: 'One email holds up to 400 labels. Choose one building at a time.',
+  too_many_labels: 'One email holds up to 400 labels. Choose one building or floor at a time.',
 };

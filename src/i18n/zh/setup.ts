@@ -267,5 +267,5 @@ export const setupErrors: Translation<typeof en.setupErrors> = {
   hysteresis_too_large: '回差须小于正常范围的一半，否则告警无法恢复。',
   incompatible_point: '本点位的阈值已保存，但所选点位中有的类型或单位已变更，请重新选择。',
   no_equipment: '所选范围内没有可生成标签的设备。',
-  too_many_labels: '每封邮件最多包含 400 个标签，请按楼栋分别发送。',
+  too_many_labels: '每封邮件最多包含 400 个标签，请按楼栋或楼层分别发送。',
 };

@@ -6,7 +6,7 @@ import { findRecord } from '../../../test/coreRoutes';
 import { buildEquipment, buildPage, buildProject } from '../../../test/factories/core';
 import { buildGateway, buildPointDetail, buildRejection } from '../../../test/factories/setup';
 import { Refusal } from '../../../test/FakeServer';
-import { pressButton, submitDialog, typeText } from '../../../test/interactions';
+import { pressButton, selectOption, submitDialog, typeText } from '../../../test/interactions';
 import { renderApp, server, serverData, setOnline } from '../../../test/renderApp';
 import * as api from '../../services/api';
 
@@ -144,15 +144,17 @@ test('a building added offline is shown as not sent', async () => {
   expect(screen.getByText(/^Podium/)).toBeOnTheScreen();
 });
 
-test('labels are requested for the project', async () => {
+test('labels are requested for the chosen floor', async () => {
   server.handle(api.emailLabels, () => ({ email: 'user@example.com', labelCount: 4 }));
   await openSetup();
   await pressButton('QR labels');
+  await selectOption('Floor', '2F');
   await submitDialog('Email me the labels');
   await screen.findByText('On its way to user@example.com');
   expect(server.listRequests(api.emailLabels)[0].body).toEqual({
     projectId: 'project-1',
     buildingId: null,
+    floor: 2,
     equipmentIds: null,
   });
 });
