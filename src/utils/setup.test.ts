@@ -32,6 +32,14 @@ describe('forms', () => {
     expect(findCity(name)?.names.en).toBe(expectedName);
   });
 
+  test.each([
+    ['86,000', 86_000],
+    ['1，200，000.5', 1_200_000.5],
+    ['2000,5', 2000.5],
+  ])('the typed floor area %p is %p', (floorArea, expectedArea) => {
+    expect(projectSchema.validateSyncAt('floorArea', { floorArea })).toBe(expectedArea);
+  });
+
   test('an unknown time zone is refused', () => {
     expect(() => projectSchema.validateSyncAt('timeZone', { timeZone: 'Beijing' })).toThrow(
       'Enter a time zone such as Asia/Shanghai',

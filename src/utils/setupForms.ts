@@ -1,7 +1,7 @@
 // The rules of the set-up forms, which mirror the server's, and the values that they start with.
 import BigNumber from 'bignumber.js';
 
-import { formatDecimalInput } from './numbers';
+import { formatDecimalInput, parseDecimal } from './numbers';
 import { nameRule, numberRule, shortTextRule, yup } from './validation';
 import { i18n } from '../i18n';
 import { ENERGY_UNITS } from './energyFormats';
@@ -21,6 +21,7 @@ const DEFAULT_ESCALATION_TIMEOUT_SEC = 900;
 const DEFAULT_OFFLINE_TIMEOUT_SEC = 600;
 // One second, as `formatMinutesInput` rounds it.
 const MIN_OFFLINE_TIMEOUT_MINUTES = 0.02;
+const GROUPED_NUMBER_PATTERN = /^\d{1,3}([,，]\d{3})+(\.\d+)?$/;
 
 /** Two decimal places are enough for `convertMinutesToSeconds` to restore any whole `seconds`. */
 export function formatMinutesInput(seconds: number): string {
@@ -44,9 +45,16 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+/** The app shows an area as "86,000", which `numberRule` alone would read as 86. */
+const floorAreaRule = numberRule.transform((value: number, text: unknown) =>
+  typeof text === 'string' && GROUPED_NUMBER_PATTERN.test(text.trim())
+    ? parseDecimal(text.replace(/[,，]/g, ''))
+    : value,
+);
+
 export const projectSchema = yup.object({
   name: nameRule,
-  floorArea: numberRule.required().min(1).max(1e9),
+  floorArea: floorAreaRule.required().min(1).max(1e9),
   city: nameRule,
   lat: numberRule.required().min(-90).max(90),
   lng: numberRule.required().min(-180).max(180),
