@@ -54,6 +54,28 @@ defineScene('energy-correction', 'manager', async (app) => {
   await app.pressButton(app.texts.energy.flags.correct);
 });
 
+defineScene('energy-to-send', 'manager', async (app) => {
+  const { corrections, flags } = app.texts.energy;
+  await openLastMonth(app);
+  await app.getText(corrections.empty).waitFor();
+  await app.pressButton(flags.correct);
+  await app.setOnline(false);
+  await app.fillField(corrections.consumption, '4120');
+  await app.pressButton(corrections.presets.replaced);
+  await app.pressButton(corrections.save);
+  await app.getText(app.texts.queue.toSend).scrollIntoViewIfNeeded();
+});
+
+defineScene(
+  'energy-loading',
+  'manager',
+  async (app) => {
+    await app.page.route(/\/energy\?/, () => undefined);
+    await app.openDestination('Energy');
+  },
+  { isLoading: true },
+);
+
 defineScene('energy-no-meters', 'admin', async (app) => {
   await app.page.route(/\/energy\?/, async (route) => {
     const response = await route.fetch();

@@ -1,6 +1,7 @@
 import { defineScene } from './defineScene';
 import { buildPage, buildProject, getPastTime } from '../../test/factories/core';
 import { buildGateway, buildRejection, buildThresholdChange } from '../../test/factories/setup';
+import type { ApiClient } from '../support/ApiClient';
 import type { AppPage } from '../support/AppPage';
 
 const PROJECT_NAME = /Riverside Tower|滨江大厦/;
@@ -20,8 +21,12 @@ async function openFromChiller(app: AppPage, buttonName: string) {
   await app.getButton(buttonName).first().click();
 }
 
-async function stubGateway(app: AppPage, user, fields = {}) {
-  const project = (await user.listItems('/projects')).find(({ name }) => PROJECT_NAME.test(name));
+async function findProject(user: ApiClient) {
+  return (await user.listItems('/projects')).find(({ name }) => PROJECT_NAME.test(name));
+}
+
+async function stubGateway(app: AppPage, user: ApiClient, fields = {}) {
+  const project = await findProject(user);
   const name = app.texts.setup.gateway.defaultName.replace('{{number}}', '1');
   const gateway = buildGateway({ id: project.id, projectId: project.id, name, ...fields });
   await stubResponse(app, /\/gateways$/, { ...gateway, apiKey: `prg_${'x'.repeat(43)}` });
@@ -31,8 +36,7 @@ async function stubGateway(app: AppPage, user, fields = {}) {
 }
 
 defineScene('setup-guide', 'admin', async (app, user) => {
-  const project = (await user.listItems('/projects')).find(({ name }) => PROJECT_NAME.test(name));
-  const { id, name, city } = project;
+  const { id, name, city } = await findProject(user);
   const statusCounts = { normal: 0, warning: 0, alarm: 0, offline: 0, monitored: 0, total: 0 };
   const [building] = await user.listItems(`/buildings?projectId=${id}`);
   const buildings = [{ ...building, statusCounts, systems: [] }];
@@ -72,6 +76,11 @@ defineScene('setup-building-form', 'admin', async (app) => {
 
 defineScene('setup-equipment', 'admin', (app) => openFromChiller(app, app.texts.common.edit));
 
+defineScene('setup-project-choice', 'admin', async (app) => {
+  await app.openDestination('Equipment');
+  await app.pressButton(app.texts.common.add);
+});
+
 defineScene('setup-equipment-form', 'admin', async (app) => {
   await openProjectSetup(app);
   await app.pressButton(app.texts.equipment.addEquipment);
@@ -87,6 +96,16 @@ defineScene('setup-point-form', 'admin', async (app) => {
 defineScene('setup-thresholds', 'admin', (app) =>
   openFromChiller(app, app.texts.equipment.thresholds),
 );
+
+defineScene('setup-threshold-errors', 'admin', async (app) => {
+  const { fields } = app.texts.setup.thresholds;
+  await openFromChiller(app, app.texts.equipment.thresholds);
+  await app.fillField(fields.warnLow, '8');
+  await app.fillField(fields.alarmHigh, '5');
+  await app.fillField(fields.hysteresis, '4');
+  await app.pressButton(app.texts.common.save);
+  await app.getText(app.texts.errors.hysteresis_too_large).scrollIntoViewIfNeeded();
+});
 
 defineScene('setup-threshold-history', 'admin', async (app, user) => {
   const change = buildThresholdChange({ alarmHigh: 12 }, { warnHigh: 9, alarmHigh: 11 });
