@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { RailLayout } from './RailLayout';
+import { ignoreStaleActions } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 import type { ScreenParams } from './types';
 import { PushBanner } from '../components/notifications/PushBanner';
@@ -49,6 +50,7 @@ export function AppNavigator(): ReactNode {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        UNSTABLE_router={ignoreStaleActions}
         layout={(props) => <RailLayout {...props} />}
       >
         <Stack.Screen name="Main" component={TabNavigator} />
