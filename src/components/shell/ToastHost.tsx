@@ -1,13 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useLayout } from '../../hooks/common/useLayout';
+import { useSessionStore } from '../../stores/sessionStore';
 import { hideToast, useToastStore } from '../../stores/toastStore';
+import { sizes } from '../../theme';
 import { Toast } from '../ui';
 
 const DURATIONS_MS = { success: 2500, queued: 3500, error: 6000 };
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  const isSignedIn = useSessionStore((state) => Boolean(state.session));
+  const hasRail = useLayout().isTablet && isSignedIn;
 
   useEffect(() => {
     if (!toast) return;
@@ -16,5 +21,5 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return toast && <Toast {...toast} />;
+  return toast && <Toast {...toast} style={hasRail && { marginLeft: sizes.rail }} />;
 }

@@ -16,15 +16,15 @@ const ICONS = {
   error: { name: 'alert-circle', color: tones.alarm.border },
 } as const;
 
-type Props = ToastContent & Pick<ViewProps, 'aria-hidden'>;
+type Props = ToastContent & Pick<ViewProps, 'aria-hidden' | 'style'>;
 
-export function Toast({ message, kind, ...host }: Props): ReactNode {
+export function Toast({ message, kind, style, ...host }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
   const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
 
   return (
-    <View {...host} style={[styles.host, { bottom }]}>
+    <View {...host} style={[styles.host, { bottom }, style]}>
       <Row role="status" gap="sm" style={styles.toast}>
         <Icon {...ICONS[kind]} />
         <Text variant="bodyStrong" color={colors.textInverse}>
