@@ -16,8 +16,8 @@ from plantroom.alarms.offline import detect_offline_equipment
 from plantroom.database import SessionFactory
 from plantroom.equipment.models import Equipment
 from plantroom.gateways.service import authenticate_gateway
-from plantroom.jobs.history import ENERGY_JOB, ROLLUP_JOB
 from plantroom.jobs.runner import run_job
+from plantroom.jobs.schedule import ENERGY_JOB, ROLLUP_JOB
 from plantroom.telemetry.ingest import ingest_readings
 from plantroom.telemetry.payload import Entry
 

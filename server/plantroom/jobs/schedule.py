@@ -10,16 +10,20 @@ from plantroom.alarms.pushes import dispatch_pushes
 from plantroom.auth.service import delete_expired_credentials
 from plantroom.config import Settings
 from plantroom.early_warnings.checks import check_early_warnings
+from plantroom.energy.refresh import refresh_meters
 from plantroom.files.cleanup import remove_deleted_project_files
 from plantroom.idempotency.service import delete_expired_keys
 from plantroom.inspections.scheduling import generate_due_rounds, mark_overdue_rounds
-from plantroom.jobs.history import ENERGY_JOB, ROLLUP_JOB
 from plantroom.jobs.runner import Job
 from plantroom.mail.service import deliver_next_mail
 from plantroom.maintenance_plans.scheduling import raise_due_planned_orders
 from plantroom.notifications.relay import deliver_relay_pushes
 from plantroom.telemetry.retention import compact_readings, delete_orphaned_history
+from plantroom.telemetry.rollups import roll_up_readings
 
+# The demo seed also runs these.
+ENERGY_JOB = Job("refresh_meters", 1, refresh_meters)
+ROLLUP_JOB = Job("roll_up_readings", 2, roll_up_readings)
 EARLY_WARNING_JOB = Job("check_early_warnings", 5, check_early_warnings)
 
 
