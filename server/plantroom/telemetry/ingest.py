@@ -48,6 +48,19 @@ async def ingest_readings(
     session: AsyncSession, gateway: Gateway, entries: list[Entry]
 ) -> IngestResult:
     """Ingest `entries` from `gateway`, and commit `session`, which must have no changes."""
+    try:
+        return await commit_skipping_repeats(session, gateway, entries)
+    except MissingPartitionError as error:
+        await roll_back_batch(session)
+        # An entry without `ts` is stamped again on the retry, possibly in the next week.
+        await create_partitions(session, {*error.timestamps, get_current_time().timestamp()})
+        await session.commit()
+    return await commit_skipping_repeats(session, gateway, entries)
+
+
+async def commit_skipping_repeats(
+    session: AsyncSession, gateway: Gateway, entries: list[Entry]
+) -> IngestResult:
     repeated_at = repeat_times_by_gateway.get(gateway.id)
     deduplicate = bool(repeated_at and get_current_time() - repeated_at < DEDUPLICATION_PERIOD)
     try:
@@ -55,11 +68,6 @@ async def ingest_readings(
     except RepeatedReadingError:
         await roll_back_batch(session)
         repeat_times_by_gateway[gateway.id] = get_current_time()
-    except MissingPartitionError as error:
-        await roll_back_batch(session)
-        # An entry without `ts` is stamped again on the retry, possibly in the next week.
-        await create_partitions(session, {*error.timestamps, get_current_time().timestamp()})
-        await session.commit()
     return await commit_batch(session, gateway, entries, deduplicate=True)
 
 

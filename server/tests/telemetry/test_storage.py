@@ -22,10 +22,18 @@ async def test_copy_and_insert_round_timestamps_alike(gateway, execute_sql):
         {"ts": START_TIME.timestamp() * 1000 - index - generator.random(), "temperature": 20}
         for index in range(1000)
     ]
-    await gateway.send_value(20)  # Creates the partition, so that the next batch is copied.
     await gateway.send_readings({"CH-01": entries})
     await gateway.send_readings({"CH-01": entries})
-    assert await execute_sql("SELECT count(*) FROM readings") == [(1001,)]
+    assert await execute_sql("SELECT count(*) FROM readings") == [(1000,)]
+
+
+async def test_long_batch_with_a_repeat_creates_its_missing_partition(gateway, execute_sql):
+    repeats = [{"ts": "2026-06-10T01:00:00Z", "temperature": 1}] * 2000
+    earlier_entry = {"ts": "2026-06-02T00:00:00Z", "temperature": 2}
+    await gateway.send_value(1)
+    await execute_sql("DROP TABLE IF EXISTS readings_week_20260601")
+    await gateway.send_readings({"CH-01": [*repeats, earlier_entry]})
+    assert await execute_sql("SELECT value FROM readings ORDER BY ts") == [(2,), (1,), (1,)]
 
 
 async def test_copied_readings_are_rolled_back_with_their_batch(gateway, execute_sql, monkeypatch):
