@@ -26,6 +26,12 @@ def list_parameters(route, source):
     return {item["name"]: item["schema"] for item in parameters if item["in"] == source}
 
 
+def list_response_fields(route):
+    content = OPERATIONS[route]["responses"].get("200", {}).get("content", {})
+    variants = resolve_schema(content.get("application/json", {}).get("schema", {}))
+    return [name for variant in variants for name in variant.get("properties", {})]
+
+
 def iterate_fields(route):
     for source in ("path", "query"):
         for name, schema in list_parameters(route, source).items():

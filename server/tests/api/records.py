@@ -57,28 +57,31 @@ async def create_alarm_records(admin, gateway, point):
     await gateway.send_value(20, age_sec=60)
     await gateway.send_value(32, age_sec=30)
     [alarm] = await admin.list_items("/alarms", projectId=point["projectId"])
-    window = await admin.post_json(
-        "/maintenance-windows", equipmentId=point["equipmentId"], endsAt="2026-06-11T00:00:00Z"
-    )
-    return {"alarm": alarm, "window": window}
+    return {"alarm": alarm, "window": await create_window(admin, alarm["equipment"])}
+
+
+async def create_window(admin, equipment):
+    fields = {"equipmentId": equipment["id"], "endsAt": "2026-06-11T00:00:00Z"}
+    return await admin.post_json("/maintenance-windows", **fields)
 
 
 async def create_energy_records(admin, gateway, equipment):
     meter = await create_meter(admin, equipment)
     await send_counter(gateway, {"2026-06-09 08:00": 0, "2026-06-10 08:00": 120})
     for day in ("2026-06-07", "2026-06-08"):
-        correction = await admin.post_json(
-            "/energy/corrections", pointId=meter["id"], day=day, consumption=90, reason="Bill"
-        )
-        rate = await admin.post_json(
-            "/energy/rates",
-            projectId=meter["projectId"],
-            type="electricity",
-            kind="emission_factor",
-            startsOn=day,
-            value=0.5,
-        )
+        correction = await create_correction(admin, meter, day)
+        rate = await create_rate(admin, meter, day)
     return {"meter": meter, "correction": correction, "rate": rate}
+
+
+async def create_correction(admin, meter, day):
+    fields = {"pointId": meter["id"], "day": day, "consumption": 90, "reason": "Bill"}
+    return await admin.post_json("/energy/corrections", **fields)
+
+
+async def create_rate(admin, meter, day):
+    fields = {"type": meter["energyType"], "kind": "emission_factor", "startsOn": day, "value": 0.5}
+    return await admin.post_json("/energy/rates", projectId=meter["projectId"], **fields)
 
 
 async def create_work_records(admin, equipment, **fields):

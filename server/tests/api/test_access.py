@@ -77,14 +77,21 @@ async def test_record_of_another_project_is_not_found(tenant, other_tenant, send
 
 
 @pytest.mark.parametrize("route", list_routes(FILTERED))
-async def test_project_affects_the_lists_and_totals_of_its_staff_only(
+async def test_project_affects_the_lists_and_totals_of_its_staff(
+    tenant, fetch_with_and_without_project, route
+):
+    client, request = tenant.clients["manager"], build_request(route, tenant.ids)
+    body, body_without_project = await fetch_with_and_without_project(client, route, request)
+    assert body != body_without_project
+
+
+@pytest.mark.parametrize("route", list_routes(FILTERED))
+async def test_project_does_not_affect_the_lists_and_totals_of_other_staff(
     tenant, other_tenant, fetch_with_and_without_project, route
 ):
-    request = build_request(route, tenant.ids)
-    for caller_tenant, is_affected in ((tenant, True), (other_tenant, False)):
-        client = caller_tenant.clients["manager"]
-        body, body_without_project = await fetch_with_and_without_project(client, route, request)
-        assert (body != body_without_project) is is_affected
+    client, request = other_tenant.clients["manager"], build_request(route, tenant.ids)
+    body, body_without_project = await fetch_with_and_without_project(client, route, request)
+    assert body == body_without_project
 
 
 @pytest.mark.parametrize(("route", "name"), ID_FILTERS)

@@ -40,7 +40,7 @@ def is_refused_by_schema(response, field):
 
 @pytest.fixture
 def send_value(admin, tenant, send_request):
-    async def send_and_assert_no_server_error(route, location, value):
+    async def send_changed_request(route, location, value):
         client = tenant.clients["gateway"] if route == "POST /readings" else admin
         request = replace_value(build_request(route, tenant.ids), location, value)
         try:
@@ -51,16 +51,16 @@ def send_value(admin, tenant, send_request):
             raise
         return response
 
-    return send_and_assert_no_server_error
+    return send_changed_request
 
 
 @pytest.fixture
-def check_values(send_value):
-    async def send_values(route, location, values):
+def assert_no_server_error(send_value):
+    async def send_each_value(route, location, values):
         for value in values:
             await send_value(route, location, value)
 
-    return send_values
+    return send_each_value
 
 
 @pytest.fixture(scope="module")
@@ -81,49 +81,55 @@ async def test_bad_field_causes_no_server_error(send_value, refused_inputs, rout
 
 
 @pytest.mark.parametrize("route", OPERATIONS)
-async def test_unusual_header_causes_no_server_error(check_values, route):
-    await check_values(route, ("headers",), bad_values.UNUSUAL_HEADERS)
+async def test_unusual_header_causes_no_server_error(assert_no_server_error, route):
+    await assert_no_server_error(route, ("headers",), bad_values.UNUSUAL_HEADERS)
 
 
 @pytest.mark.parametrize("route", [route for route in OPERATIONS if not route.startswith("GET")])
-async def test_unusual_write_header_causes_no_server_error(check_values, route):
+async def test_unusual_write_header_causes_no_server_error(assert_no_server_error, route):
     # With an idempotency key, the server also reads the raw body.
     headers = [{"Idempotency-Key": "key-1"} | item for item in bad_values.UNUSUAL_WRITE_HEADERS]
-    await check_values(route, ("headers",), headers)
+    await assert_no_server_error(route, ("headers",), headers)
 
 
 @pytest.mark.parametrize("route", BODIES)
-async def test_malformed_body_causes_no_server_error(check_values, route):
-    await check_values(route, ("body",), bad_values.MALFORMED_BODIES)
+async def test_malformed_body_causes_no_server_error(assert_no_server_error, route):
+    await assert_no_server_error(route, ("body",), bad_values.MALFORMED_BODIES)
 
 
 @pytest.mark.parametrize("route", FILES)
-async def test_malformed_file_causes_no_server_error(check_values, route):
-    await check_values(route, ("file",), [*bad_values.MALFORMED_FILES, FILES[route][:-20]])
+async def test_malformed_file_causes_no_server_error(assert_no_server_error, route):
+    await assert_no_server_error(
+        route, ("file",), [*bad_values.MALFORMED_FILES, FILES[route][:-20]]
+    )
 
 
 @pytest.mark.parametrize("column", Column)
-async def test_bad_spreadsheet_cell_causes_no_server_error(check_values, column):
+async def test_bad_spreadsheet_cell_causes_no_server_error(assert_no_server_error, column):
     cells = [bad_values.NUL_TEXT, bad_values.HUGE_TEXT, bad_values.SPECIAL_CHARACTERS, 1e300, -1]
     files = [build_csv({"point_key": "temperature", column: cell}) for cell in cells]
-    await check_values("POST /imports/equipment", ("file",), files)
+    await assert_no_server_error("POST /imports/equipment", ("file",), files)
 
 
 @pytest.mark.parametrize(
     "location", [(), ("ts",), ("values",), ("values", "temperature"), ("values", "energy")], ids=str
 )
-async def test_bad_reading_causes_no_server_error(check_values, location):
-    await check_values("POST /readings", READING_ENTRY + location, bad_values.UNTYPED_VALUES)
+async def test_bad_reading_causes_no_server_error(assert_no_server_error, location):
+    await assert_no_server_error(
+        "POST /readings", READING_ENTRY + location, bad_values.UNTYPED_VALUES
+    )
 
 
-async def test_bad_equipment_code_or_point_key_causes_no_server_error(check_values):
+async def test_bad_equipment_code_or_point_key_causes_no_server_error(assert_no_server_error):
     for text in [*bad_values.MALFORMED_TEXTS, "", bad_values.build_incompressible_text(5000)]:
-        await check_values("POST /readings", ("body",), [{text: [{text: 1}], "CH-01": [{text: 1}]}])
+        await assert_no_server_error(
+            "POST /readings", ("body",), [{text: [{text: 1}], "CH-01": [{text: 1}]}]
+        )
 
 
 @pytest.mark.parametrize("route", PAGINATED_ROUTES)
 async def test_crafted_cursor_causes_no_server_error(
-    admin, tenant, send_request, check_values, route
+    admin, tenant, send_request, assert_no_server_error, route
 ):
     request = replace_value(build_request(route, tenant.ids), ("query", "limit"), 1)
     cursor = (await send_request(admin, route, request)).json()["nextCursor"]
@@ -134,4 +140,4 @@ async def test_crafted_cursor_causes_no_server_error(
         for value in bad_values.CURSOR_VALUES
     ]
     cursors = [base64.urlsafe_b64encode(json.dumps(values).encode()) for values in crafted_values]
-    await check_values(route, ("query", "cursor"), cursors)
+    await assert_no_server_error(route, ("query", "cursor"), cursors)
