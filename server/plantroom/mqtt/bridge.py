@@ -15,12 +15,18 @@ from plantroom.database import SessionFactory, connect_database
 from plantroom.logs import log_failure
 from plantroom.mqtt.connection import BrokerConnection, BrokerError, connect_broker
 from plantroom.mqtt.consumer import Consumer
-from plantroom.mqtt.models import MqttSession
-from plantroom.mqtt.sessions import claim_session, delete_session, lock_orphaned_session
+from plantroom.mqtt.models import TOPIC_FILTER, MqttSession
+from plantroom.mqtt.sessions import (
+    claim_session,
+    delete_session,
+    has_several_sessions,
+    lock_orphaned_session,
+    lock_subscriptions,
+)
 from plantroom.tasks import run_until_first_exit
 
 RECONNECT_DELAY_SEC = 0.5
-ORPHAN_CHECK_INTERVAL_SEC = 2
+SESSION_CHECK_INTERVAL_SEC = 2
 COMMAND_TIMEOUT_SEC = 10
 
 logger = structlog.get_logger()
@@ -58,32 +64,54 @@ class Bridge:
                 # The subscription's reply follows the backlog, so the consumer must already run.
                 await run_until_first_exit(
                     Consumer(broker, self.session_factory).consume_messages(),
-                    self.maintain_share_group(lock_connection, broker, session),
+                    self.maintain_subscription(lock_connection, broker, session),
                 )
         finally:
             lock_connection.terminate()
 
-    async def maintain_share_group(
+    async def maintain_subscription(
         self, lock_connection: asyncpg.Connection, broker: BrokerConnection, session: MqttSession
     ) -> None:
-        """Join the share group, then keep removing the sessions of stopped bridges from it.
+        """Share the subscription only while there are several sessions.
 
-        Mosquitto gives a disconnected session its share of the messages until the session expires.
+        Mosquitto forgets shared subscriptions when it restarts, and then discards messages. An
+        unshared one receives every message, so no other bridge may subscribe while it exists.
         """
-        await broker.add_subscription(session.topic_filter)
-        logger.info("mqtt_bridge_subscribed", client_id=session.client_id)
-        self.subscribed.set()
+        shared_filter = session.shared_topic_filter
         while True:
-            await asyncio.sleep(ORPHAN_CHECK_INTERVAL_SEC)
-            orphan = await lock_orphaned_session(lock_connection, own_client_id=session.client_id)
-            if orphan:
-                await self.drain_session(orphan)
-                await delete_session(lock_connection, client_id=orphan.client_id)
-                logger.info("mqtt_session_drained", client_id=orphan.client_id)
+            async with lock_subscriptions(lock_connection):
+                if not await has_several_sessions(lock_connection):
+                    await broker.replace_subscription(old=shared_filter, new=TOPIC_FILTER)
+                    self.report_subscription(session, is_shared=False)
+                    await wait_for_another_session(lock_connection)
+                await broker.replace_subscription(old=TOPIC_FILTER, new=shared_filter)
+                self.report_subscription(session, is_shared=True)
+            while await has_several_sessions(lock_connection):
+                await asyncio.sleep(SESSION_CHECK_INTERVAL_SEC)
+                await self.drain_orphaned_session(lock_connection, own_client_id=session.client_id)
 
-    async def drain_session(self, session: MqttSession) -> None:
-        async with connect_broker(self.settings.mqtt_url, session.client_id) as broker:
+    def report_subscription(self, session: MqttSession, *, is_shared: bool) -> None:
+        logger.info("mqtt_bridge_subscribed", client_id=session.client_id, is_shared=is_shared)
+        self.subscribed.set()
+
+    async def drain_orphaned_session(
+        self, lock_connection: asyncpg.Connection, *, own_client_id: str
+    ) -> None:
+        """Mosquitto gives a disconnected session its share of the messages until it expires."""
+        orphan = await lock_orphaned_session(lock_connection, own_client_id=own_client_id)
+        if orphan is None:
+            return
+        async with connect_broker(self.settings.mqtt_url, orphan.client_id) as broker:
             await run_until_first_exit(
                 Consumer(broker, self.session_factory).consume_messages(),
-                broker.drain_subscription(session.topic_filter),
+                broker.drain_subscriptions([TOPIC_FILTER, orphan.shared_topic_filter]),
             )
+        await delete_session(lock_connection, client_id=orphan.client_id)
+        logger.info("mqtt_session_drained", client_id=orphan.client_id)
+
+
+async def wait_for_another_session(lock_connection: asyncpg.Connection) -> None:
+    while True:
+        await asyncio.sleep(SESSION_CHECK_INTERVAL_SEC)
+        if await has_several_sessions(lock_connection):
+            return

@@ -17,6 +17,7 @@ from paho.mqtt.enums import CallbackAPIVersion, MQTTProtocolVersion
 from paho.mqtt.packettypes import PacketTypes
 from paho.mqtt.properties import Properties
 from paho.mqtt.reasoncodes import ReasonCode
+from paho.mqtt.subscribeoptions import SubscribeOptions
 from pydantic import AnyUrl
 
 from plantroom.tasks import run_until_first_exit
@@ -44,7 +45,7 @@ class Delivery:
     is_handled: bool = False
 
 
-class Inbox:
+class ReceiveBuffer:
     """What the network thread hands to the event loop. The `handle_` methods run in that thread."""
 
     def __init__(self) -> None:
@@ -75,7 +76,8 @@ class Inbox:
         reasons: ReasonCode | list[ReasonCode],
         _properties: object,
     ) -> None:
-        reason = reasons[0] if isinstance(reasons, list) else reasons
+        # Reason codes that report a failure are higher than the others.
+        reason = max(reasons) if isinstance(reasons, list) else reasons
         self.loop.call_soon_threadsafe(self.replies.put_nowait, reason)
 
     def handle_disconnect(self, *_arguments: object) -> None:
@@ -98,13 +100,13 @@ class Inbox:
 
 
 class BrokerConnection:
-    def __init__(self, client: Client, inbox: Inbox) -> None:
+    def __init__(self, client: Client, buffer: ReceiveBuffer) -> None:
         self.client = client
-        self.inbox = inbox
+        self.buffer = buffer
         self.unacknowledged_deliveries: deque[Delivery] = deque()
 
     async def receive_delivery(self) -> Delivery:
-        delivery = Delivery(await self.inbox.messages.get())
+        delivery = Delivery(await self.buffer.messages.get())
         self.unacknowledged_deliveries.append(delivery)
         return delivery
 
@@ -115,39 +117,45 @@ class BrokerConnection:
         while self.unacknowledged_deliveries and self.unacknowledged_deliveries[0].is_handled:
             message = self.unacknowledged_deliveries.popleft().message
             self.client.ack(message.mid, message.qos)
-            self.inbox.release_message(message)
+            self.buffer.release_message(message)
 
-    async def add_subscription(self, topic_filter: str) -> None:
-        self.client.subscribe(topic_filter, qos=1)
+    async def replace_subscription(self, *, old: str, new: str) -> None:
+        """Subscribe to the topic filter `new`, then end any subscription to `old`."""
+        # A retained message was delivered when it was published, and would be stored again.
+        options = SubscribeOptions(qos=1, retainHandling=SubscribeOptions.RETAIN_DO_NOT_SEND)
+        # Sent together, because a message that is published between the two is delivered twice.
+        self.client.subscribe(new, options=options)
+        self.client.unsubscribe(old)
         await self.check_reply("the subscription")
-
-    async def remove_subscription(self, topic_filter: str) -> None:
-        self.client.unsubscribe(topic_filter)
         await self.check_reply("to end the subscription")
 
-    async def drain_subscription(self, topic_filter: str) -> None:
+    async def remove_subscriptions(self, topic_filters: list[str]) -> None:
+        self.client.unsubscribe(topic_filters)
+        await self.check_reply("to end the subscription")
+
+    async def drain_subscriptions(self, topic_filters: list[str]) -> None:
         """Unsubscribe, and return once every message that the broker queued is acknowledged."""
-        await self.remove_subscription(topic_filter)
+        await self.remove_subscriptions(topic_filters)
         previous_message_count = None
-        while previous_message_count != self.inbox.message_count:
-            previous_message_count = self.inbox.message_count
-            await self.inbox.messages.join()
+        while previous_message_count != self.buffer.message_count:
+            previous_message_count = self.buffer.message_count
+            await self.buffer.messages.join()
             # MQTT has no query for the queue's length. The reply to a repeated request shows that
             # the broker has seen the acknowledgements, and so has sent whatever it still had.
-            await self.remove_subscription(topic_filter)
+            await self.remove_subscriptions(topic_filters)
             await asyncio.sleep(DRAIN_IDLE_SEC)
 
     async def check_reply(self, request_name: str) -> None:
-        reason = await self.inbox.replies.get()
+        reason = await self.buffer.replies.get()
         if reason.is_failure:
             raise BrokerError(f"the broker at MQTT_URL refused {request_name}: {reason}")
 
     async def raise_on_disconnect(self) -> None:
-        await self.inbox.disconnected.wait()
+        await self.buffer.disconnected.wait()
         raise BrokerError("the connection to MQTT_URL was lost")
 
 
-def create_client(url: AnyUrl, client_id: str, inbox: Inbox) -> Client:
+def create_client(url: AnyUrl, client_id: str, buffer: ReceiveBuffer) -> Client:
     client = Client(
         CallbackAPIVersion.VERSION2,
         client_id,
@@ -159,9 +167,9 @@ def create_client(url: AnyUrl, client_id: str, inbox: Inbox) -> Client:
         client.username_pw_set(unquote(url.username), unquote(url.password or ""))
     if url.scheme == "mqtts":
         client.tls_set_context(ssl.create_default_context())
-    client.on_message = inbox.handle_message
-    client.on_connect = client.on_subscribe = client.on_unsubscribe = inbox.handle_reply
-    client.on_disconnect = inbox.handle_disconnect
+    client.on_message = buffer.handle_message
+    client.on_connect = client.on_subscribe = client.on_unsubscribe = buffer.handle_reply
+    client.on_disconnect = buffer.handle_disconnect
     return client
 
 
@@ -179,9 +187,9 @@ def open_socket(client: Client, url: AnyUrl) -> None:
 @asynccontextmanager
 async def connect_broker(url: AnyUrl, client_id: str) -> AsyncIterator[BrokerConnection]:
     """Resume the persistent session `client_id`, or start it."""
-    inbox = Inbox()
-    client = create_client(url, client_id, inbox)
-    broker = BrokerConnection(client, inbox)
+    buffer = ReceiveBuffer()
+    client = create_client(url, client_id, buffer)
+    broker = BrokerConnection(client, buffer)
     await asyncio.to_thread(open_socket, client, url)
     client.loop_start()
     try:
@@ -191,5 +199,5 @@ async def connect_broker(url: AnyUrl, client_id: str) -> AsyncIterator[BrokerCon
         yield broker
     finally:
         client.disconnect()
-        inbox.unblock_thread()
+        buffer.unblock_thread()
         await asyncio.to_thread(client.loop_stop)

@@ -2,6 +2,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from plantroom.database import Base
 
+TOPIC_FILTER = "plantroom/+/telemetry"
+
 
 class MqttSession(Base):
     """A persistent session at the broker, which may hold messages that are not stored yet."""
@@ -13,5 +15,5 @@ class MqttSession(Base):
     share_group: Mapped[str]
 
     @property
-    def topic_filter(self) -> str:
-        return f"$share/{self.share_group}/plantroom/+/telemetry"
+    def shared_topic_filter(self) -> str:
+        return f"$share/{self.share_group}/{TOPIC_FILTER}"

@@ -1,12 +1,10 @@
-import json
 from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from paho.mqtt.client import MQTTMessage
 
-from plantroom.mqtt.batching import MAX_MERGED_READING_COUNT, BatchQueue, parse_message
-from plantroom.mqtt.connection import Delivery
+from plantroom.mqtt.batching import MAX_MERGED_READING_COUNT, BatchQueue
+from tests.mqtt.payloads import build_parsed_message
 
 NOW = datetime(2026, 6, 10, tzinfo=UTC)
 GATEWAY_ID = uuid4()
@@ -15,9 +13,7 @@ GATEWAY_ID = uuid4()
 def build_message(code="A", *, age_sec=0, reading_count=1):
     ts = None if age_sec is None else (NOW.timestamp() - age_sec) * 1000
     values = {f"p{index}": 1 for index in range(reading_count)}
-    message = MQTTMessage()
-    message.payload = json.dumps({code: [{"ts": ts, "values": values}]}).encode()
-    return parse_message(Delivery(message), NOW)
+    return build_parsed_message({code: [{"ts": ts, "values": values}]}, NOW)
 
 
 def build_queue(*messages):
