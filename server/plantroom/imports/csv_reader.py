@@ -1,11 +1,10 @@
 import csv
-import re
 from collections.abc import Iterator
 from io import StringIO
 
-from charset_normalizer import from_bytes
 from openpyxl.cell.cell import ERROR_CODES
 
+from plantroom.imports.encoding import decode_text
 from plantroom.imports.errors import InvalidFileError
 from plantroom.imports.tables import (
     MAX_COLUMN_COUNT,
@@ -18,20 +17,11 @@ from plantroom.imports.tables import (
 )
 from plantroom.imports.text import normalize_text
 
-ENCODINGS = ["utf_8", "gb18030", "utf_16"]
-# `°C` in Windows-1252 is also valid GBK, but Chinese text has characters of two such bytes.
-COMMON_GBK_CHARACTER = re.compile(rb"[\xa1-\xfe]{2}")
 DELIMITERS = ",;\t|，"
 
 
 def read_csv(content: bytes) -> Table:
-    # Codes and units are not prose, so both of the library's plausibility filters are off.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=10, language_threshold=1).best()
-    if match is None or (match.encoding == "gb18030" and not COMMON_GBK_CHARACTER.search(content)):
-        raise InvalidFileError(
-            "unsupported_encoding", "file is not XLSX, or CSV in the UTF-8, GBK or UTF-16 encoding"
-        )
-    text = str(match)
+    text = decode_text(content)
     headers = {
         delimiter: find_header(iterate_rows(text, delimiter, is_strict=False))
         for delimiter in DELIMITERS

@@ -46,7 +46,7 @@ def parse_file(content: bytes) -> ParsedFile:
     for row_number, cells in table.rows.items():
         values = parse_cells(row_number, cells, parsers, errors)
         if Column.EQUIPMENT_CODE not in values:
-            message = "the cell is empty; each row needs a code, so unmerge cells and remove totals"
+            message = "the cell is empty; each row needs a code, so fill it in or remove the row"
             errors.add_error(row_number, Column.EQUIPMENT_CODE, "missing", message)
         elif values[Column.EQUIPMENT_CODE]:
             add_equipment_values(file, row_number, values, errors)

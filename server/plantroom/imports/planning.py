@@ -13,6 +13,7 @@ from plantroom.equipment.models import PointKind
 from plantroom.equipment.point_rules import validate_energy_type, validate_thresholds
 from plantroom.equipment.schemas import EquipmentCreate, PointCreate
 from plantroom.errors import InvalidInputError
+from plantroom.imports.case_conflicts import validate_case
 from plantroom.imports.changes import ChangeSet, ImportPlan
 from plantroom.imports.columns import EQUIPMENT_FIELDS, POINT_FIELDS, Column
 from plantroom.imports.errors import ErrorCollector
@@ -32,6 +33,7 @@ CAMEL_CASE_WORD = re.compile(r"\b[a-z]+[A-Z]\w+")
 
 def plan_import(file: ParsedFile, snapshot: Snapshot, *, project_id: UUID) -> ImportPlan:
     planner = Planner(file, snapshot, project_id)
+    validate_case(file, planner.references)
     for code, entry in file.equipment.items():
         planner.add_equipment(code, entry)
     for building_id, building in planner.buildings.items():

@@ -21,13 +21,15 @@ class References:
             for name, building_id in self.building_ids.items()
         }
         codes = {row.id: normalize_text(row.code) for row in snapshot.equipment.values()}
-        self.equipment_ids: dict[str, UUID] = {code: uuid4() for code in file.equipment} | {
+        self.stored_equipment_ids: dict[str, UUID] = {
             code: equipment_id for equipment_id, code in codes.items()
         }
-        self.point_ids = {code_and_key: uuid4() for code_and_key in file.points} | {
+        self.stored_point_ids: dict[tuple[str, str], UUID] = {
             (codes[row.equipment_id], normalize_text(row.key)): row.id
             for row in snapshot.points.values()
         }
+        self.equipment_ids = {code: uuid4() for code in file.equipment} | self.stored_equipment_ids
+        self.point_ids = {key: uuid4() for key in file.points} | self.stored_point_ids
         # A code or a key may itself contain a slash, so a reference is matched whole.
         self.point_ids_by_reference: dict[str, list[UUID]] = defaultdict(list)
         for (code, key), point_id in self.point_ids.items():

@@ -32,6 +32,7 @@ ASCII_SIGNS = str.maketrans("−–＋，。", "--+,.")
 NUMBER = re.compile(r"[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?", re.IGNORECASE)
 # 1,500 does not match: its comma may be a thousands separator.
 DECIMAL_COMMA_NUMBER = re.compile(r"[+-]?(?![1-9]\d{0,2},\d{3}$)\d+,\d+")
+GROUPED_NUMBER = re.compile(r"[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?")
 FLOOR = re.compile(
     r"(?:(?P<basement>B|-|地下|负)|[FL+]|地上)?"
     r"(?:(?P<digits>\d{1,4})(?:[.,]0+)?|(?P<numeral>[一二三四五六七八九十]{1,3}))"
@@ -45,7 +46,8 @@ CHINESE_NUMERALS = [tens + digit for tens in CHINESE_TENS for digit in CHINESE_D
 
 def build_parsers(number_texts: Collection[str]) -> dict[Column, Parser]:
     """Return the parser of each column, for a file whose numeric cells are `number_texts`."""
-    parse_file_number = partial(parse_number, has_decimal_comma=uses_decimal_comma(number_texts))
+    decimal_separator = find_decimal_separator(number_texts)
+    parse_file_number = partial(parse_number, decimal_separator=decimal_separator)
     return {
         **dict.fromkeys(Column, str),
         **dict.fromkeys(NUMERIC_COLUMNS, parse_file_number),
@@ -57,18 +59,22 @@ def build_parsers(number_texts: Collection[str]) -> dict[Column, Parser]:
     }
 
 
-def uses_decimal_comma(number_texts: Collection[str]) -> bool:
-    """Return whether a comma can only be the decimal separator of `number_texts`."""
+def find_decimal_separator(number_texts: Collection[str]) -> str | None:
+    """Return None if `number_texts` show neither separator, or both."""
     texts = [text.translate(ASCII_SIGNS) for text in number_texts]
-    return any(map(DECIMAL_COMMA_NUMBER.fullmatch, texts)) and all(
-        "." not in text for text in texts
-    )
+    has_point = any("." in text for text in texts)
+    has_decimal_comma = any(map(DECIMAL_COMMA_NUMBER.fullmatch, texts))
+    if has_point == has_decimal_comma:
+        return None
+    return "." if has_point else ","
 
 
-def parse_number(text: str, *, has_decimal_comma: bool) -> float:
+def parse_number(text: str, *, decimal_separator: str | None) -> float:
     number_text = text.translate(ASCII_SIGNS)
-    if has_decimal_comma:
+    if decimal_separator == ",":
         number_text = number_text.replace(",", ".")
+    elif decimal_separator == "." and GROUPED_NUMBER.fullmatch(number_text):
+        number_text = number_text.replace(",", "")
     if not NUMBER.fullmatch(number_text):
         raise ValueError(
             f"{text!r} is not a number such as -1234.5; use a decimal point, and no thousands "

@@ -7,9 +7,11 @@ from zipfile import BadZipFile, ZipFile
 
 from openpyxl import Workbook, load_workbook
 from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.reader.excel import ExcelReader
 
 from plantroom.errors import PayloadTooLargeError
 from plantroom.imports.errors import InvalidFileError
+from plantroom.imports.merged_cells import fill_merged_cells, find_merged_ranges
 from plantroom.imports.tables import (
     MAX_COLUMN_COUNT,
     Cell,
@@ -71,7 +73,9 @@ class WorkbookReader:
 
     def __init__(self, content: bytes) -> None:
         self.content = content
-        self.workbook = load_workbook(BytesIO(content), read_only=True, keep_links=False)
+        self.reader = ExcelReader(BytesIO(content), read_only=True, keep_links=False)
+        self.reader.read()
+        self.workbook = self.reader.wb
 
     @cached_property
     def result_workbook(self) -> Workbook:
@@ -91,7 +95,14 @@ class WorkbookReader:
                 "several_sheets", f"sheets {titles} each list equipment; hide or remove all but one"
             )
         title = max(titles or headers, key=lambda title: len(headers[title].columns))
-        return build_table(headers[title], self.iterate_rows(title))
+        header = headers[title]
+        ranges = find_merged_ranges(self.read_sheet_xml(title), header_row_number=header.row_number)
+        return build_table(header, fill_merged_cells(self.iterate_rows(title), ranges))
+
+    def read_sheet_xml(self, title: str) -> bytes:
+        paths = {sheet.name: link.target for sheet, link in self.reader.parser.find_sheets()}
+        archive: ZipFile = self.reader.archive
+        return archive.read(paths[title])
 
     def iterate_rows(self, title: str) -> Iterator[SourceRow]:
         result_rows = None

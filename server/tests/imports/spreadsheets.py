@@ -20,10 +20,10 @@ def build_rows(*overrides):
     return [header, *([row.get(column) for column in header] for row in rows)]
 
 
-def build_csv(*overrides, **options):
+def build_csv(*overrides, encoding="utf-8", **options):
     buffer = StringIO()
     csv.writer(buffer, **options).writerows(build_rows(*overrides))
-    return buffer.getvalue().encode()
+    return buffer.getvalue().encode(encoding)
 
 
 def build_workbook(*overrides):
