@@ -33,7 +33,7 @@ def build_message(mail: OutgoingMail, *, sender: str) -> EmailMessage:
 
 def send_mail(mail: OutgoingMail, settings: Settings) -> None:
     url = settings.smtp_url
-    host, port = url.host or "", url.port or 0
+    host, port = (url.host or "").strip("[]"), url.port or 0
     client = (
         smtplib.SMTP_SSL(host, port, timeout=TIMEOUT_SEC, context=ssl.create_default_context())
         if url.scheme == "smtps"
