@@ -9,7 +9,8 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo import catalog
-from dev.demo.faults import DAY_SEC, HOUR_SEC, RESET_DAY_OF_MONTH, RESET_METER
+from dev.demo.durations import DAY_SEC, HOUR_SEC
+from dev.demo.faults import RESET_DAY_OF_MONTH, RESET_METER
 from dev.demo.signals import UTC_OFFSET_SEC, Series, compute_occupancy
 from dev.demo.sites import (
     BAY,
@@ -74,16 +75,17 @@ def compute_hourly_rate(meter: EquipmentSpec, timestamps: Series) -> Series:
     site = meter.site
     weekdays = ((timestamps + UTC_OFFSET_SEC) // DAY_SEC + 3) % 7  # 1 January 1970 was a Thursday.
     occupancy = compute_occupancy(timestamps) * np.where(weekdays < 5, 1, 0.25)
-    summer = (1 + np.cos(math.tau * (timestamps - HOTTEST_TIME_SEC) / YEAR_SEC)) / 2
+    # 1 at the hottest time of the year, and 0 at the coldest.
+    season_factor = (1 + np.cos(math.tau * (timestamps - HOTTEST_TIME_SEC) / YEAR_SEC)) / 2
 
     if meter.kind is catalog.WATER_METER:
-        rate = site.floor_area / 4_000 * (0.08 + occupancy) * (0.8 + 0.5 * summer)
+        rate = site.floor_area / 4_000 * (0.08 + occupancy) * (0.8 + 0.5 * season_factor)
     elif meter.kind is catalog.GAS_METER:
-        rate = site.floor_area / 800 * (0.2 + occupancy) * (0.12 + (1 - summer) ** 3)
+        rate = site.floor_area / 800 * (0.2 + occupancy) * (0.12 + (1 - season_factor) ** 3)
     else:
         floor_share = meter.building.floors / sum(building.floors for building in site.buildings)
         full_load_kw = site.floor_area * floor_share * LOAD_DENSITIES[site] / 1000
-        cooling = (0.2 + 0.8 * occupancy) * (0.2 + 0.55 * summer**2)
+        cooling = (0.2 + 0.8 * occupancy) * (0.2 + 0.55 * season_factor**2)
         other_load = 0 if meter.kind is catalog.CHILLER_METER else 0.32 + 0.68 * occupancy
         rate = full_load_kw * (cooling + other_load)
 

@@ -14,10 +14,10 @@ from dev.demo.counters import (
     get_month_start,
     load_creation_time,
 )
-from dev.demo.faults import HOUR_SEC
+from dev.demo.durations import HOUR_SEC
 from dev.demo.readings import get_first_reading_time
 from dev.demo.signals import Series
-from dev.demo.sites import SITES, derive_id, list_meters
+from dev.demo.sites import SITES, list_meters
 from plantroom.energy.consumption import INTERVAL_SPAN
 from plantroom.energy.models import EnergyRate, MeterInterval, MeterState, RateKind
 from plantroom.equipment.models import EnergyType, Point
@@ -58,7 +58,7 @@ async def seed_energy(session: AsyncSession, now: datetime) -> None:
     """Continue each meter from its last stored reading to where the seeded readings begin."""
     created_at = await load_creation_time(session)
     meters = {
-        derive_id(site.key, meter.code, meter.kind.points[0].key): meter
+        meter.derive_point_id(meter.kind.points[0].key): meter
         for site in SITES
         for meter in list_meters(site)
     }

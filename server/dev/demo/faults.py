@@ -2,11 +2,8 @@
 
 from dataclasses import dataclass
 
+from dev.demo.durations import DAY_SEC, HOUR_SEC, MINUTE_SEC
 from dev.demo.sites import BAY, JINJIANG, RIVERSIDE, Site
-
-MINUTE_SEC = 60
-HOUR_SEC = 3600
-DAY_SEC = 86_400
 
 
 @dataclass(frozen=True)
@@ -36,7 +33,7 @@ RAMPS: dict[tuple[Site, str, str], Ramp] = {
 }
 
 # Equipment that stops reporting, with the offset in seconds of its last reading.
-SILENCES: dict[tuple[Site, str], float] = {
+OUTAGE_OFFSETS_SEC: dict[tuple[Site, str], float] = {
     (RIVERSIDE, "L-04"): -70 * MINUTE_SEC,
     (BAY, "AC-03"): -3 * HOUR_SEC,
 }

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.faults import RAMPS, SILENCES
+from dev.demo.faults import OUTAGE_OFFSETS_SEC, RAMPS
 from dev.demo.plan_drawing import Placement, draw_plan
 from dev.demo.plan_layouts import GRID_HEIGHT, GRID_WIDTH, Room, get_layout
 from dev.demo.sites import (
@@ -35,7 +35,7 @@ async def seed_floor_plans(session: AsyncSession, settings: Settings) -> None:
 
 def find_plan_floors(site: Site) -> set[tuple[BuildingSpec, int]]:
     """Return the basement of each building with a fault, and the main tower's floors with one."""
-    faulty_equipment = {key[:2] for key in RAMPS} | SILENCES.keys()
+    faulty_equipment = {key[:2] for key in RAMPS} | OUTAGE_OFFSETS_SEC.keys()
     floors = set()
     for equipment in list_equipment(site):
         if (site, equipment.code) in faulty_equipment:

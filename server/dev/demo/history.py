@@ -9,17 +9,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo import catalog
 from dev.demo.counters import load_creation_time
+from dev.demo.durations import DAY_SEC, HOUR_SEC
 from dev.demo.energy import seed_energy
-from dev.demo.faults import DAY_SEC, HOUR_SEC
 from dev.demo.readings import compute_point_values, get_first_reading_time, run_history_jobs
 from dev.demo.signals import Series
-from dev.demo.sites import RIVERSIDE, SITES, EquipmentSpec, derive_id, list_equipment
+from dev.demo.sites import RIVERSIDE, SITES, EquipmentSpec, list_equipment
 from plantroom.database import SessionFactory
 from plantroom.equipment.models import Point
 from plantroom.filters import match_any
 from plantroom.telemetry.models import HourlyRollup
 
-MAIN_PLANT = (
+MAIN_PLANT_KINDS = (
     catalog.CHILLER,
     catalog.CHILLED_WATER_PUMP,
     catalog.COOLING_TOWER,
@@ -54,14 +54,16 @@ async def seed_history(session_factory: SessionFactory, now: datetime) -> None:
 def get_history_day_count(equipment: EquipmentSpec) -> int:
     if equipment.site is not RIVERSIDE:
         return 7
-    is_main_plant = equipment.building is RIVERSIDE.buildings[0] and equipment.kind in MAIN_PLANT
+    is_main_plant = (
+        equipment.building is RIVERSIDE.buildings[0] and equipment.kind in MAIN_PLANT_KINDS
+    )
     return 365 if is_main_plant else 28
 
 
 async def seed_rollups(session: AsyncSession, now: datetime) -> None:
     created_at = await load_creation_time(session)
     specs = {
-        derive_id(site.key, equipment.code, point.key): (equipment, point)
+        equipment.derive_point_id(point.key): (equipment, point)
         for site in SITES
         for equipment in list_equipment(site)
         for point in equipment.kind.points

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.faults import SILENCES
+from dev.demo.faults import OUTAGE_OFFSETS_SEC
 from dev.demo.language import choose_text
 from dev.demo.sites import BAY, derive_id
 from dev.demo.staff import MANAGER
@@ -15,14 +15,14 @@ EQUIPMENT_CODE = "AC-03"
 
 
 async def seed_maintenance_windows(session: AsyncSession, now: datetime) -> None:
-    silent_since = now + timedelta(seconds=SILENCES[BAY, EQUIPMENT_CODE])
+    outage_started_at = now + timedelta(seconds=OUTAGE_OFFSETS_SEC[BAY, EQUIPMENT_CODE])
     session.add(
         MaintenanceWindow(
             project_id=BAY.id,
             equipment_id=derive_id(BAY.key, EQUIPMENT_CODE),
             note=choose_text("Replacing the controller board", "更换门禁控制器主板"),
             created_by=MANAGER.id,
-            created_at=silent_since - timedelta(minutes=10),
+            created_at=outage_started_at - timedelta(minutes=10),
             ends_at=now.replace(minute=0, second=0, microsecond=0) + timedelta(days=1),
         )
     )

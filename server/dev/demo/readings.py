@@ -8,7 +8,8 @@ from sqlalchemy import delete, update
 
 from dev.demo.catalog import PointSpec
 from dev.demo.counters import compute_counter, load_creation_time
-from dev.demo.faults import DAY_SEC, HOUR_SEC, MINUTE_SEC, SILENCES
+from dev.demo.durations import DAY_SEC, HOUR_SEC, MINUTE_SEC
+from dev.demo.faults import OUTAGE_OFFSETS_SEC
 from dev.demo.signals import Series, compute_values, get_last_reading_time
 from dev.demo.sites import SITES, EquipmentSpec, Site, derive_id, list_equipment
 from plantroom.alarms.models import ServerHeartbeat
@@ -38,7 +39,7 @@ async def seed_recent_readings(session_factory: SessionFactory, now: datetime) -
     await asyncio.gather(
         *(ingest_site(session_factory, site, timestamps, started_at=started_at) for site in SITES)
     )
-    await stage_silences(session_factory, now)
+    await seed_outages(session_factory, now)
     await run_history_jobs(session_factory)
 
 
@@ -99,10 +100,10 @@ def compute_point_values(
     return compute_values(equipment, point, timestamps, started_at=started_at)
 
 
-async def stage_silences(session_factory: SessionFactory, now: datetime) -> None:
+async def seed_outages(session_factory: SessionFactory, now: datetime) -> None:
     """Backdate the last contact of the silent equipment, which ingest has just set to `now`."""
     async with session_factory.begin() as session:
-        for (site, code), offset_sec in SILENCES.items():
+        for (site, code), offset_sec in OUTAGE_OFFSETS_SEC.items():
             last_seen_at = datetime.fromtimestamp(now.timestamp() + offset_sec, UTC)
             await session.execute(
                 update(Equipment)

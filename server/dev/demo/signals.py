@@ -7,7 +7,8 @@ import numpy as np
 from numpy.typing import NDArray
 
 from dev.demo.catalog import PointSpec
-from dev.demo.faults import DAY_SEC, HOUR_SEC, RAMPS, SILENCES
+from dev.demo.durations import DAY_SEC, HOUR_SEC
+from dev.demo.faults import OUTAGE_OFFSETS_SEC, RAMPS
 from dev.demo.sites import EquipmentSpec
 
 Series = NDArray[np.float64]
@@ -42,4 +43,4 @@ def compute_values(
 
 def get_last_reading_time(equipment: EquipmentSpec, *, started_at: float) -> float:
     """Return the Unix time at which `equipment` stops reporting, which is infinite for most."""
-    return started_at + SILENCES.get((equipment.site, equipment.code), math.inf)
+    return started_at + OUTAGE_OFFSETS_SEC.get((equipment.site, equipment.code), math.inf)

@@ -59,6 +59,9 @@ class EquipmentSpec:
     def id(self) -> UUID:
         return derive_id(self.site.key, self.code)
 
+    def derive_point_id(self, key: str) -> UUID:
+        return derive_id(self.site.key, self.code, key)
+
 
 def define_buildings(*floor_counts: int) -> tuple[BuildingSpec, ...]:
     names = {
@@ -138,7 +141,7 @@ def list_equipment(site: Site) -> list[EquipmentSpec]:
     counts: Counter[str] = Counter()
     last_codes: dict[str | None, str] = {}
     for building in site.buildings:
-        for kind, floors in list_placements(building):
+        for kind, floors in list_floors_by_kind(building):
             for floor in floors:
                 counts[kind.code_prefix] += 1
                 number = counts[kind.code_prefix]
@@ -171,7 +174,7 @@ def list_meters(site: Site) -> list[EquipmentSpec]:
     ]
 
 
-def list_placements(building: BuildingSpec) -> list[tuple[EquipmentKind, list[int]]]:
+def list_floors_by_kind(building: BuildingSpec) -> list[tuple[EquipmentKind, list[int]]]:
     """Return the floor of each unit of each kind, suppliers first."""
     service_floors = list(range(4, building.floors + 1, 4))
     return [

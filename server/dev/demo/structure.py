@@ -77,7 +77,7 @@ def build_equipment(spec: EquipmentSpec) -> Equipment:
 def build_point(equipment: EquipmentSpec, spec: PointSpec) -> Point:
     main_meter_id = derive_id(equipment.site.key, "EM-01", spec.key)
     return Point(
-        id=derive_id(equipment.site.key, equipment.code, spec.key),
+        id=equipment.derive_point_id(spec.key),
         project_id=equipment.site.id,
         equipment_id=equipment.id,
         key=spec.key,

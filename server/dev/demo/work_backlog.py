@@ -109,7 +109,7 @@ ORDERS = (
 )
 
 
-async def seed_open_orders(session: AsyncSession, now: datetime) -> None:
+async def seed_recent_orders(session: AsyncSession, now: datetime) -> None:
     session.add_all(build_manual_order(spec, now) for spec in ORDERS)
     lift_title = choose_text("Check lift gateway", "检查电梯网关")
     await add_alarm_order(session, "L-04", lift_title, created_at=now - timedelta(minutes=52))

@@ -24,8 +24,7 @@ from plantroom.work_orders.schemas import WorkOrderCreate
 RIVERSIDE_FAULT_COUNT = 60
 OTHER_SITE_FAULT_COUNT = 14
 REPAIR_PROBABILITY = 0.6
-# The priority of an alarm's order, and the hours until it is due.
-ORDER_TERMS = {
+PRIORITY_AND_DUE_HOURS = {
     Severity.ALARM: (WorkOrderPriority.URGENT, 4),
     Severity.OFFLINE: (WorkOrderPriority.HIGH, 4),
     Severity.WARNING: (WorkOrderPriority.NORMAL, 24),
@@ -140,13 +139,13 @@ def build_breach(
         for severity, code, limit in limits
         if limit is not None and (value > limit if code is AlarmCode.HIGH else value < limit)
     )
-    return AlarmSource(site.id, equipment.id, derive_id(site.key, equipment.code, key)), breach
+    return AlarmSource(site.id, equipment.id, equipment.derive_point_id(key)), breach
 
 
 def build_alarm_order(
     alarm: Alarm, title: str, assignee_id: UUID, *, created_at: datetime
 ) -> WorkOrder:
-    priority, due_hours = ORDER_TERMS[alarm.severity]
+    priority, due_hours = PRIORITY_AND_DUE_HOURS[alarm.severity]
     values = WorkOrderCreate(
         equipment_id=alarm.equipment_id,
         alarm_id=alarm.id,

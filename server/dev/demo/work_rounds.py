@@ -1,12 +1,11 @@
 """Seeds the templates, with their submitted, current and overdue rounds."""
 
 from datetime import datetime, timedelta
-from io import BytesIO
 from random import Random
 
-from PIL import Image, ImageDraw
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.panel_drawing import draw_control_panel
 from dev.demo.sites import RIVERSIDE, ZONE, Site, derive_id
 from dev.demo.staff import TECHNICIAN
 from dev.demo.work_catalog import HISTORY_SPAN
@@ -46,14 +45,14 @@ async def seed_rounds(session: AsyncSession, settings: Settings, now: datetime) 
     random = Random(1)
     for spec in TEMPLATES:
         for site in spec.sites:
-            template, rounds = build_template(spec, site, now)
+            template, rounds = build_template_with_rounds(spec, site, now)
             for inspection_round in rounds[: len(rounds) - spec.pending_count]:
                 perform_round(inspection_round, spec, random, now)
             session.add_all([template, *rounds])
     await mark_overdue_rounds(session, now)
 
 
-def build_template(
+def build_template_with_rounds(
     spec: TemplateSpec, site: Site, now: datetime
 ) -> tuple[InspectionTemplate, list[InspectionRound]]:
     today = get_local_day(now, ZONE)
@@ -116,21 +115,3 @@ def choose_answer(item: CheckItem, random: Random) -> Answer | None:
     if item.type is CheckItemType.PHOTO:
         return str(PANEL_IMAGE_ID)
     return random.choice(REMARK_TEXTS) if random.random() < REMARK_PROBABILITY else None
-
-
-def draw_control_panel() -> bytes:
-    image = Image.new("RGB", (800, 600), "#475569")
-    draw = ImageDraw.Draw(image)
-    draw.rounded_rectangle((50, 40, 750, 560), 18, "#CBD5E1", "#1E293B", 6)
-    for center_x, needle_tip in ((240, (185, 145)), (560, (605, 135))):
-        draw.circle((center_x, 210), 120, "#F8FAFC", "#1E293B", 10)
-        scale_box = (center_x - 95, 115, center_x + 95, 305)
-        draw.arc(scale_box, 150, 330, "#10B981", 12)
-        draw.arc(scale_box, 330, 30, "#EF4444", 12)
-        draw.line([(center_x, 210), needle_tip], "#0F172A", 7)
-        draw.circle((center_x, 210), 14, "#0F172A")
-    for center_x, color in ((220, "#22C55E"), (400, "#78350F"), (580, "#7F1D1D")):
-        draw.circle((center_x, 450), 42, color, "#1E293B", 8)
-    buffer = BytesIO()
-    image.save(buffer, "PNG")
-    return buffer.getvalue()
