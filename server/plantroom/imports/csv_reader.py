@@ -1,4 +1,5 @@
 import csv
+import re
 from collections.abc import Iterator
 from io import StringIO
 
@@ -18,6 +19,8 @@ from plantroom.imports.tables import (
 from plantroom.imports.text import normalize_text
 
 DELIMITERS = ",;\t|，"
+# Programs export ="007" so that Excel shows 007 and not 7.
+TEXT_FORMULA = re.compile(r'="([^"]*)"')
 
 
 def read_csv(content: bytes) -> Table:
@@ -50,5 +53,6 @@ def iterate_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[Sour
 
 
 def convert_field(field: str) -> Cell:
-    text = normalize_text(field)
+    formula = TEXT_FORMULA.fullmatch(field)
+    text = normalize_text(formula[1] if formula else field)
     return UnreadableCell(f"the cell holds the error {text}") if text in ERROR_CODES else text

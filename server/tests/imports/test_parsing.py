@@ -46,6 +46,7 @@ def test_header_spelling_and_position_do_not_change_the_values(header):
         ("kind", "开关量", "binary"),
         ("monitored", "否", False),
         ("equipment_code", "ＣＨ－０１", "CH-01"),
+        ("room", '="007"', "007"),
         ("room", "Cafe\u0301\xa0（东）", "Café （东）"),
     ],
 )
