@@ -1,13 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 const DATE_HEADER = 'Mon, 02 Mar 2026 02:00:00 GMT';
 const SERVER_TIME = Date.parse(DATE_HEADER);
+const SLOW_DEVICE_TIME = SERVER_TIME - 600_000;
 
-function measureOffsetMs(dateHeader: string, sentAt: number, receivedAt: number) {
+/** Loads the module as a new process would, with the device's clock at `deviceTime`. */
+function loadClock(deviceTime: number) {
   jest.resetModules();
-  jest.useFakeTimers({ now: receivedAt });
-  const { getServerTime, synchronizeClock } = jest.requireActual('./serverClock');
+  jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+  jest.useFakeTimers({ now: deviceTime });
+  return jest.requireActual('./serverClock');
+}
+
+function measureOffsetMs(dateHeader: string, sentAt: number, receivedAt = sentAt) {
+  const { getServerTime, synchronizeClock } = loadClock(receivedAt);
   synchronizeClock(dateHeader, sentAt);
   return getServerTime() - receivedAt;
 }
+
+beforeEach(() => AsyncStorage.clear());
 
 test.each([
   ['a correct clock is not adjusted', 300, 400, 0],
@@ -21,5 +32,21 @@ test.each([
 });
 
 test('an invalid Date header is ignored', () => {
-  expect(measureOffsetMs('undefined', SERVER_TIME, SERVER_TIME)).toBe(0);
+  expect(measureOffsetMs('undefined', SERVER_TIME)).toBe(0);
+});
+
+test('a start without a connection uses the last measured offset', async () => {
+  measureOffsetMs(DATE_HEADER, SLOW_DEVICE_TIME);
+  const { getServerTime, restoreClockOffset } = loadClock(SLOW_DEVICE_TIME);
+  await restoreClockOffset();
+  expect(getServerTime()).toBe(SERVER_TIME);
+});
+
+test('a stored offset does not replace one that was measured while it loaded', async () => {
+  measureOffsetMs(DATE_HEADER, SLOW_DEVICE_TIME);
+  const { getServerTime, restoreClockOffset, synchronizeClock } = loadClock(SERVER_TIME);
+  const restoration = restoreClockOffset();
+  synchronizeClock(DATE_HEADER, SERVER_TIME);
+  await restoration;
+  expect(getServerTime()).toBe(SERVER_TIME);
 });

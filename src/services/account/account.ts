@@ -10,6 +10,7 @@ import { endSession, getAccountSession } from '../../stores/sessionStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import type { DeviceServices } from '../../types/deviceServices';
 import { ignoreAppError } from '../../utils/errors';
+import { restoreClockOffset } from '../../utils/serverClock';
 import { HOUR_MS } from '../../utils/time';
 import * as api from '../api';
 import { ActionQueue } from '../queue/ActionQueue';
@@ -33,6 +34,7 @@ export interface Account {
 }
 
 export async function openAccount(key: string, services: DeviceServices): Promise<Account> {
+  await restoreClockOffset();
   const queryClient = createQueryClient(createCacheStorage(key));
   const images = createAccountStorage(key, 'images');
   const queue = await ActionQueue.open({
