@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalRound } from '../../utils/rounds';
 import { PendingBadge } from '../queue/PendingBadge';
 import { Badge } from '../ui';
+import { OverdueBadge } from '../workOrders/WorkOrderBadges';
 
 interface Props {
   round: LocalRound;
@@ -24,7 +25,7 @@ export function RoundBadge({ round, fallback }: Props): ReactNode {
     case 'in_progress':
       return <Badge tone="info" icon="play" label={t('inspections.inProgress')} />;
     case 'overdue':
-      return <Badge tone="warning" icon="time" label={t('inspections.views.overdue')} />;
+      return <OverdueBadge />;
     case 'submitted':
       return round.flagCount > 0 ? (
         <Badge

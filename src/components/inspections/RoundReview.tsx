@@ -14,7 +14,7 @@ import {
   type StopProgress,
 } from '../../utils/roundAnswers';
 import { joinDetails } from '../../utils/text';
-import { Card, Column, Figure, ListCard, ListRow, Notice, Row, Text } from '../ui';
+import { Card, Column, ListCard, ListRow, Notice, Row, Statistic } from '../ui';
 
 interface Props {
   round: RoundDetail;
@@ -29,21 +29,28 @@ export function RoundReview({ round, entries, progress }: Props): ReactNode {
   const preview = previewResults(round, entries);
   const incompleteStops = progress.filter(({ isComplete }) => !isComplete);
   const missingCount = sumBy(incompleteStops, ({ missingItems }) => missingItems.length);
+  const totals = [
+    {
+      label: t('inspections.review.stops'),
+      value: countCompleteStops(progress),
+      unit: `/ ${progress.length}`,
+    },
+    { label: t('inspections.review.flags'), value: preview.flagCount },
+    {
+      label: t('inspections.review.photos'),
+      value: sumBy(preview.results, ({ photos }) => photos.length),
+    },
+  ];
 
   return (
     <>
       <Card>
         <Row align="flex-start">
-          <Total
-            label={t('inspections.review.stops')}
-            value={countCompleteStops(progress)}
-            unit={`/ ${progress.length}`}
-          />
-          <Total label={t('inspections.review.flags')} value={preview.flagCount} />
-          <Total
-            label={t('inspections.review.photos')}
-            value={sumBy(preview.results, ({ photos }) => photos.length)}
-          />
+          {totals.map((total) => (
+            <Column key={total.label} grow>
+              <Statistic {...total} value={formatNumber(total.value)} />
+            </Column>
+          ))}
         </Row>
         {missingCount > 0 ? (
           <Notice
@@ -70,14 +77,5 @@ export function RoundReview({ round, entries, progress }: Props): ReactNode {
       <FlagList round={preview} />
       <DiscardDraftButton round={round} />
     </>
-  );
-}
-
-function Total({ label, value, unit }: { label: string; value: number; unit?: string }): ReactNode {
-  return (
-    <Column gap="none" grow>
-      <Figure value={formatNumber(value)} unit={unit} />
-      <Text variant="detail">{label}</Text>
-    </Column>
   );
 }

@@ -17,12 +17,15 @@ interface Props extends ScreenHeaderProps {
   initialValues: TemplateValues;
   submitLabel: string;
   onSubmit: (values: TemplateValues) => Promise<void>;
+  /** Shown below the fields. */
+  children?: ReactNode;
 }
 
-export function TemplateForm(props: Props): ReactNode {
+export function TemplateForm({ children, ...props }: Props): ReactNode {
   return (
     <FormScreen {...props} schema={templateSchema}>
       <TemplateFields latestValues={props.initialValues} />
+      {children}
     </FormScreen>
   );
 }

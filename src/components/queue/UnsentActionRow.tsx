@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 import { getFailureText } from '../../utils/errors';
 import { joinDetails } from '../../utils/text';
 import { formatRecentTime } from '../../utils/time';
-import { Badge, Button, Column, ConfirmDialog, ListRow, Notice, Row } from '../ui';
+import { Badge, Button, Column, DestructiveButton, ListRow, Notice, Row } from '../ui';
 
 export function UnsentActionRow({
   action,
@@ -20,7 +20,6 @@ export function UnsentActionRow({
 }: UnsentAction): ReactNode {
   const { t } = useTranslation();
   const timeZone = useTimeZone();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { failure, subject, createdAt } = action;
 
   return (
@@ -48,24 +47,16 @@ export function UnsentActionRow({
         <Column style={styles.failure}>
           <Notice tone="alarm" message={getFailureText(failure)} />
           <Row justify="flex-end">
-            <Button
-              variant="dangerSecondary"
+            <DestructiveButton
               label={t('queue.discard')}
-              onPress={() => setIsConfirmingDiscard(true)}
+              title={t('queue.discardTitle')}
+              message={t('queue.discardMessage', { name: joinDetails(label, subject) })}
+              confirmLabel={t('queue.discard')}
+              onConfirm={discard}
             />
             {retry && <Button icon="refresh" label={t('common.retry')} onPress={retry} />}
           </Row>
         </Column>
-      )}
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('queue.discardTitle')}
-          message={t('queue.discardMessage', { name: joinDetails(label, subject) })}
-          confirmLabel={t('queue.discard')}
-          isDestructive
-          onConfirm={discard}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
       )}
     </View>
   );

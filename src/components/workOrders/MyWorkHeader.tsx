@@ -43,15 +43,15 @@ export function MyWorkHeader({ agenda }: { agenda: MyAgenda | undefined }): Reac
         <EquipmentScanButton variant="inverse" />
       </Row>
       <Row align="flex-start" style={styles.totals}>
-        <Total label={t('common.destinations.WorkOrders')} count={agenda?.orderCount} />
-        <Total label={t('workOrders.myWork.rounds')} count={agenda?.roundCount} />
-        <Total label={t('workOrders.myWork.waitingToSend')} count={pendingCount} />
+        <HeaderCount label={t('common.destinations.WorkOrders')} count={agenda?.orderCount} />
+        <HeaderCount label={t('workOrders.myWork.rounds')} count={agenda?.roundCount} />
+        <HeaderCount label={t('workOrders.myWork.waitingToSend')} count={pendingCount} />
       </Row>
     </Gradient>
   );
 }
 
-function Total({ label, count }: { label: string; count: number | undefined }): ReactNode {
+function HeaderCount({ label, count }: { label: string; count: number | undefined }): ReactNode {
   return (
     <Column accessible gap="none" grow>
       <Figure value={formatNumber(count)} color={colors.textInverse} />

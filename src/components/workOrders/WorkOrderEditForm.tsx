@@ -11,9 +11,7 @@ import {
   editableFieldsSchema,
 } from '../../utils/workOrderForm';
 import { EquipmentSummary } from '../equipment/EquipmentSummary';
-import { FormScreen, FormSection } from '../forms';
-import { Screen, ScreenScroll } from '../shell';
-import { QueryView } from '../ui';
+import { FormLoader, FormScreen, FormSection } from '../forms';
 
 interface Props {
   workOrderId: string;
@@ -23,13 +21,10 @@ interface Props {
 export function WorkOrderEditForm({ workOrderId, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useWorkOrder(workOrderId);
-  if (query.data) return <LoadedForm workOrder={query.data} onSaved={onSaved} />;
   return (
-    <Screen title={t('workOrders.actions.update')}>
-      <ScreenScroll layout="form">
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScreenScroll>
-    </Screen>
+    <FormLoader title={t('workOrders.actions.update')} query={query}>
+      {(workOrder) => <LoadedForm workOrder={workOrder} onSaved={onSaved} />}
+    </FormLoader>
   );
 }
 

@@ -102,7 +102,7 @@ describe('templates', () => {
     server.handle(api.deleteTemplate, () => server.handle(api.listTemplates, () => buildPage([])));
     await pressButton('Chiller room daily');
     await typeText('Name', 'Plant daily');
-    await pressButton('Delete');
+    await pressButton('Delete template');
     await submitDialog('Delete');
     expect(await screen.findByText('No templates yet')).toBeOnTheScreen();
   });
