@@ -33,7 +33,6 @@ async function submitRound(app: AppPage) {
 }
 
 async function scanLabel(app: AppPage, equipmentId: string) {
-  await app.page.context().grantPermissions(['camera']);
   await app.pressButton('Scan a label');
   await app.page.waitForFunction('window.scanQrCode !== undefined');
   await app.page.evaluate(`scanQrCode('plantroom://equipment/${equipmentId}')`);

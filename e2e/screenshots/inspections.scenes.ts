@@ -32,7 +32,6 @@ defineScene('inspections-mine', 'technician', (app) => app.openDestination('Insp
 defineScene('round-stop', 'technician', startRound);
 
 defineScene('round-scan', 'technician', async (app, user) => {
-  await app.page.context().grantPermissions(['camera']);
   await startRound(app, user);
   await app.pressButton(app.texts.scan.title);
   await app.fillField(app.texts.scan.typeCode, 'X-99');

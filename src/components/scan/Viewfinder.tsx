@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useCameraAccess } from '../../hooks/scan/useCameraAccess';
+import { useCameraAccess } from '../../hooks/images/useCameraAccess';
 import { colors, radius, spacing } from '../../theme';
 import type { QrScannerProps } from '../../types/deviceServices';
 import { CameraDeniedNotice } from '../photos/CameraDeniedNotice';
@@ -17,12 +17,12 @@ const FRAME_PATH =
 export function Viewfinder({ onScan }: QrScannerProps): ReactNode {
   const { t } = useTranslation();
   const { QrScanner } = useDeviceServices();
-  const hasCameraAccess = useCameraAccess();
-  if (hasCameraAccess === false) return <CameraDeniedNotice />;
+  const { isGranted, isDenied } = useCameraAccess({ requestsOnMount: true });
+  if (isDenied) return <CameraDeniedNotice />;
 
   return (
     <Column gap="lg" align="center" justify="center" style={styles.viewfinder}>
-      {hasCameraAccess && <QrScanner onScan={onScan} />}
+      {isGranted && <QrScanner onScan={onScan} />}
       <Svg width={FRAME_SIDE} height={FRAME_SIDE} viewBox="0 0 100 100" aria-hidden>
         <Path
           d={FRAME_PATH}

@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
+import { useCameraAccess } from './useCameraAccess';
 import { useAccount } from '../../context/AccountContext';
 import {
   PHOTO_LIMITS,
   pickImage,
   recoverInterruptedImage,
-  requestCameraAccess,
   type ImageSource,
 } from '../../services/images/imagePicker';
 import { addImage, type ImageOwner } from '../../services/images/imageStore';
@@ -28,7 +28,7 @@ interface PhotoCapture {
 
 export function usePhotoCapture(target: PhotoTarget): PhotoCapture {
   const account = useAccount();
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const { isDenied: isCameraDenied, requestAccess } = useCameraAccess();
 
   async function finishCapture(dataUri: string | null): Promise<void> {
     if (dataUri) await target.onAdd(await addImage(account, dataUri, target));
@@ -36,11 +36,7 @@ export function usePhotoCapture(target: PhotoTarget): PhotoCapture {
   }
 
   async function capturePhoto(source: ImageSource): Promise<void> {
-    if (source === 'camera') {
-      const isGranted = await requestCameraAccess();
-      setIsCameraDenied(!isGranted);
-      if (!isGranted) return;
-    }
+    if (source === 'camera' && !(await requestAccess())) return;
     await account.drafts.setItem(OPEN_CAPTURE_DRAFT_KEY, target.captureKey);
     await finishCapture(await pickImage(source, PHOTO_LIMITS));
   }

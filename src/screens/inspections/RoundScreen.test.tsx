@@ -1,13 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { AppState } from 'react-native';
 
 import { buildEquipment, getPastTime } from '../../../test/factories/core';
-import { buildRound, buildStop } from '../../../test/factories/inspections';
+import { buildCheckItem, buildRound, buildStop } from '../../../test/factories/inspections';
 import { Refusal } from '../../../test/FakeServer';
 import { openDestination, pressButton, submitDialog, typeText } from '../../../test/interactions';
-import { renderApp, restartApp, server, serverData, setOnline } from '../../../test/renderApp';
+import {
+  renderApp,
+  restartApp,
+  server,
+  serverData,
+  services,
+  setOnline,
+} from '../../../test/renderApp';
 import * as api from '../../services/api';
 import type { RoundDetail } from '../../types/api';
 
@@ -16,12 +23,17 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  ...jest.requireActual('expo-image-picker'),
+  useCameraPermissions: jest.requireActual('expo').createPermissionHook({
+    getMethod: async () => ({ status: mockCameraStatus }),
+    requestMethod: async () => ({ status: mockCameraStatus }),
+  }),
 }));
 
 const PUMP = { id: '0b0e6c1a-5d0f-4c7e-9a51-3f6d2b8c9e10', code: 'P-02', name: 'Pump 2' };
 const COLLEAGUE = { userId: 'user-2', name: 'Colleague' };
 let round: RoundDetail;
+let mockCameraStatus: 'granted' | 'denied';
 
 function markSubmitted(submitter = round.assignee) {
   return Object.assign(round, { state: 'submitted', submittedAt: getPastTime(0), submitter });
@@ -62,6 +74,7 @@ async function scanContent(content: string) {
 
 beforeEach(() => {
   round = buildRound();
+  mockCameraStatus = 'granted';
   server.handle(api.getMyWork, () => ({
     workOrders: [],
     claimableWorkOrders: [],
@@ -199,6 +212,29 @@ test("an accepted submission leaves the user's rounds", async () => {
   expect(await screen.findByText('No rounds for you')).toBeOnTheScreen();
 });
 
+describe('a photo item without camera access', () => {
+  const addAppStateListener = jest.mocked(AppState.addEventListener);
+
+  beforeEach(async () => {
+    addAppStateListener.mockClear();
+    mockCameraStatus = 'denied';
+    round.items = [buildCheckItem({ type: 'photo' })];
+    await startRound();
+    await screen.findByText('Camera access needed');
+  });
+
+  test('links to the system settings', async () => {
+    await pressButton('Open Settings');
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('hides its notice when the user returns with access', async () => {
+    mockCameraStatus = 'granted';
+    addAppStateListener.mock.calls.forEach(([, listener]) => listener('active'));
+    await waitFor(() => expect(screen.queryAllByText('Camera access needed').length).toBe(0));
+  });
+});
+
 describe('a scan in a round', () => {
   test('jumps to its stop, with haptic feedback', async () => {
     round = buildRound({ stops: [buildStop(), buildStop(PUMP)] });
@@ -218,7 +254,7 @@ describe('a scan in a round', () => {
   });
 
   test('can be typed when the camera is denied', async () => {
-    jest.mocked(requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+    mockCameraStatus = 'denied';
     await startRound();
     await pressButton('Scan a label');
     await screen.findByText('Camera access needed');

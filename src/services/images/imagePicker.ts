@@ -25,10 +25,6 @@ const SCALE_STEPS = [1, 0.75, 0.5, 0.3];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 const IOS_PICKER_DISMISSAL_MS = 700;
 
-export async function requestCameraAccess(): Promise<boolean> {
-  return (await ImagePicker.requestCameraPermissionsAsync()).granted;
-}
-
 /** Returns a data URI within `limits`, or null if the user cancels. */
 export async function pickImage(source: ImageSource, limits: ImageLimits): Promise<string | null> {
   const launchPicker =
