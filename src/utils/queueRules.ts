@@ -44,8 +44,13 @@ export function getRetryDelayMs({ attempts }: PendingAction): number {
   return 2 * SECOND_MS * 2 ** attempts;
 }
 
-export function canRetryAction({ status, failure }: PendingAction): boolean {
-  return status === 'failed' && failure?.status !== 403 && failure?.status !== 409;
+/** Returns whether the server kept its own state, so that sending the action again cannot help. */
+export function isConflictFailure({ status }: Failure): boolean {
+  return status === 403 || status === 409;
+}
+
+export function canRetryAction({ failure }: PendingAction): boolean {
+  return failure !== undefined && !isConflictFailure(failure);
 }
 
 /** Returns the change of id if the server answered the create `action` with another record. */

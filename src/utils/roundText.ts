@@ -1,20 +1,10 @@
 import { formatNumber } from './numbers';
 import type { Answer } from './roundAnswers';
-import { getServerTime } from './serverClock';
-import { formatLocalDate, getLocalDate, parseLocalDate } from './time';
 import { i18n } from '../i18n';
-import type { CheckItem, RoundRead } from '../types/api';
+import type { CheckItem } from '../types/api';
 
 // Rounding could make a flagged answer look equal to its limit.
 const MAX_DECIMAL_PLACES = 10;
-
-export function formatDueDate({ dueDate, timeZone }: RoundRead): string {
-  const today = parseLocalDate(getLocalDate(getServerTime(), timeZone));
-  const date = formatLocalDate(dueDate, timeZone);
-  // "Today" and its neighbours are lowercase within a phrase. A month's name is not.
-  const isRelative = Math.abs(parseLocalDate(dueDate).diff(today, 'day')) <= 1;
-  return i18n.t('inspections.dueDate', { date: isRelative ? date.toLowerCase() : date });
-}
 
 /** Returns the limits of a number item without its unit, if it has any. */
 export function formatRange(item: CheckItem): string | undefined {

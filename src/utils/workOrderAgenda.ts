@@ -1,13 +1,9 @@
 // The order in which My work lists work orders and rounds together.
+import { END_OF_DAY } from './dueDates';
 import type { LocalRound } from './rounds';
 import { convertToInstant } from './time';
-import {
-  compareUrgency,
-  END_OF_DAY,
-  getDueTime,
-  isFinished,
-  type LocalWorkOrder,
-} from './workOrders';
+import { compareUrgency } from './workOrderFilters';
+import { getDueTime, isFinished, type LocalWorkOrder } from './workOrders';
 
 export type AgendaItem =
   { type: 'workOrder'; record: LocalWorkOrder } | { type: 'round'; record: LocalRound };

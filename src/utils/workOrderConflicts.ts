@@ -1,4 +1,5 @@
 import type { Failure } from './errors';
+import { isConflictFailure } from './queueRules';
 import { isChangeAction, type ChangeAction } from './workOrderActions';
 import type { PendingAction } from '../types/queue';
 
@@ -31,7 +32,7 @@ export function findConflicts(actions: readonly PendingAction[]): WorkOrderConfl
   for (const [index, action] of unsentActions.entries()) {
     const { failure } = action;
     const { id } = action.payload.path;
-    if (conflicts.has(id) || (failure?.status !== 403 && failure?.status !== 409)) continue;
+    if (conflicts.has(id) || !failure || !isConflictFailure(failure)) continue;
     const laterActions = unsentActions
       .slice(index + 1)
       .filter(({ payload }) => payload.path.id === id);

@@ -1,6 +1,6 @@
+import { END_OF_DAY } from './dueDates';
 import { convertToInstant, formatTime, getLocalDate } from './time';
 import { longTextRule, yup } from './validation';
-import { END_OF_DAY } from './workOrders';
 import { WorkOrderPriority, type WorkOrderRead } from '../types/api';
 
 export const MAX_TITLE_LENGTH = 300;

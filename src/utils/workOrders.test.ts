@@ -1,13 +1,9 @@
 import type { LocalRound } from './rounds';
 import { buildAgenda } from './workOrderAgenda';
+import { selectWorkOrders, type WorkOrderFilters } from './workOrderFilters';
 import { convertToEditableFields, convertToFormValues } from './workOrderForm';
-import {
-  formatSourceAnswer,
-  formatTimer,
-  getPermissions,
-  selectWorkOrders,
-  type WorkOrderFilters,
-} from './workOrders';
+import { getPermissions } from './workOrders';
+import { formatSourceAnswer, formatTimer } from './workOrderText';
 import { buildWorkOrder, MANAGER, UNASSIGNED } from '../../test/factories/workOrders';
 import { mergeSnapshots } from '../services/workOrders';
 import type { CheckItem, WorkOrderDetail } from '../types/api';

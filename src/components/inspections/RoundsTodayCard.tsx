@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
-import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import { formatNumber } from '../../utils/numbers';
 import { DashboardCard } from '../portfolio/DashboardCard';
 import { Column, Figure, ProgressBar, Row, Text } from '../ui';

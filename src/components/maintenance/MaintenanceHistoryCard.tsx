@@ -63,24 +63,15 @@ export function MaintenanceHistoryCard({ equipment }: { equipment: EquipmentDeta
 function HistoryRow({ record }: { record: HistoryRecord }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const date = formatDate(getRecordTime(record), record.timeZone);
+  if (isWorkOrder(record)) return <WorkOrderRow workOrder={record} variant="history" />;
 
-  if (isWorkOrder(record)) {
-    return (
-      <WorkOrderRow
-        workOrder={record}
-        subtitle={joinDetails(record.number, date, (record.completer ?? record.assignee)?.name)}
-        onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: record.id })}
-      />
-    );
-  }
   const { stopFlagCount } = record;
   return (
     <ListRow
       leading={<IconTile icon="clipboard" tone={stopFlagCount ? 'warning' : 'normal'} />}
       title={record.name}
       subtitle={joinDetails(
-        date,
+        formatDate(getRecordTime(record), record.timeZone),
         record.submitter?.name,
         !stopFlagCount && t('maintenance.history.noFlags'),
       )}

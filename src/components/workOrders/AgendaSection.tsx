@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,23 +16,16 @@ interface Props {
 
 export function AgendaSection({ title, items }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const hasSeveralProjects = (useProjects().data ?? []).length > 1;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
 
   function renderItem({ type, record }: AgendaItem): ReactNode {
     const projectName = hasSeveralProjects ? record.projectName : undefined;
-    if (type === 'round')
-      return <RoundRow key={record.id} round={record} projectName={projectName} />;
-    return (
-      <WorkOrderRow
-        key={record.id}
-        workOrder={record}
-        isCompact
-        projectName={projectName}
-        onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId: record.id })}
-      />
+    return type === 'round' ? (
+      <RoundRow key={record.id} round={record} projectName={projectName} />
+    ) : (
+      <WorkOrderRow key={record.id} workOrder={record} variant="agenda" projectName={projectName} />
     );
   }
 

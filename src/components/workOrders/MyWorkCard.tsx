@@ -7,7 +7,8 @@ import { useOpenTab } from '../../hooks/navigation/useOpenTab';
 import { useMyAgenda } from '../../hooks/workOrders/useMyAgenda';
 import { getErrorText } from '../../utils/errors';
 import { MINUTE_MS } from '../../utils/time';
-import { formatWorkCounts, isOverdue } from '../../utils/workOrders';
+import { isOverdue } from '../../utils/workOrders';
+import { formatWorkCounts } from '../../utils/workOrderText';
 import { Card, Chevron, Column, IconTile, Row, Skeleton, Text } from '../ui';
 
 export function MyWorkCard(): ReactNode {

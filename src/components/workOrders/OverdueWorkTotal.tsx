@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
-import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import { formatNumber } from '../../utils/numbers';
-import { formatWorkCounts } from '../../utils/workOrders';
+import { formatWorkCounts } from '../../utils/workOrderText';
 import { PortfolioTotal } from '../portfolio/PortfolioTotal';
 
 export function OverdueWorkTotal(): ReactNode {

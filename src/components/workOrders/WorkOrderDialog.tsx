@@ -8,7 +8,7 @@ import { i18n } from '../../i18n';
 import { showErrorToast } from '../../stores/toastStore';
 import type { WorkOrderDetail } from '../../types/api';
 import { longTextRule, yup } from '../../utils/validation';
-import { formatOrderName } from '../../utils/workOrders';
+import { formatOrderName } from '../../utils/workOrderText';
 import { FormDialog, NoteField } from '../forms';
 import { AssigneePickerDialog } from '../pickers/AssigneePickerDialog';
 import { Text } from '../ui';

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '../../hooks/session/useProfile';
-import { useFilterableAssignees, useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { useFilterableAssignees } from '../../hooks/workOrders/useFilterableAssignees';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import { WorkOrderState, type WorkOrderRead } from '../../types/api';
 import { appendCount } from '../../utils/text';
-import { getStateGroup, type WorkOrderFilters } from '../../utils/workOrders';
+import { getStateGroup, type WorkOrderFilters } from '../../utils/workOrderFilters';
 import { Chip, FilterBar, FilterSelect } from '../ui';
 
 interface Props {

@@ -6,7 +6,8 @@ import { useProfile } from '../../hooks/session/useProfile';
 import type { WorkOrderDetail } from '../../types/api';
 import { formatAlarmMessage } from '../../utils/alarms';
 import { joinDetails } from '../../utils/text';
-import { formatSourceAnswer, getPermissions } from '../../utils/workOrders';
+import { getPermissions } from '../../utils/workOrders';
+import { formatSourceAnswer } from '../../utils/workOrderText';
 import { IconTile, ListCard, ListRow } from '../ui';
 
 interface Props {

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useWorkOrderActions } from '../../hooks/workOrders/useWorkOrderActions';
 import type { WorkOrderRead } from '../../types/api';
-import { formatOrderName, getPermissions, isFinished } from '../../utils/workOrders';
+import { getPermissions, isFinished } from '../../utils/workOrders';
+import { formatOrderName } from '../../utils/workOrderText';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { Column, SectionHeader, Text } from '../ui';
 

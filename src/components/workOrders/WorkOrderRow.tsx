@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,28 +7,33 @@ import { useNow } from '../../hooks/common/useNow';
 import type { WorkOrderRead } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { formatDate, MINUTE_MS } from '../../utils/time';
-import { formatShortDueTime, isOverdue, type LocalWorkOrder } from '../../utils/workOrders';
+import { formatShortDueTime } from '../../utils/dueDates';
+import { isOverdue, type LocalWorkOrder } from '../../utils/workOrders';
 import { PendingBadge } from '../queue/PendingBadge';
-import { IconTile, ListRow, type ListRowProps } from '../ui';
+import { IconTile, ListRow } from '../ui';
 
-interface Props extends Partial<ListRowProps> {
+interface Props {
   workOrder: LocalWorkOrder<WorkOrderRead>;
+  /** An `agenda` is one person's work, and a `history` is that of one piece of equipment. */
+  variant?: 'list' | 'agenda' | 'history';
   /** Shown in a list of several projects. */
   projectName?: string;
-  /** For a list of one person's work: no assignee, and only the most important badge. */
-  isCompact?: boolean;
+  isSelected?: boolean;
+  /** Defaults to opening the order. */
+  onPress?: () => void;
 }
 
-export function WorkOrderRow({ workOrder, projectName, isCompact, ...row }: Props): ReactNode {
+export function WorkOrderRow({ workOrder, variant = 'list', projectName, isSelected, onPress }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
-  const { state, priority, finishedAt, timeZone } = workOrder;
+  const { id: workOrderId, number, state, priority, createdAt, finishedAt, timeZone } = workOrder;
   const { icon, tone } = STATE_APPEARANCES[state];
   const isUnstarted = state === 'open' || state === 'assigned';
   const isLate = isOverdue(workOrder, now);
   const showsPriority = !finishedAt && (priority === 'urgent' || priority === 'high');
 
-  const identity = joinDetails(workOrder.number, projectName ?? workOrder.equipment.name);
+  const identity = joinDetails(number, projectName ?? workOrder.equipment.name);
   const stateLabel = t(`workOrders.state.${state}`);
   const person = workOrder.completer ?? workOrder.assignee;
   const time = finishedAt ? formatDate(finishedAt, timeZone) : formatShortDueTime(workOrder, now);
@@ -37,16 +43,15 @@ export function WorkOrderRow({ workOrder, projectName, isCompact, ...row }: Prop
     showsPriority && <PriorityBadge key="priority" priority={priority} />,
   ].filter(Boolean);
 
-  const layout: Partial<ListRowProps> = isCompact
-    ? { subtitle: identity, footnote: isUnstarted ? time : stateLabel, trailing: badges[0] }
-    : {
-        subtitle: identity,
-        tags: badges,
-        // A subtitle from the caller also replaces the line that names the state.
-        footnote:
-          row.subtitle === undefined ? joinDetails(stateLabel, time, person?.name) : undefined,
-        trailing: row.subtitle !== undefined && <StateBadge state={state} />,
-      };
+  const layouts = {
+    list: { subtitle: identity, footnote: joinDetails(stateLabel, time, person?.name), tags: badges, trailing: false },
+    agenda: { subtitle: identity, footnote: isUnstarted ? time : stateLabel, trailing: badges[0] },
+    history: {
+      subtitle: joinDetails(number, formatDate(createdAt, timeZone), person?.name),
+      tags: badges,
+      trailing: <StateBadge state={state} />,
+    },
+  };
   const stateTone = isUnstarted ? 'info' : tone;
   return (
     <ListRow
@@ -54,8 +59,9 @@ export function WorkOrderRow({ workOrder, projectName, isCompact, ...row }: Prop
         <IconTile icon={isUnstarted ? 'construct' : icon} tone={isLate ? 'warning' : stateTone} />
       }
       title={workOrder.title}
-      {...layout}
-      {...row}
+      {...layouts[variant]}
+      isSelected={isSelected}
+      onPress={onPress ?? (() => navigation.navigate('WorkOrderDetail', { workOrderId }))}
     />
   );
 }

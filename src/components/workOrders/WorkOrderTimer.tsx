@@ -6,8 +6,10 @@ import { OverdueBadge, STATE_APPEARANCES } from './WorkOrderBadges';
 import { useNow } from '../../hooks/common/useNow';
 import { colors, radius, spacing, tones } from '../../theme';
 import type { WorkOrderDetail } from '../../types/api';
+import { formatDueTime } from '../../utils/dueDates';
 import { formatDateTime, MINUTE_MS, SECOND_MS } from '../../utils/time';
-import { formatDueTime, formatTimer, getWorkedSec, isOverdue } from '../../utils/workOrders';
+import { getWorkedSec, isOverdue } from '../../utils/workOrders';
+import { formatTimer } from '../../utils/workOrderText';
 import { Column, Figure, Row, Text } from '../ui';
 
 /** An order's state, worked time and due time, and why it was paused or cancelled. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OverdueBadge } from './WorkOrderBadges';
 import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
-import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import { formatNumber } from '../../utils/numbers';
 import { DashboardCard } from '../portfolio/DashboardCard';
 import { Column, Figure, Text } from '../ui';

@@ -5,7 +5,7 @@ import type { StaffReference, WorkOrderCreate, WorkOrderRead } from '../../types
 import type { ActionPayload } from '../../types/queue';
 import { getServerInstant } from '../../utils/serverClock';
 import type { EditableFields } from '../../utils/workOrderForm';
-import { formatOrderName } from '../../utils/workOrders';
+import { formatOrderName } from '../../utils/workOrderText';
 import { useWrites } from '../queue/useQueue';
 import { useProfile } from '../session/useProfile';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { ScreenParams } from '../../navigation/types';
-import { getStateGroup, type WorkOrderFilters } from '../../utils/workOrders';
+import { getStateGroup, type WorkOrderFilters } from '../../utils/workOrderFilters';
 import { useFilteredProject } from '../projects/useProjects';
 
 interface FilterState {

@@ -1,30 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { useListedWorkOrders, useOfflineWorkOrders } from './useLocalWorkOrders';
 import { useMyWork } from './useMyWork';
-import {
-  getWorkSummaryOptions,
-  listAssigneesOptions,
-  listWorkloadsOptions,
-  listWorkOrdersInfiniteOptions,
-} from '../../services/api';
+import { listWorkOrdersInfiniteOptions } from '../../services/api';
 import { useIsOffline } from '../../stores/connectionStore';
-import type { StaffReference, WorkSummary } from '../../types/api';
-import type { ListState, QueryState } from '../../types/queries';
+import type { ListState } from '../../types/queries';
 import { getServerTime } from '../../utils/serverClock';
 import { MINUTE_MS } from '../../utils/time';
 import {
   getStateGroup,
   selectWorkOrders,
-  type LocalWorkOrder,
   type WorkOrderFilters,
-} from '../../utils/workOrders';
+} from '../../utils/workOrderFilters';
+import type { LocalWorkOrder } from '../../utils/workOrders';
 import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
 import { usePagedList } from '../common/usePagedList';
-import { useProfile } from '../session/useProfile';
-
-const MAX_FILTER_OPTION_COUNT = 500;
 
 export function useWorkOrderList(filters: WorkOrderFilters): ListState<LocalWorkOrder> {
   const isOffline = useIsOffline();
@@ -46,23 +35,4 @@ export function useWorkOrderList(filters: WorkOrderFilters): ListState<LocalWork
     Math.max(now, getServerTime(list.dataUpdatedAt)),
   );
   return { ...list, data: list.dataUpdatedAt > 0 || orders.length > 0 ? orders : undefined };
-}
-
-export function useWorkSummary(projectId: string | undefined): QueryState<WorkSummary> {
-  return useQuery(getWorkSummaryOptions({ query: { projectId } }));
-}
-
-/** Returns the people of `projectId`, or for a manager the technicians of all their projects. */
-export function useFilterableAssignees(projectId: string | undefined): StaffReference[] {
-  const { canManage } = useProfile();
-  const query = { limit: MAX_FILTER_OPTION_COUNT };
-  const projectStaff = useQuery({
-    ...listAssigneesOptions({ path: { id: projectId ?? '' }, query }),
-    enabled: projectId !== undefined,
-  });
-  const technicians = useQuery({
-    ...listWorkloadsOptions({ query }),
-    enabled: projectId === undefined && canManage,
-  });
-  return (projectId ? projectStaff : technicians).data?.items ?? [];
 }

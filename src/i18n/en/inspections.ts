@@ -39,7 +39,6 @@ export const inspections = {
   notStarted: 'Not started',
   inProgress: 'In progress',
   late: 'Done late',
-  dueDate: 'due {{date}}',
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
   stopProgress_one: '{{completeStopCount}} of {{count}} stop',

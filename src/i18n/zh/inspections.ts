@@ -27,7 +27,6 @@ export const inspections: Translation<typeof en.inspections> = {
   notStarted: '未开始',
   inProgress: '进行中',
   late: '逾期完成',
-  dueDate: '{{date}}截止',
   stopCount_other: '共 {{count}} 站',
   stopProgress_other: '已完成 {{completeStopCount}}/{{count}}',
   flagCount_other: '{{count}} 项异常',

@@ -10,7 +10,7 @@ import { useLayout } from '../../hooks/common/useLayout';
 import type { RoundView } from '../../hooks/inspections/useRoundList';
 import { useFilteredProject } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
-import { useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import type { RouteProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { appendCount } from '../../utils/text';

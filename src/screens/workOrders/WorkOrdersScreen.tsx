@@ -14,10 +14,11 @@ import { useListSelection } from '../../hooks/common/useListSelection';
 import { useProjectNameLookup } from '../../hooks/projects/useProjects';
 import { useWorkOrderConflicts } from '../../hooks/workOrders/useWorkOrderConflicts';
 import { useWorkOrderFilters } from '../../hooks/workOrders/useWorkOrderFilters';
-import { useWorkOrderList, useWorkSummary } from '../../hooks/workOrders/useWorkOrderList';
+import { useWorkOrderList } from '../../hooks/workOrders/useWorkOrderList';
+import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import type { RouteProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { getStateGroup } from '../../utils/workOrders';
+import { getStateGroup } from '../../utils/workOrderFilters';
 
 const STATE_GROUPS = ['unfinished', 'finished'] as const;
 
