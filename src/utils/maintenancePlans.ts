@@ -1,5 +1,6 @@
 import { longTextRule, numberRule, yup } from './validation';
 import { MAX_TITLE_LENGTH } from './workOrderForm';
+import { i18n } from '../i18n';
 import {
   IntervalUnit,
   WorkOrderPriority,
@@ -27,6 +28,13 @@ export const planSchema = yup.object({
 });
 
 export type PlanValues = yup.InferType<typeof planSchema>;
+
+export function formatInterval({ intervalCount: count, intervalUnit }: LocalPlan): string {
+  // Chinese omits the number 1 too, but has no singular form that could select such a text.
+  return count === 1
+    ? i18n.t(`maintenance.plans.singleInterval.${intervalUnit}`)
+    : i18n.t(`maintenance.plans.interval.${intervalUnit}`, { count });
+}
 
 export function applyPlanActions(
   plans: readonly LocalPlan[],

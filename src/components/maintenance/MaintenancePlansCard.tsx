@@ -6,7 +6,7 @@ import { useMaintenancePlans } from '../../hooks/maintenance/useMaintenancePlans
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { EquipmentRead } from '../../types/api';
-import type { LocalPlan } from '../../utils/maintenancePlans';
+import { formatInterval, type LocalPlan } from '../../utils/maintenancePlans';
 import { joinDetails } from '../../utils/text';
 import { formatLocalDate } from '../../utils/time';
 import { PendingBadge } from '../queue/PendingBadge';
@@ -23,7 +23,7 @@ export function MaintenancePlansCard({ equipment }: { equipment: EquipmentRead }
   function describePlan(plan: LocalPlan): string {
     const { nextDate, unfinishedWorkOrder } = plan;
     return joinDetails(
-      t(`maintenance.plans.interval.${plan.intervalUnit}`, { count: plan.intervalCount }),
+      formatInterval(plan),
       nextDate && t('maintenance.plans.nextDate', { date: formatLocalDate(nextDate, timeZone) }),
       plan.assignee?.name,
       unfinishedWorkOrder &&

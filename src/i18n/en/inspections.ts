@@ -11,7 +11,7 @@ export const inspections = {
   empty: {
     mine: {
       title: 'No rounds for you',
-      message: 'Rounds assigned to you, and unassigned ones that you can take, appear here.',
+      message: 'Rounds assigned to you, and unassigned ones that you can claim, appear here.',
     },
     today: {
       title: 'No rounds today',
@@ -56,7 +56,7 @@ export const inspections = {
   route: 'Route',
   answers: 'Answers',
   scannedAt: 'Scanned {{time}}',
-  withdrawn: 'Its template was deleted, so this round is no longer due.',
+  withdrawn: 'This round is no longer due because its template was deleted.',
   assign: 'Assign',
   reassign: 'Reassign',
   assigned: 'Assigned to {{name}}',
@@ -133,10 +133,10 @@ export const inspections = {
     frequency: 'Frequency',
     frequencyHints: {
       daily: 'One round a day, due by midnight.',
-      weekly: 'One round from Monday, due on Sunday.',
+      weekly: 'One round a week, from Monday to Sunday.',
       monthly: 'One round a month, due on its last day.',
     },
-    assigneeHint: 'Gets each new round. Without an assignee, anyone in the project can take it.',
+    assigneeHint: 'New rounds go to this person. Otherwise anyone on the project can claim them.',
     addEquipment: 'Add equipment',
     routeEmpty: 'Add equipment in the order in which it is visited.',
     projectFirst: 'Choose a project first.',

@@ -13,13 +13,11 @@ export const maintenance = {
   plans: {
     title: 'Preventive maintenance',
     empty: 'A plan creates a work order at a set interval of days, weeks or months.',
+    singleInterval: { day: 'Every day', week: 'Every week', month: 'Every month' },
     interval: {
-      day_one: 'Every day',
-      day_other: 'Every {{count}} days',
-      week_one: 'Every week',
-      week_other: 'Every {{count}} weeks',
-      month_one: 'Every month',
-      month_other: 'Every {{count}} months',
+      day: 'Every {{count}} days',
+      week: 'Every {{count}} weeks',
+      month: 'Every {{count}} months',
     },
     nextDate: 'Next: {{date}}',
     unfinishedOrder: '{{number}} still open',
@@ -29,7 +27,7 @@ export const maintenance = {
     saved: 'Plan saved',
     delete: 'Delete maintenance plan',
     deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage: 'It creates no more work orders. Those it has already created stay.',
+    deleteMessage: 'No more work orders will be created. Existing ones are kept.',
     deleted: 'Plan deleted',
     form: {
       intervalCount: 'Repeat every',

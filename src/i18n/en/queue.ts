@@ -6,7 +6,7 @@ export const queue = {
   emptyMessage: 'Changes you make offline wait here until you reconnect.',
   failed: 'Not sent',
   conflict: 'Conflict',
-  blocked: 'Waits for an earlier change that was not sent.',
+  blocked: 'Waiting for an earlier change that was not sent.',
   failedCount_one: '{{count}} change was not sent',
   failedCount_other: '{{count}} changes were not sent',
   review: 'Review',

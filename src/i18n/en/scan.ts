@@ -2,7 +2,7 @@ export const scan = {
   title: 'Scan a label',
   hint: 'Point the camera at the QR label',
   typeCode: 'Or type the equipment code',
-  codePlaceholder: 'For example CH-01',
+  codePlaceholder: 'For example, CH-01',
   find: 'Find',
   foreignCode: 'This is not a Plantroom equipment label.',
   unknownCode: 'No equipment in your projects has this code.',

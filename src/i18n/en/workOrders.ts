@@ -86,7 +86,7 @@ export const workOrders = {
     title: 'Title',
     titlePlaceholder: 'What needs to be done?',
     description: 'Details',
-    descriptionPlaceholder: 'Details, parts or tools needed, how to get access',
+    descriptionPlaceholder: 'Symptoms, parts or tools needed, how to get access',
     priority: 'Priority',
     dueDate: 'Due date',
     dueTime: 'Due time',
@@ -108,7 +108,7 @@ export const workOrders = {
   completeForm: {
     note: 'Note',
     placeholder: 'What did you find, and what did you do?',
-    noteRequired: 'Write a note to complete',
+    noteRequired: 'Write a note to complete the order',
     resolveAlarm: 'Also resolve the alarm',
     resolveAlarmHint: 'The alarm gets the same note.',
   },

@@ -16,11 +16,8 @@ export const maintenance: Translation<typeof en.maintenance> = {
   plans: {
     title: '预防性保养',
     empty: '保养计划会按天、周或月定期生成工单。',
-    interval: {
-      day_other: '每 {{count}} 天',
-      week_other: '每 {{count}} 周',
-      month_other: '每 {{count}} 个月',
-    },
+    singleInterval: { day: '每天', week: '每周', month: '每月' },
+    interval: { day: '每 {{count}} 天', week: '每 {{count}} 周', month: '每 {{count}} 个月' },
     nextDate: '下次：{{date}}',
     unfinishedOrder: '{{number}} 未完工',
     add: '添加计划',

@@ -9,10 +9,10 @@ export const queue: Translation<typeof en.queue> = {
   emptyMessage: '离线时的操作会暂存在这里，联网后自动发送。',
   failed: '发送失败',
   conflict: '冲突',
-  blocked: '需等待之前发送失败的操作。',
+  blocked: '需先处理之前发送失败的操作。',
   failedCount_other: '{{count}} 项操作未能发送',
   review: '查看',
-  discard: '丢弃',
-  discardTitle: '丢弃此操作？',
+  discard: '放弃',
+  discardTitle: '放弃此操作？',
   discardMessage: '“{{name}}”将从本机删除，不再发送。',
 };

@@ -192,7 +192,7 @@ test('completing without a note is blocked', async () => {
   await openOrder();
   await pressButton('Complete');
   await submitDialog('Complete');
-  expect(await screen.findByText('Write a note to complete')).toBeOnTheScreen();
+  expect(await screen.findByText('Write a note to complete the order')).toBeOnTheScreen();
 });
 
 test('the completion offers to resolve the alarm', async () => {
