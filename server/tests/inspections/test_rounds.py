@@ -81,6 +81,11 @@ async def test_list_filters_by_state(admin, equipment, clock, run_job, state, ex
 
 async def test_list_filters_by_assignee(admin, technician, equipment):
     own_round = await create_round(admin, equipment, assigneeId=technician.user_id)
-    unassigned_round = await create_round(admin, equipment)
+    await create_round(admin, equipment)
     assert await admin.list_items("/rounds", assigneeId=technician.user_id) == [own_round]
+
+
+async def test_list_filters_unassigned_rounds(admin, technician, equipment):
+    await create_round(admin, equipment, assigneeId=technician.user_id)
+    unassigned_round = await create_round(admin, equipment)
     assert await admin.list_items("/rounds", isUnassigned=True) == [unassigned_round]

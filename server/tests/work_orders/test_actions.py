@@ -44,9 +44,13 @@ async def test_order_needs_an_assignee_to_start(technician, equipment):
     assert get_refusal(response) == (409, "work_order_unassigned")
 
 
-async def test_only_a_manager_completes_an_open_order(manager, technician, equipment):
+async def test_technician_cannot_complete_an_open_order(technician, equipment):
     order = await create_work_order(technician, equipment)
-    assert (await post_action(technician, order, "complete")).status_code == 403
+    assert get_refusal(await post_action(technician, order, "complete")) == (403, "not_assignee")
+
+
+async def test_manager_completes_an_open_order(manager, equipment):
+    order = await create_work_order(manager, equipment)
     assert (await apply_action(manager, order, "complete"))["state"] == "done"
 
 
@@ -199,13 +203,16 @@ async def test_completion_adds_to_the_photos(technician, project, work_order, im
     assert order["photos"] == image_ids
 
 
-async def test_photo_is_removed_by_the_assignee_but_not_a_colleague(
-    technician, colleague, work_order, image_id
-):
+async def test_assignee_removes_a_photo(technician, work_order, image_id):
     await apply_action(technician, work_order, "photos", photos=[image_id])
-    path = f"/work-orders/{work_order['id']}/photos/{image_id}"
-    assert (await colleague.delete(path)).status_code == 403
-    assert (await technician.delete(path)).json()["photos"] == []
+    response = await technician.delete(f"/work-orders/{work_order['id']}/photos/{image_id}")
+    assert response.json()["photos"] == []
+
+
+async def test_colleague_cannot_remove_a_photo(technician, colleague, work_order, image_id):
+    await apply_action(technician, work_order, "photos", photos=[image_id])
+    response = await colleague.delete(f"/work-orders/{work_order['id']}/photos/{image_id}")
+    assert get_refusal(response) == (403, "not_assignee")
 
 
 async def test_photos_of_a_finished_order_are_final(technician, work_order, image_id):

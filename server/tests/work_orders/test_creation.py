@@ -114,6 +114,11 @@ async def test_order_is_raised_before_its_round_is_submitted(
     )
     assert (order["source"], order["answer"], order["photos"]) == ("inspection", 12.5, [image_id])
     assert (order["round"]["name"], order["item"]["label"]) == ("Chiller room", "Vibration")
+
+
+async def test_round_lists_the_orders_raised_from_it(admin, equipment):
+    round_id = (await create_round(admin, equipment))["id"]
+    order = await create_work_order(admin, equipment, roundId=round_id, itemId="vibration")
     assert get_ids((await admin.get_json(f"/rounds/{round_id}"))["workOrders"]) == [order["id"]]
 
 

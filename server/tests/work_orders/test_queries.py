@@ -86,6 +86,11 @@ async def test_list_filters_by_equipment_and_assignee(manager, technician, order
 async def test_my_work_lists_the_running_order_first(technician):
     work = await technician.get_json("/me/work")
     assert get_titles(work["workOrders"]) == ["late", "urgent"]
+
+
+@pytest.mark.usefixtures("orders")
+async def test_my_work_offers_unassigned_orders(technician):
+    work = await technician.get_json("/me/work")
     assert get_titles(work["claimableWorkOrders"]) == ["undated"]
 
 
