@@ -15,7 +15,11 @@ export function RoundsTodayCard({ projectId }: { projectId: string }): ReactNode
   const title = t('inspections.today.title');
 
   return (
-    <DashboardCard title={title} query={query} onPress={() => openTab('Inspections')}>
+    <DashboardCard
+      title={title}
+      query={query}
+      onPress={() => openTab('Inspections', { view: 'today' })}
+    >
       {({ rounds: { todayCount, todaySubmittedCount, overdueCount } }) => (
         <Column gap="sm">
           {todayCount === 0 ? (

@@ -16,7 +16,7 @@ export function OverdueWorkTotal(): ReactNode {
 
   function openOverdueWork(): void {
     if (orderCount > 0) openTab('WorkOrders', { filter: 'overdue' });
-    else if (roundCount > 0) openTab('Inspections');
+    else if (roundCount > 0) openTab('Inspections', { view: 'overdue' });
     else openTab('WorkOrders', {});
   }
 

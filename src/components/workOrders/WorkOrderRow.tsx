@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { OverdueBadge, PriorityBadge, STATE_APPEARANCES, StateBadge } from './WorkOrderBadges';
 import { useNow } from '../../hooks/common/useNow';
 import type { WorkOrderRead } from '../../types/api';
+import { formatShortDueTime } from '../../utils/dueDates';
 import { joinDetails } from '../../utils/text';
 import { formatDate, MINUTE_MS } from '../../utils/time';
-import { formatShortDueTime } from '../../utils/dueDates';
 import { isOverdue, type LocalWorkOrder } from '../../utils/workOrders';
 import { PendingBadge } from '../queue/PendingBadge';
 import { IconTile, ListRow } from '../ui';
@@ -23,7 +23,13 @@ interface Props {
   onPress?: () => void;
 }
 
-export function WorkOrderRow({ workOrder, variant = 'list', projectName, isSelected, onPress }: Props): ReactNode {
+export function WorkOrderRow({
+  workOrder,
+  variant = 'list',
+  projectName,
+  isSelected,
+  onPress,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
@@ -44,7 +50,12 @@ export function WorkOrderRow({ workOrder, variant = 'list', projectName, isSelec
   ].filter(Boolean);
 
   const layouts = {
-    list: { subtitle: identity, footnote: joinDetails(stateLabel, time, person?.name), tags: badges, trailing: false },
+    list: {
+      subtitle: identity,
+      footnote: joinDetails(stateLabel, time, person?.name),
+      tags: badges,
+      trailing: false,
+    },
     agenda: { subtitle: identity, footnote: isUnstarted ? time : stateLabel, trailing: badges[0] },
     history: {
       subtitle: joinDetails(number, formatDate(createdAt, timeZone), person?.name),

@@ -8,6 +8,10 @@ import { renderApp, server, setOnline } from '../../../test/renderApp';
 import * as api from '../../services/api';
 
 const ORDER_COUNTS = { openCount: 0, inProgressCount: 0, overdueCount: 0, unassignedCount: 0 };
+const WORK_SUMMARY = {
+  workOrders: ORDER_COUNTS,
+  rounds: { todayCount: 5, todaySubmittedCount: 3, overdueCount: 1, unassignedCount: 0 },
+};
 
 test("the dashboard shows the progress of today's rounds", async () => {
   server.handle(api.getDashboard, () => ({
@@ -15,15 +19,21 @@ test("the dashboard shows the progress of today's rounds", async () => {
     buildings: [],
     latestAlarms: [],
   }));
-  server.handle(api.getWorkSummary, () => ({
-    workOrders: ORDER_COUNTS,
-    rounds: { todayCount: 5, todaySubmittedCount: 3, overdueCount: 1, unassignedCount: 0 },
-  }));
+  server.handle(api.getWorkSummary, () => WORK_SUMMARY);
   await renderApp({ role: 'manager' });
   await pressButton(/Riverside Tower/);
   expect(
     await screen.findByRole('progressbar', { name: "Today's inspections" }),
   ).toHaveAccessibilityValue({ now: 60 });
+});
+
+test("the portfolio's overdue total opens the overdue rounds", async () => {
+  server.handle(api.getWorkSummary, () => WORK_SUMMARY);
+  await renderApp({ role: 'manager' });
+  await openDestination('Inspections');
+  await openDestination('Portfolio');
+  await pressButton('0 work orders · 1 round');
+  expect(await screen.findByRole('radio', { name: 'Overdue 1' })).toBeChecked();
 });
 
 test('a manager assigns a round beside the list', async () => {

@@ -20,11 +20,20 @@ type ListView = RoundView | 'mine';
 const MANAGER_VIEWS: ListView[] = ['today', 'overdue', 'unassigned', 'submitted', 'mine'];
 const TECHNICIAN_VIEWS: ListView[] = ['mine', 'today', 'overdue', 'submitted'];
 
-export function InspectionsScreen({ navigation }: RouteProps<'Inspections'>): ReactNode {
+export function InspectionsScreen({
+  navigation,
+  route: { params },
+}: RouteProps<'Inspections'>): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { isAdmin, canManage } = useProfile();
-  const [view, setView] = useState<ListView>(canManage ? 'today' : 'mine');
+  const [view, setView] = useState<ListView>(params?.view ?? (canManage ? 'today' : 'mine'));
+  // The tab stays mounted, so a later link to a view must replace the chosen one.
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setView(params.view);
+  }
   const projectId = useFilteredProject()?.id;
   const totals = useWorkSummary(projectId).data?.rounds;
 
