@@ -22,7 +22,10 @@ const OUTDATED_TAGS: [ServerEventName, string[]][] = [
   ['round:update', ['inspections', 'work_orders']],
   ['maintenanceWindow:update', ['alarms']],
   ['earlyWarning:update', ['early_warnings']],
-  ['setup:update', ['projects', 'equipment', 'portfolio', 'gateways', 'alarms']],
+  [
+    'setup:update',
+    ['projects', 'equipment', 'portfolio', 'gateways', 'alarms', 'staff', 'energy', 'reports'],
+  ],
 ];
 
 export function refetchOnEvents(
