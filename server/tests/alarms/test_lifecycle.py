@@ -60,10 +60,11 @@ async def test_recovery_returns_the_equipment_to_normal(admin, gateway, equipmen
 
 
 @pytest.mark.usefixtures("alarm")
-async def test_recovered_alarm_stays_unresolved(admin, gateway):
+async def test_recovered_alarm_stays_unresolved(clock, admin, gateway):
+    clock.shift(60)
     await gateway.send_value(20)
     [recovered] = await admin.list_items("/alarms")
-    assert recovered["recoveredAt"]
+    assert (recovered["state"], recovered["recoveredAt"]) == ("active", "2026-06-10T02:01:00Z")
 
 
 async def test_breach_after_recovery_reactivates_the_alarm(admin, gateway, alarm):

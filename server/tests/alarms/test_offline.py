@@ -64,7 +64,7 @@ async def test_turning_monitoring_off_ends_the_offline_state(admin, equipment, l
     await list_alarms_after(660)
     await admin.patch_json(f"/equipment/{equipment['id']}", isMonitored=False)
     [alarm] = await list_alarms_after(660)
-    assert alarm["recoveredAt"]
+    assert alarm["recoveredAt"] == "2026-06-10T02:11:00Z"
 
 
 @pytest.mark.usefixtures("point")
@@ -84,7 +84,7 @@ async def test_reading_marks_the_offline_alarm_as_recovered(gateway, list_alarms
     await list_alarms_after(660)
     await gateway.send_value(20)
     [alarm] = await list_alarms_after(0)
-    assert alarm["recoveredAt"]
+    assert alarm["recoveredAt"] == "2026-06-10T02:11:00Z"
 
 
 @pytest.mark.usefixtures("equipment")
@@ -123,4 +123,4 @@ async def test_fifty_silent_devices_form_one_group(admin, building, list_alarms_
         await create_equipment(admin, building)
     await list_alarms_after(660)
     [group] = (await admin.get_json("/alarms", limit=5))["groups"]
-    assert len(group["alarmIds"]) == 50
+    assert len(group["alarms"]) == 50

@@ -4,7 +4,7 @@ import re
 import pytest
 
 from plantroom.auth.service import MAX_ATTEMPTS_PER_EMAIL
-from tests.support.api import get_refusal
+from tests.support.api import ApiClient, get_refusal
 
 
 @pytest.fixture
@@ -21,8 +21,9 @@ def verify_code(admin, anonymous):
     )
 
 
-async def test_mailed_code_signs_in(code, verify_code):
-    assert (await verify_code(code)).json()["accessToken"]
+async def test_mailed_code_signs_in(app, admin, code, verify_code):
+    client = ApiClient(app, (await verify_code(code)).json()["accessToken"])
+    assert (await client.get_json("/me"))["userId"] == admin.user_id
 
 
 async def test_code_is_stored_hashed(code, execute_sql):
@@ -35,9 +36,10 @@ async def test_code_is_single_use(code, verify_code):
     assert get_refusal(await verify_code(code)) == (401, "invalid_code")
 
 
-async def test_code_expires_after_ten_minutes(clock, code, verify_code):
-    clock.shift(600)
-    assert (await verify_code(code)).status_code == 401
+@pytest.mark.parametrize(("age_sec", "expected_status"), [(599, 200), (600, 401)])
+async def test_code_expires_after_ten_minutes(clock, code, verify_code, age_sec, expected_status):
+    clock.shift(age_sec)
+    assert (await verify_code(code)).status_code == expected_status
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 401)])

@@ -134,4 +134,8 @@ async def test_warning_is_hidden_from_other_projects(other_manager, warning):
     path = f"/early-warnings/{warning['id']}"
     assert await other_manager.list_items("/early-warnings") == []
     assert get_refusal(await other_manager.get(path)) == (404, "not_found")
-    assert get_refusal(await other_manager.post(f"{path}/dismiss")) == (404, "not_found")
+
+
+async def test_warning_cannot_be_dismissed_from_another_project(other_manager, warning):
+    response = await other_manager.post(f"/early-warnings/{warning['id']}/dismiss")
+    assert get_refusal(response) == (404, "not_found")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_equipment
+from tests.support.factories import create_equipment, create_point
 
 
 async def test_technician_sees_only_their_projects(technician, project):
@@ -35,3 +35,12 @@ async def test_dashboard_counts_status_by_building_and_system(admin, project, bu
 async def test_dashboard_of_an_empty_project_counts_zero(admin, project):
     dashboard = await admin.get_json(f"/projects/{project['id']}/dashboard")
     assert dashboard["statusCounts"]["total"] == 0
+
+
+async def test_dashboard_lists_the_latest_five_alarms(clock, admin, project, equipment, gateway):
+    for key in "abcdef":
+        await create_point(admin, equipment, key=key, alarmHigh=30, delaySec=0)
+        clock.shift(1)
+        await gateway.send_value(32, key=key)
+    dashboard = await admin.get_json(f"/projects/{project['id']}/dashboard")
+    assert [alarm["pointName"] for alarm in dashboard["latestAlarms"]] == list("fedcb")

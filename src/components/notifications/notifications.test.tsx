@@ -44,25 +44,37 @@ test('the token is registered again on reconnect', async () => {
   await waitFor(() => expect(services.push.registeredTokens).toHaveLength(2));
 });
 
-test('notifications survive a restart, but not a sign-out', async () => {
+test('notifications survive a restart', async () => {
   await renderApp();
   await receivePush();
   await restartApp();
   expect(services.push.presentedMessages).toHaveLength(1);
+});
+
+test('signing out dismisses the notifications', async () => {
+  await renderApp();
+  await receivePush();
   await openDestination('Settings');
   await pressButton('Sign out');
   await submitDialog('Sign out');
   await waitFor(() => expect(services.push.presentedMessages).toEqual([]));
 });
 
-test('a refused permission is not requested again, and shows a hint until it is granted', async () => {
+test('a refused permission is not requested again', async () => {
   Object.assign(services.push, { permission: 'undetermined', promptResult: 'denied' });
   await renderApp();
   await restartApp();
-  const addListener = jest.mocked(AppState.addEventListener).mockClear();
   await openDestination('Alarms');
   await screen.findByText(/Notifications are off/);
   expect(services.push.promptCount).toBe(1);
+});
+
+test('the hint about a denied permission disappears once it is granted', async () => {
+  services.push.permission = 'denied';
+  await renderApp();
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  await openDestination('Alarms');
+  await screen.findByText(/Notifications are off/);
 
   services.push.permission = 'granted';
   await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));

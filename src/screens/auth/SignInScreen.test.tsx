@@ -74,9 +74,6 @@ test('the session survives a restart', async () => {
 
 test('a release refuses a plain HTTP address', async () => {
   services.allowsHttp = false;
-  renderSignedOutApp();
-  await typeText('Email', 'user@example.com');
-  await typeText('Password', 'a password');
-  await pressButton('Sign in');
+  await submitPassword();
   expect(await screen.findByText(/^This address is not secure/)).toBeOnTheScreen();
 });

@@ -133,7 +133,7 @@ test('four actions queued when the token expired are sent after the next sign-in
   );
 });
 
-test('three photos arrive after a cut upload and a restart', async () => {
+test('three photos arrive after an interrupted upload and a restart', async () => {
   const imageIds = ['a', 'b', 'c'];
   await Promise.all(
     imageIds.map((id) => getStorage('images').setItem(id, `data:image/jpeg;base64,${id}`)),
