@@ -1,4 +1,5 @@
 import { defineScene } from './defineScene';
+import { editResponses } from './editResponses';
 import type { AppPage } from '../support/AppPage';
 
 const FILTER_PRESSURE = /Filter pressure|滤网压差/;
@@ -22,13 +23,6 @@ async function tapTrend(app: AppPage, range: string) {
     .getByRole('img', { name: /Trend of|趋势/ })
     .last()
     .click();
-}
-
-function editResponses(app: AppPage, url: RegExp, editBody) {
-  return app.page.route(url, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: editBody(await response.json()) });
-  });
 }
 
 defineScene('early-warnings', 'technician', async (app) => {

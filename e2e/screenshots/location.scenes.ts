@@ -1,4 +1,5 @@
 import { defineScene } from './defineScene';
+import { editResponses } from './editResponses';
 import type { AppPage } from '../support/AppPage';
 
 const PLACED_ALARM = /Leaving water|出水温度/;
@@ -32,12 +33,12 @@ defineScene('location-floor-empty', 'admin', async (app) => {
 });
 
 defineScene('location-placing', 'admin', async (app) => {
-  await app.page.route(/\/equipment\?.*floor=/, async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    json.items.slice(0, 2).forEach((item) => Object.assign(item, { planX: null, planY: null }));
-    await route.fulfill({ response, json });
-  });
+  await editResponses(app, /\/equipment\?.*floor=/, (page) => ({
+    ...page,
+    items: page.items.map((item, index) =>
+      index < 2 ? { ...item, planX: null, planY: null } : item,
+    ),
+  }));
   await openFloorPlans(app);
   await app.getRow(/^B2/).click();
   await app.pressButton(app.texts.location.placement.start);
@@ -53,12 +54,10 @@ defineScene('location-position', 'admin', async (app) => {
 /** Shows the map. With `sites`, the demo's projects are replaced by one at each of them. */
 async function openMap(app: AppPage, sites?: { city: string; lat: number; lng: number }[]) {
   if (sites) {
-    await app.page.route(/\/projects\?/, async (route) => {
-      const response = await route.fetch();
-      const json = await response.json();
-      json.items = sites.map((site, index) => ({ ...json.items[index], ...site }));
-      await route.fulfill({ response, json });
-    });
+    await editResponses(app, /\/projects\?/, (page) => ({
+      ...page,
+      items: sites.map((site, index) => ({ ...page.items[index], ...site })),
+    }));
     await app.page.reload();
     await app.getRow(sites[0].city).waitFor();
   }

@@ -1,4 +1,5 @@
 import { defineScene } from './defineScene';
+import { editResponses } from './editResponses';
 import type { AppPage } from '../support/AppPage';
 
 const LIST_PATTERN = /\/(projects|alarms|early-warnings|equipment|work-orders|rounds)(\?|$)/;
@@ -30,16 +31,13 @@ async function restartWithoutCache(app: AppPage) {
   ]);
 }
 
-/** Passes each field of the matching responses through `reviver`, which leaves the demo unchanged. */
+/** Restarts the app with each field of the matching responses passed through `reviver`. */
 async function rewriteResponses(
   app: AppPage,
   pattern: RegExp,
   reviver: (key: string, value) => unknown,
 ) {
-  await app.page.route(pattern, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: JSON.parse(await response.text(), reviver) });
-  });
+  await editResponses(app, pattern, (body) => JSON.parse(JSON.stringify(body), reviver));
   await restartWithoutCache(app);
 }
 
