@@ -1,4 +1,4 @@
-import type { LocalAlarm } from './alarms';
+import type { LocalAlarm } from './alarmActions';
 import type { AlarmGroup, Severity } from '../types/api';
 
 const COLLAPSED_ALARM_COUNT = 4;
@@ -17,7 +17,7 @@ export function buildAlarmListRows(
   expandedGroupIds: readonly string[],
 ): AlarmListRow[] {
   const groupsByAlarmId = new Map(
-    groups.flatMap((group) => group.alarmIds.map((id) => [id, group] as const)),
+    groups.flatMap((group) => group.alarms.map(({ id }) => [id, group] as const)),
   );
   const entries = new Map<string, { first: LocalAlarm; members: LocalAlarm[] }>();
   for (const alarm of alarms) {

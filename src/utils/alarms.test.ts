@@ -1,7 +1,19 @@
-import { applyAlarmActions, applyGroupActions, explainLikelySource } from './alarms';
-import { buildAlarm } from '../../test/factories/core';
+import { applyAlarmActions, applyCountActions, computeCountReductions } from './alarmActions';
+import { explainLikelySource } from './alarms';
+import { buildAlarm, buildAlarmGroup } from '../../test/factories/core';
 import { buildAction } from '../../test/factories/workOrders';
-import type { AlarmGroup } from '../types/api';
+
+const COUNTS = { alarm: 5, offline: 5, warning: 5, unacknowledged: 10, total: 15 };
+const ALARMS = [
+  buildAlarm(),
+  buildAlarm({ severity: 'offline', state: 'acknowledged' }),
+  buildAlarm({ severity: 'warning', state: 'resolved' }),
+  buildAlarm({ projectId: 'project-2' }),
+];
+
+function buildResolution(countReductions) {
+  return buildAction('resolveAlarms', { body: { alarmIds: [], note: 'Reset' }, countReductions });
+}
 
 test.each([
   ['alarm-1', true, 'resolved'],
@@ -15,32 +27,34 @@ test.each([
       body: { note: 'Cleaned', resolveAlarm },
       display: { alarmId },
     });
-    expect(applyAlarmActions(buildAlarm(), [completion]).state).toBe(expectedState);
+    expect(applyAlarmActions([buildAlarm()], [completion])[0].state).toBe(expectedState);
   },
 );
 
 test.each([
-  [['alarm-1', 'alarm-2'], 0],
-  [['alarm-3'], 2],
-])('acknowledging %j leaves %i alarms of a group unacknowledged', (alarmIds, expectedCount) => {
-  const group = { alarmIds: ['alarm-1', 'alarm-2'], unacknowledgedCount: 2 } as AlarmGroup;
-  const action = {
-    ...buildAction('acknowledgeAlarms', { body: { alarmIds } }),
-    recordIds: alarmIds,
-  };
-  expect(applyGroupActions(group, [action]).unacknowledgedCount).toBe(expectedCount);
+  ['acknowledged', undefined, { unacknowledged: 8 }],
+  ['resolved', undefined, { alarm: 3, offline: 4, unacknowledged: 8, total: 12 }],
+  ['resolved', 'project-2', { alarm: 4, unacknowledged: 9, total: 14 }],
+] as const)(
+  'alarms queued as %s change the counts of project %s to %j',
+  (state, projectId, expectedChanges) => {
+    const action = buildResolution(computeCountReductions(ALARMS, state));
+    expect(applyCountActions(COUNTS, [action], projectId)).toEqual({
+      ...COUNTS,
+      ...expectedChanges,
+    });
+  },
+);
+
+test('counts that already include an action do not fall below zero', () => {
+  const counts = { alarm: 0, offline: 0, warning: 0, unacknowledged: 0, total: 0 };
+  const action = buildResolution(computeCountReductions(ALARMS, 'resolved'));
+  expect(applyCountActions(counts, [action], undefined)).toEqual(counts);
 });
 
 test.each([
   [0, /^These alarms started at the same moment/],
   [30, /^Pump 2 is the likely source/],
 ])('unlinked alarms that span %i s are explained as %s', (spanSec, expectedPattern) => {
-  const suppliedEquipmentNames: string[] = [];
-  const group = {
-    spanSec,
-    sourceEquipmentName: 'Pump 2',
-    suppliedEquipmentNames,
-    suppliedEquipmentCount: 0,
-  };
-  expect(explainLikelySource(group as AlarmGroup)).toMatch(expectedPattern);
+  expect(explainLikelySource(buildAlarmGroup(['a', 'b'], { spanSec }))).toMatch(expectedPattern);
 });

@@ -1,9 +1,5 @@
 import { i18n } from '../i18n';
-import { Severity, type AlarmGroup, type AlarmRead } from '../types/api';
-import type { PendingAction } from '../types/queue';
-
-/** An alarm as the user's queued actions leave it. */
-export type LocalAlarm<Alarm extends AlarmRead = AlarmRead> = Alarm & { isPending?: boolean };
+import { Severity, type AlarmGroup, type AlarmRead, type AlarmSummary } from '../types/api';
 
 export function formatAlarmMessage({
   code,
@@ -12,57 +8,12 @@ export function formatAlarmMessage({
   return i18n.t(`alarms.message.${code}`, { pointName });
 }
 
+export function isRecovered({ recoveredAt }: AlarmSummary): boolean {
+  return recoveredAt !== null;
+}
+
 export function findWorstSeverity(counts: Record<Severity, number>): Severity | undefined {
   return Object.values(Severity).find((severity) => counts[severity] > 0);
-}
-
-export function applyAlarmActions<Alarm extends AlarmRead>(
-  alarm: Alarm,
-  actions: readonly PendingAction[],
-): LocalAlarm<Alarm> {
-  return actions.reduce<LocalAlarm<Alarm>>((result, action) => {
-    const isPending = action.status === 'pending';
-    if (
-      action.kind === 'acknowledgeAlarms' &&
-      result.state === 'active' &&
-      action.recordIds.includes(alarm.id)
-    ) {
-      return { ...result, state: 'acknowledged', isPending };
-    }
-    const resolveNote = findResolveNote(action, alarm.id);
-    if (resolveNote !== undefined && result.state !== 'resolved') {
-      return { ...result, state: 'resolved', resolveNote, isPending };
-    }
-    return result;
-  }, alarm);
-}
-
-/** Returns the note with which `action` resolves `alarmId`, if it does. */
-function findResolveNote(action: PendingAction, alarmId: string): string | undefined {
-  switch (action.kind) {
-    case 'resolveAlarm':
-    case 'resolveAlarms':
-      return action.recordIds.includes(alarmId) ? action.payload.body.note : undefined;
-    case 'completeWorkOrder': {
-      const { body, display } = action.payload;
-      return body.resolveAlarm && display?.alarmId === alarmId ? body.note : undefined;
-    }
-    default:
-      return undefined;
-  }
-}
-
-/** Returns `group` without unacknowledged alarms if one of `actions` covers all of its alarms. */
-export function applyGroupActions(
-  group: AlarmGroup,
-  actions: readonly PendingAction[],
-): AlarmGroup {
-  const isAcknowledged = actions.some(({ kind, recordIds }) => {
-    if (kind !== 'acknowledgeAlarms') return false;
-    const acknowledgedIds = new Set(recordIds);
-    return group.alarmIds.every((id) => acknowledgedIds.has(id));
-  });
-  return isAcknowledged ? { ...group, unacknowledgedCount: 0 } : group;
 }
 
 /** Without a supply link, the source is the first to fail, which a tie leaves unknown. */

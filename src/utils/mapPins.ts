@@ -8,8 +8,7 @@ import type { ProjectSummary, Severity } from '../types/api';
 
 const PIN_RADII = { withCount: 16, plain: 9 };
 const LABEL_GAP = 5;
-const MAX_LABEL_WIDTH_EM = 11;
-// Upper estimates for Inter SemiBold and for CJK glyphs.
+// Estimates for Inter SemiBold and for CJK glyphs.
 const NARROW_CHARACTER_WIDTH_EM = 0.62;
 const WIDE_CHARACTER_PATTERN = /[A-Zmw\u2e80-\uffff]/g;
 
@@ -112,7 +111,7 @@ function estimateLabelSize(text: string, fontSize: number): Size {
   const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
   const widthEm = wideCount + (text.length - wideCount) * NARROW_CHARACTER_WIDTH_EM;
   return {
-    width: Math.ceil(Math.min(widthEm, MAX_LABEL_WIDTH_EM) * fontSize) + 2,
+    width: Math.ceil(widthEm * fontSize) + 2,
     height: Math.ceil(fontSize * 1.4),
   };
 }

@@ -156,9 +156,7 @@ export function buildAlarmGroup(alarmIds: string[], fields: Partial<AlarmGroup> 
   return {
     id: alarmIds[0],
     alarms: alarmIds.map((id) => buildAlarm({ id })),
-    alarmIds,
     buildingName: 'Tower A',
-    unacknowledgedCount: alarmIds.length,
     spanSec: 480,
     sourceAlarmId: alarmIds[0],
     sourceEquipmentName: 'Pump 2',

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from plantroom.alarms.common_cause import GroupMember, find_likely_source, group_alarms
-from plantroom.alarms.models import Alarm, AlarmState
+from plantroom.alarms.models import Alarm
 from plantroom.alarms.schemas import AlarmGroup, AlarmSummary
 from plantroom.equipment.hierarchy import load_parent_links
 from plantroom.equipment.models import Equipment
@@ -62,8 +62,6 @@ async def load_groups(session: AsyncSession, alarms: Sequence[Alarm]) -> list[Al
                 id=group[0].alarm_id,
                 building_name=building_names[source.building_id],
                 alarms=[build_alarm_summary(member) for member in group],
-                alarm_ids=[member.alarm_id for member in group],
-                unacknowledged_count=sum(member.state is AlarmState.ACTIVE for member in group),
                 span_sec=round((group[-1].started_at - group[0].started_at).total_seconds()),
                 source_alarm_id=source.alarm_id,
                 source_equipment_name=source.equipment_name,

@@ -66,13 +66,15 @@ class AlarmGroup(Schema):
     id: UUID = Field(description="The id of the earliest alarm.")
     building_name: str
     alarms: list[AlarmSummary] = Field(description="All of them, on any page, earliest first.")
-    alarm_ids: list[UUID]
-    unacknowledged_count: int
     span_sec: int = Field(description="From the earliest onset to the latest.")
     source_alarm_id: UUID
     source_equipment_name: str
     supplied_equipment_count: int
     supplied_equipment_names: list[str] = Field(description="The first few that it supplies.")
+
+    @property
+    def alarm_ids(self) -> list[UUID]:
+        return [alarm.id for alarm in self.alarms]
 
 
 class AlarmPage(Page[AlarmRead]):

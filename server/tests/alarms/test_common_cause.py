@@ -61,3 +61,16 @@ def test_supplying_half_of_the_others_is_not_most():
     group = [build_member(name, index) for index, name in enumerate(["lift", "chiller", "pump"])]
     source, _ = find_likely_source(group, {"chiller": "pump"})
     assert source.alarm_id == "lift"
+
+
+async def test_group_describes_its_alarms_beyond_the_page(
+    clock, admin, equipment, alarm, send_values
+):
+    await create_point(admin, equipment, key="pressure", warnHigh=5, delaySec=0)
+    await send_values(6, 4, key="pressure")
+    await admin.post_json(f"/alarms/{alarm['id']}/acknowledge")
+    [group] = (await admin.get_json("/alarms", limit=1))["groups"]
+    assert [(item["severity"], item["state"], item["recoveredAt"]) for item in group["alarms"]] == [
+        ("alarm", "acknowledged", None),
+        ("warning", "active", "2026-06-10T02:00:02Z"),
+    ]

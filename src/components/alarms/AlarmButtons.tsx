@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAlarmActions } from '../../hooks/alarms/useAlarmActions';
 import type { AlarmRead } from '../../types/api';
-import { Button } from '../ui';
+import type { QueryState } from '../../types/queries';
+import { Button, isUnavailableError } from '../ui';
 import { AlarmWorkOrderButton } from '../workOrders/AlarmWorkOrderButton';
 
 interface Props {
@@ -11,8 +12,9 @@ interface Props {
   onResolve: () => void;
 }
 
-export function hasAlarmButtons({ state, workOrderId }: AlarmRead): boolean {
-  return state !== 'resolved' || workOrderId !== null;
+export function hasAlarmButtons({ data, error }: QueryState<AlarmRead>): boolean {
+  if (!data || isUnavailableError(error)) return false;
+  return data.state !== 'resolved' || data.workOrderId !== null;
 }
 
 export function AlarmButtons({ alarm, onResolve }: Props): ReactNode {

@@ -5,21 +5,22 @@ import { StyleSheet } from 'react-native';
 
 import { AlarmTags } from './AlarmTags';
 import { AlarmTimeline } from './AlarmTimeline';
+import { AlarmValue } from './AlarmValue';
 import { useLayout } from '../../hooks/common/useLayout';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
-import { useEquipmentWatch, useLiveReading } from '../../hooks/equipment/useLiveReading';
+import { useEquipmentWatch } from '../../hooks/equipment/useEquipmentWatch';
 import { useProject, useTimeZone } from '../../hooks/projects/useProjects';
-import { colors, tones } from '../../theme';
-import type { AlarmDetail, AlarmRead, AlarmState, PointRead } from '../../types/api';
-import { explainLikelySource, formatAlarmMessage, type LocalAlarm } from '../../utils/alarms';
+import { colors } from '../../theme';
+import type { AlarmDetail, AlarmState } from '../../types/api';
+import type { LocalAlarm } from '../../utils/alarmActions';
+import { explainLikelySource, formatAlarmMessage } from '../../utils/alarms';
 import { joinDetails } from '../../utils/text';
-import { describeBand, formatPointValue, getValueZone } from '../../utils/thresholds';
 import { formatRecentTime } from '../../utils/time';
 import { EquipmentSummary } from '../equipment/EquipmentSummary';
 import { StatusBadge } from '../equipment/StatusBadge';
 import { TrendChart } from '../equipment/TrendChart';
 import { FaultLocationPreview } from '../location/FaultLocationPreview';
-import { Badge, Column, Figure, Notice, Row, Text, type BadgeProps } from '../ui';
+import { Badge, Column, Notice, Row, Text, type BadgeProps } from '../ui';
 
 const STATE_BADGES: Record<AlarmState, Omit<BadgeProps, 'label'>> = {
   active: { tone: 'offline', icon: 'ellipse-outline' },
@@ -72,28 +73,6 @@ export function AlarmDetails({ alarm }: { alarm: LocalAlarm<AlarmDetail> }): Rea
       {point && <TrendChart point={point} height={isTablet && !isWide ? 260 : 130} />}
       {equipment.deletedAt === null && <FaultLocationPreview equipment={equipment} />}
       <AlarmTimeline alarm={alarm} />
-    </Column>
-  );
-}
-
-/** The live value of an open alarm, or the last breaching value of a resolved one. */
-function AlarmValue({ alarm, point }: { alarm: AlarmRead; point: PointRead }): ReactNode {
-  const reading = useLiveReading(point);
-  const value = alarm.resolvedAt === null && reading ? reading.value : alarm.value;
-  if (value === null) return null;
-
-  return (
-    <Column gap="none">
-      <Figure
-        value={formatPointValue(value, point.kind)}
-        unit={point.unit}
-        color={tones[getValueZone(value, point)].foreground}
-      />
-      <Text variant="detail">
-        {alarm.severity === 'warning'
-          ? describeBand('warning', point.warnLow, point.warnHigh, point)
-          : describeBand('alarm', point.alarmLow, point.alarmHigh, point)}
-      </Text>
     </Column>
   );
 }

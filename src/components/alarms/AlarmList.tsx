@@ -5,32 +5,32 @@ import { AlarmGroupHeader } from './AlarmGroupHeader';
 import { AlarmRow } from './AlarmRow';
 import { useAlarmActions } from '../../hooks/alarms/useAlarmActions';
 import type { AlarmListState } from '../../hooks/alarms/useAlarms';
+import type { AlarmSelection } from '../../hooks/alarms/useAlarmSelection';
 import { useProjectNameLookup } from '../../hooks/projects/useProjects';
-import type { AlarmGroup } from '../../types/api';
+import type { AlarmGroup, AlarmSummary } from '../../types/api';
 import { buildAlarmListRows, type AlarmListRow } from '../../utils/alarmListRows';
-import { hasLikelySource } from '../../utils/alarms';
+import { hasLikelySource, isRecovered } from '../../utils/alarms';
 import { Button, PagedList, type ButtonProps, type EmptyStateProps } from '../ui';
 
 interface Props {
   list: AlarmListState;
-  empty: EmptyStateProps;
+  /** Whether `list` holds resolved alarms. */
+  isHistory: boolean;
   footer?: ReactElement;
+  /** The alarm that is open beside the list. */
   selectedId: string | undefined;
-  /** Null while the list is not in multi-select mode. */
-  checkedIds: readonly string[] | null;
+  selection: AlarmSelection;
   onOpenAlarm: (alarmId: string) => void;
-  /** Absent where alarms cannot be checked. */
-  onCheckAlarms?: (alarmIds: string[]) => void;
-  onResolveAlarms: (alarmIds: string[]) => void;
+  onResolveAlarms: (alarms: AlarmSummary[]) => void;
   onClearFilters?: () => void;
 }
 
 export function AlarmList({
   list,
+  isHistory,
   selectedId,
-  checkedIds,
+  selection,
   onOpenAlarm,
-  onCheckAlarms,
   onResolveAlarms,
   ...listProps
 }: Props): ReactNode {
@@ -43,20 +43,29 @@ export function AlarmList({
     [list.data, list.groups, expandedGroupIds],
   );
 
-  function toggleAlarm(alarmId: string): void {
-    const otherIds = checkedIds?.filter((id) => id !== alarmId) ?? [];
-    onCheckAlarms?.(checkedIds?.includes(alarmId) ? otherIds : [...otherIds, alarmId]);
-  }
-
-  function getGroupAction({ alarmIds, unacknowledgedCount }: AlarmGroup): ButtonProps {
-    if (checkedIds)
-      return {
-        label: t('alarms.selection.all'),
-        onPress: () => onCheckAlarms?.([...new Set([...checkedIds, ...alarmIds])]),
+  const empty: EmptyStateProps = isHistory
+    ? {
+        icon: 'archive',
+        title: t('alarms.emptyHistoryTitle'),
+        message: t('alarms.emptyHistoryMessage'),
+      }
+    : {
+        icon: 'checkmark-circle',
+        tone: 'normal',
+        title: t('alarms.emptyTitle'),
+        message: t('alarms.emptyMessage'),
       };
-    if (unacknowledgedCount > 0)
-      return { label: t('alarms.acknowledgeAll'), onPress: () => acknowledgeAlarms(alarmIds) };
-    return { label: t('alarms.resolveAll'), onPress: () => onResolveAlarms(alarmIds) };
+
+  function getGroupAction({ alarms }: AlarmGroup): ButtonProps | undefined {
+    const openAlarms = alarms.filter(({ state }) => state !== 'resolved');
+    const activeAlarms = alarms.filter(({ state }) => state === 'active');
+    if (openAlarms.length === 0) return undefined;
+    if (selection.isActive)
+      return { label: t('alarms.selection.all'), onPress: () => selection.checkAlarms(openAlarms) };
+    // Once every fault is over, acknowledging would only be a step before resolving.
+    if (activeAlarms.length > 0 && !openAlarms.every(isRecovered))
+      return { label: t('alarms.acknowledgeAll'), onPress: () => acknowledgeAlarms(activeAlarms) };
+    return { label: t('alarms.resolveAll'), onPress: () => onResolveAlarms(openAlarms) };
   }
 
   function renderRow(row: AlarmListRow): ReactNode {
@@ -67,7 +76,7 @@ export function AlarmList({
         return (
           <Button
             variant="link"
-            label={t('alarms.group.showAll', { count: row.group.alarmIds.length })}
+            label={t('alarms.group.showAll', { count: row.group.alarms.length })}
             onPress={() => setExpandedGroupIds([...expandedGroupIds, row.group.id])}
           />
         );
@@ -78,10 +87,10 @@ export function AlarmList({
             alarm={row.alarm}
             projectName={getProjectName(projectId)}
             isLikelySource={id === row.group?.sourceAlarmId && hasLikelySource(row.group)}
-            isSelected={!checkedIds && id === selectedId}
-            isChecked={checkedIds?.includes(id)}
-            onPress={() => (checkedIds ? toggleAlarm(id) : onOpenAlarm(id))}
-            onLongPress={onCheckAlarms && (() => toggleAlarm(id))}
+            isSelected={!selection.isActive && id === selectedId}
+            isChecked={selection.isActive ? selection.isChecked(id) : undefined}
+            onPress={() => (selection.isActive ? selection.toggleAlarm(id) : onOpenAlarm(id))}
+            onLongPress={isHistory ? undefined : () => selection.toggleAlarm(id)}
           />
         );
       }
@@ -95,6 +104,7 @@ export function AlarmList({
       getKey={({ key }) => key}
       getSection={({ group }) => ({ key: group?.id ?? '', tone: group?.severity })}
       renderItem={renderRow}
+      empty={empty}
     />
   );
 }

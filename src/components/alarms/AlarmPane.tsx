@@ -19,7 +19,7 @@ export function AlarmPane({ alarmId, onResolve }: Props): ReactNode {
     <DetailPane
       footer={
         alarm &&
-        hasAlarmButtons(alarm) && <AlarmButtons alarm={alarm} onResolve={() => onResolve(alarm)} />
+        hasAlarmButtons(query) && <AlarmButtons alarm={alarm} onResolve={() => onResolve(alarm)} />
       }
     >
       <QueryView query={query}>{(data) => <AlarmDetails alarm={data} />}</QueryView>

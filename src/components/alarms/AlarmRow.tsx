@@ -6,8 +6,10 @@ import { AlarmTags } from './AlarmTags';
 import { useNow } from '../../hooks/common/useNow';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { colors } from '../../theme';
-import { formatAlarmMessage, type LocalAlarm } from '../../utils/alarms';
-import { formatFloor, joinDetails } from '../../utils/text';
+import type { LocalAlarm } from '../../utils/alarmActions';
+import { formatAlarmMessage } from '../../utils/alarms';
+import { formatFloorName } from '../../utils/floorPlans';
+import { joinDetails } from '../../utils/text';
 import { formatDate, formatDuration, SECOND_MS } from '../../utils/time';
 import { StatusBadge } from '../equipment/StatusBadge';
 import { SYSTEM_ICONS } from '../equipment/systemIcons';
@@ -53,7 +55,7 @@ export function AlarmRow({
         context ??
         joinDetails(
           equipment.name,
-          projectName ?? `${equipment.buildingName} ${formatFloor(equipment.floor)}`,
+          projectName ?? formatFloorName(equipment.buildingName, equipment.floor),
         )
       }
       footnote={joinDetails(

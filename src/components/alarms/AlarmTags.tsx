@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalAlarm } from '../../utils/alarms';
+import type { LocalAlarm } from '../../utils/alarmActions';
+import { isRecovered } from '../../utils/alarms';
 import { PendingBadge } from '../queue/PendingBadge';
 import { Badge, TONE_ICONS } from '../ui';
 
@@ -9,7 +10,7 @@ export function AlarmTags({ alarm }: { alarm: LocalAlarm }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      {alarm.recoveredAt !== null && alarm.state !== 'resolved' && (
+      {isRecovered(alarm) && alarm.state !== 'resolved' && (
         <Badge tone="normal" icon={TONE_ICONS.normal} label={t('alarms.recovered')} />
       )}
       {alarm.occurrenceCount > 1 && (

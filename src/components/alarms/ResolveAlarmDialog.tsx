@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  listTargetIds,
+  listTargetAlarms,
   useAlarmActions,
   type AlarmTarget,
 } from '../../hooks/alarms/useAlarmActions';
 import { i18n } from '../../i18n';
+import { isRecovered } from '../../utils/alarms';
 import { longTextRule, yup } from '../../utils/validation';
 import { FormDialog, NoteField } from '../forms';
 import { Notice } from '../ui';
@@ -24,10 +25,12 @@ interface Props {
 export function ResolveAlarmDialog({ target, onResolved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { resolveAlarms } = useAlarmActions();
+  const alarms = listTargetAlarms(target);
+  const faultCount = alarms.filter((alarm) => !isRecovered(alarm)).length;
 
   return (
     <FormDialog
-      title={t('alarms.resolveForm.title', { count: listTargetIds(target).length })}
+      title={t('alarms.resolveForm.title', { count: alarms.length })}
       submitLabel={t('alarms.resolve')}
       initialValues={{ note: '' }}
       schema={schema}
@@ -37,12 +40,15 @@ export function ResolveAlarmDialog({ target, onResolved, onClose }: Props): Reac
       }}
       onClose={onClose}
     >
-      {Array.isArray(target) ? (
-        <Notice message={t('alarms.resolveForm.mayBeFaulty')} />
-      ) : (
-        target.recoveredAt === null && (
-          <Notice tone="warning" message={t('alarms.resolveForm.stillFaulty')} />
-        )
+      {faultCount > 0 && (
+        <Notice
+          tone="warning"
+          message={
+            alarms.length === 1
+              ? t('alarms.resolveForm.stillFaulty')
+              : t('alarms.resolveForm.someStillFaulty', { count: faultCount })
+          }
+        />
       )}
       <NoteField
         name="note"

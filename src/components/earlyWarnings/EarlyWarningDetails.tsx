@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { EarlyWarningTags } from './EarlyWarningTags';
 import { WARNING_ICONS } from './warningIcons';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
-import { useEquipmentWatch } from '../../hooks/equipment/useLiveReading';
+import { useEquipmentWatch } from '../../hooks/equipment/useEquipmentWatch';
 import { useProject, useTimeZone } from '../../hooks/projects/useProjects';
 import { colors, radius, spacing } from '../../theme';
 import {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '../../hooks/common/useNow';
 import { useLiveReading } from '../../hooks/equipment/useLiveReading';
+import { useReadingAge } from '../../hooks/equipment/useReadingAge';
 import { colors, radius, spacing, tones } from '../../theme';
 import type { PointRead } from '../../types/api';
 import { NO_VALUE } from '../../utils/numbers';
@@ -14,10 +13,8 @@ import {
   splitIntoZones,
   type Limits,
 } from '../../utils/thresholds';
-import { formatDuration, MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { Figure, SegmentBar, Text, Touchable } from '../ui';
 
-const STALE_AGE_MS = 2 * MINUTE_MS;
 const MARKER_SIZE = 12;
 
 interface Props {
@@ -27,16 +24,10 @@ interface Props {
 }
 
 export function PointCard({ point, isSelected, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
-  const now = useNow(SECOND_MS);
   const reading = useLiveReading(point);
-  const ageMs = reading ? now - Date.parse(reading.ts) : 0;
-  const isStale = ageMs > STALE_AGE_MS;
+  const { isStale, ageText } = useReadingAge(reading);
   const zone = reading ? getValueZone(reading.value, point) : 'normal';
   const freshColor = zone === 'normal' ? undefined : tones[zone].foreground;
-  const ageText = t(isStale ? 'equipment.point.stale' : 'common.time.ago', {
-    duration: formatDuration(ageMs),
-  });
 
   return (
     <Touchable
@@ -59,7 +50,7 @@ export function PointCard({ point, isSelected, onPress }: Props): ReactNode {
         color={isStale ? tones.warning.foreground : undefined}
         isTabular
       >
-        {reading ? ageText : t('equipment.point.noData')}
+        {ageText}
       </Text>
     </Touchable>
   );

@@ -40,24 +40,24 @@ export function FaultLocationPanel({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { building, otherAlarms } = location;
-  const supplier = equipment.upstreamEquipment;
+  const { upstreamEquipment } = equipment;
   const refetch = (): Promise<unknown> =>
     Promise.all([onRefresh(), building.refetch(), otherAlarms.refetch()]);
 
   const header = (
     <Column gap="lg">
       <AddressCard equipment={equipment} location={location} />
-      {supplier && (
+      {upstreamEquipment && (
         <Column gap="sm">
           <SectionHeader title={t('location.suppliedBy')} />
           <ListCard>
             <ListRow
-              leading={<IconTile icon={SYSTEM_ICONS[supplier.systemType]} />}
-              title={supplier.name}
-              subtitle={formatLocation(supplier)}
+              leading={<IconTile icon={SYSTEM_ICONS[upstreamEquipment.systemType]} />}
+              title={upstreamEquipment.name}
+              subtitle={formatLocation(upstreamEquipment)}
               onPress={() =>
                 navigation.dispatch(
-                  StackActions.push('FaultLocation', { equipmentId: supplier.id }),
+                  StackActions.push('FaultLocation', { equipmentId: upstreamEquipment.id }),
                 )
               }
             />

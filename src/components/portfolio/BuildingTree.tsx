@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/common/useLayout';
 import type { EquipmentFilters } from '../../hooks/equipment/useEquipment';
 import { spacing } from '../../theme';
-import { Severity, type BuildingSummary, type StatusCounts } from '../../types/api';
+import type { BuildingSummary, StatusCounts } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
+import { describeFaultCounts, listFaultStatuses } from '../../utils/statusCounts';
 import { joinDetails } from '../../utils/text';
 import { SYSTEM_ICONS } from '../equipment/systemIcons';
 import { Badge, Icon, ListCard, Row, Text, TONE_ICONS, Touchable, type IconName } from '../ui';
@@ -67,7 +68,6 @@ interface TreeRowProps {
 function TreeRow({ icon, label, counts, isExpanded, onPress }: TreeRowProps): ReactNode {
   const { t } = useTranslation();
   const isSystem = isExpanded === undefined;
-  const faultStatuses = Object.values(Severity).filter((status) => counts[status] > 0);
   const total = formatNumber(counts.total);
 
   return (
@@ -76,9 +76,7 @@ function TreeRow({ icon, label, counts, isExpanded, onPress }: TreeRowProps): Re
       aria-label={joinDetails(
         label,
         t('portfolio.equipmentCount', { total }),
-        ...faultStatuses.map((status) =>
-          t(`portfolio.statusCount.${status}`, { count: counts[status] }),
-        ),
+        describeFaultCounts(counts),
       )}
       onPress={onPress}
       style={[styles.row, isSystem && styles.systemRow]}
@@ -89,7 +87,7 @@ function TreeRow({ icon, label, counts, isExpanded, onPress }: TreeRowProps): Re
           {label}
         </Text>
         {!isExpanded &&
-          faultStatuses.map((status) => (
+          listFaultStatuses(counts).map((status) => (
             <Badge
               key={status}
               tone={status}

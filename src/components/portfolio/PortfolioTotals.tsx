@@ -25,7 +25,7 @@ export function PortfolioTotals({ projects }: { projects: readonly ProjectSummar
         detail={t('portfolio.unacknowledgedCount', {
           count: sumBy(projects, (project) => project.alarmCounts.unacknowledged),
         })}
-        onPress={() => openTab('Alarms')}
+        onPress={() => openTab('Alarms', { view: 'open' })}
       />
       <PortfolioTotal
         label={t('portfolio.equipmentOnline')}

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProjectBadge } from './ProjectBadge';
 import { tones } from '../../theme';
-import { Severity, type ProjectSummary } from '../../types/api';
-import { findWorstSeverity } from '../../utils/alarms';
+import type { ProjectSummary } from '../../types/api';
 import { formatNumber, formatShare } from '../../utils/numbers';
+import { describeFaultCounts } from '../../utils/statusCounts';
 import { joinDetails } from '../../utils/text';
 import { ProjectEnergyToday } from '../energy/ProjectEnergyToday';
 import { STATUS_DISPLAY_ORDER } from '../equipment/StatusBadge';
-import { Badge, Card, Column, IconTile, Row, SegmentBar, Text, TONE_ICONS } from '../ui';
+import { Card, Column, IconTile, Row, SegmentBar, Text } from '../ui';
 
 interface Props {
   project: ProjectSummary;
@@ -18,11 +19,6 @@ interface Props {
 export function ProjectCard({ project, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { statusCounts } = project;
-  const faultCounts = Object.values(Severity).map(
-    (status) =>
-      statusCounts[status] > 0 &&
-      t(`portfolio.statusCount.${status}`, { count: statusCounts[status] }),
-  );
 
   return (
     <Card onPress={onPress}>
@@ -55,7 +51,7 @@ export function ProjectCard({ project, onPress }: Props): ReactNode {
             {statusCounts.monitored > 0 ? (
               <Text variant="detail">
                 <Text variant="detailStrong">{`${formatShare(project.onlineCount, statusCounts.monitored)}% `}</Text>
-                {joinDetails(t('portfolio.online'), ...faultCounts)}
+                {joinDetails(t('portfolio.online'), describeFaultCounts(statusCounts))}
               </Text>
             ) : (
               <Text variant="detail">{t('equipment.notMonitored')}</Text>
@@ -66,24 +62,4 @@ export function ProjectCard({ project, onPress }: Props): ReactNode {
       )}
     </Card>
   );
-}
-
-export function ProjectBadge({
-  project: { alarmCounts, statusCounts },
-}: Pick<Props, 'project'>): ReactNode {
-  const { t } = useTranslation();
-  const severity = findWorstSeverity(alarmCounts);
-  if (severity) {
-    return (
-      <Badge
-        tone={severity}
-        icon={TONE_ICONS[severity]}
-        label={t('portfolio.openAlarmCount', { count: alarmCounts.total })}
-      />
-    );
-  }
-  if (statusCounts.total === 0) return <Badge tone="info" label={t('portfolio.noEquipment')} />;
-  if (statusCounts.normal < statusCounts.total)
-    return <Badge tone="offline" label={t('portfolio.noOpenAlarms')} />;
-  return <Badge tone="normal" icon={TONE_ICONS.normal} label={t('portfolio.allNormal')} />;
 }

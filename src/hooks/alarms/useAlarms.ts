@@ -6,7 +6,12 @@ import { findCachedAlarm } from '../../services/alarms';
 import { countAlarmsOptions, getAlarmOptions, listAlarmsInfiniteOptions } from '../../services/api';
 import type { AlarmCounts, AlarmDetail, AlarmGroup, ListAlarmsData } from '../../types/api';
 import type { ListState, QueryState } from '../../types/queries';
-import { applyAlarmActions, applyGroupActions, type LocalAlarm } from '../../utils/alarms';
+import {
+  applyAlarmActions,
+  applyCountActions,
+  isListedAsOpen,
+  type LocalAlarm,
+} from '../../utils/alarmActions';
 import { usePagedList } from '../common/usePagedList';
 import { useUnreflectedActions } from '../queue/useQueue';
 
@@ -15,28 +20,24 @@ export interface AlarmListState extends ListState<LocalAlarm> {
 }
 
 export function useAlarmCounts(projectId: string | undefined): AlarmCounts | undefined {
-  return useQuery(countAlarmsOptions({ query: { projectId } })).data;
+  const { data, dataUpdatedAt } = useQuery(countAlarmsOptions({ query: { projectId } }));
+  const actions = useUnreflectedActions(dataUpdatedAt);
+  return data && applyCountActions(data, actions, projectId);
 }
 
 export function useAlarmList(filters: NonNullable<ListAlarmsData['query']>): AlarmListState {
   const list = usePagedList(listAlarmsInfiniteOptions({ query: filters }));
   const actions = useUnreflectedActions(list.dataUpdatedAt);
 
-  const alarms = useMemo(
-    () =>
-      list.data
-        ?.map((alarm) => applyAlarmActions(alarm, actions))
-        // A resolved alarm stays among the open ones, marked "To send", until the server has it.
-        .filter(
-          (alarm) => filters.state === 'resolved' || alarm.state !== 'resolved' || alarm.isPending,
-        ),
-    [list.data, actions, filters.state],
-  );
+  const alarms = useMemo(() => {
+    if (filters.state === 'resolved') return list.data;
+    return list.data && applyAlarmActions(list.data, actions).filter(isListedAsOpen);
+  }, [list.data, actions, filters.state]);
   const groups = useMemo(
     () =>
-      list.pages
-        ?.flatMap((page) => page.groups)
-        .map((group) => applyGroupActions(group, actions)) ?? [],
+      (list.pages ?? [])
+        .flatMap((page) => page.groups)
+        .map((group) => ({ ...group, alarms: applyAlarmActions(group.alarms, actions) })),
     [list.pages, actions],
   );
   return { ...list, data: alarms, groups };
@@ -49,7 +50,7 @@ export function useAlarm(alarmId: string): QueryState<LocalAlarm<AlarmDetail>> {
   const source = query.data ? query : findCachedAlarm(queryClient, alarmId);
   const actions = useUnreflectedActions(source?.dataUpdatedAt ?? 0);
   return {
-    data: source?.data && applyAlarmActions(source.data, actions),
+    data: source?.data && applyAlarmActions([source.data], actions)[0],
     error: query.error,
     refetch: query.refetch,
   };

@@ -1,17 +1,10 @@
-import { useQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
-import {
-  getEarlyWarningOptions,
-  listEarlyWarningsInfiniteOptions,
-  listEarlyWarningsInfiniteQueryKey,
-} from '../../services/api';
-import type {
-  EarlyWarningRead,
-  ListEarlyWarningsData,
-  ListEarlyWarningsResponse,
-} from '../../types/api';
+import { getEarlyWarningOptions, listEarlyWarningsInfiniteOptions } from '../../services/api';
+import { findCachedWarning } from '../../services/earlyWarnings';
+import type { ListEarlyWarningsData } from '../../types/api';
 import type { ListState, QueryState } from '../../types/queries';
 import { applyWarningActions, type LocalEarlyWarning } from '../../utils/earlyWarnings';
 import { usePagedList } from '../common/usePagedList';
@@ -37,26 +30,11 @@ export function useEarlyWarning(warningId: string): QueryState<LocalEarlyWarning
   const { queryClient } = useAccount();
   const query = useQuery(getEarlyWarningOptions({ path: { id: warningId } }));
   // A warning that is in a list opens at once, and also offline.
-  const source = query.data ? query : findListedWarning(queryClient, warningId);
+  const source = query.data ? query : findCachedWarning(queryClient, warningId);
   const actions = useUnreflectedActions(source?.dataUpdatedAt ?? 0);
   return {
     data: source?.data && applyWarningActions(source.data, actions),
     error: query.error,
     refetch: query.refetch,
   };
-}
-
-function findListedWarning(
-  queryClient: QueryClient,
-  warningId: string,
-): { data: EarlyWarningRead; dataUpdatedAt: number } | undefined {
-  const lists = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: listEarlyWarningsInfiniteQueryKey(), type: 'active' });
-  for (const { state } of lists) {
-    const pages = (state.data as InfiniteData<ListEarlyWarningsResponse> | undefined)?.pages;
-    const data = pages?.flatMap(({ items }) => items).find(({ id }) => id === warningId);
-    if (data) return { data, dataUpdatedAt: state.dataUpdatedAt };
-  }
-  return undefined;
 }

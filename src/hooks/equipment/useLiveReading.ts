@@ -1,15 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-
-import { useAccount } from '../../context/AccountContext';
 import { useLiveValueStore } from '../../stores/liveValueStore';
 import type { PointRead, ReadingRead } from '../../types/api';
-
-/** Receives the live values of `equipmentId` while the screen is in view. */
-export function useEquipmentWatch(equipmentId: string): void {
-  const { realtime } = useAccount();
-  useFocusEffect(useCallback(() => realtime.watchEquipment(equipmentId), [realtime, equipmentId]));
-}
 
 /** Returns the newest known reading of `point`. An update re-renders only the calling component. */
 export function useLiveReading({ id, lastAt, lastValue }: PointRead): ReadingRead | undefined {

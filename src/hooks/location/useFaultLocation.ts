@@ -1,12 +1,10 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-
 import { FLOOR_PAGE_SIZE, useBuildingPlans, usePositionedEquipment } from './useFloorData';
 import { useAccount } from '../../context/AccountContext';
-import { listAlarmsInfiniteQueryKey } from '../../services/api';
+import { findCachedOpenAlarms } from '../../services/alarms';
 import type { Tone } from '../../theme';
-import type { AlarmPage, AlarmRead, EquipmentDetail, EquipmentReference } from '../../types/api';
+import type { EquipmentDetail, EquipmentReference } from '../../types/api';
 import type { ListState, QueryState } from '../../types/queries';
-import { applyAlarmActions, type LocalAlarm } from '../../utils/alarms';
+import { applyAlarmActions, type LocalAlarm } from '../../utils/alarmActions';
 import {
   createMarker,
   listAlarmMarkers,
@@ -33,31 +31,13 @@ export interface FaultLocation {
   dots: PlanMarker[];
 }
 
-/** Returns the matching open alarms of the most recent cached list that has any. */
-function findCachedAlarms(
-  queryClient: QueryClient,
-  isMatch: (equipment: EquipmentReference) => boolean,
-): { alarms: AlarmRead[]; dataUpdatedAt: number } | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: listAlarmsInfiniteQueryKey() })
-    .map(({ state: { data, dataUpdatedAt } }) => ({
-      dataUpdatedAt,
-      alarms: ((data as InfiniteData<AlarmPage> | undefined)?.pages ?? [])
-        .flatMap((page) => page.items)
-        .filter((alarm) => alarm.state !== 'resolved' && isMatch(alarm.equipment)),
-    }))
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)
-    .find(({ alarms }) => alarms.length > 0);
-}
-
 /** Equipment that has an alarm in a cached list is located at once, and also offline. */
 export function useLocatedEquipment(equipmentId: string): QueryState<LocatedEquipment> {
   const { queryClient } = useAccount();
   const query = usePositionedEquipment(equipmentId);
   if (query.data) return query;
-  const cachedList = findCachedAlarms(queryClient, ({ id }) => id === equipmentId);
-  return { ...query, data: cachedList?.alarms[0]?.equipment };
+  const cachedList = findCachedOpenAlarms(queryClient, ({ id }) => id === equipmentId);
+  return { ...query, data: cachedList?.data[0]?.equipment };
 }
 
 /** Until the floor's own list has loaded, its alarms are taken from another cached list. */
@@ -66,10 +46,10 @@ function useFloorAlarms(buildingId: string, floor: number): ListState<LocalAlarm
   const list = useAlarmList({ buildingId, floor, limit: FLOOR_PAGE_SIZE });
   const isOnFloor = (equipment: EquipmentReference): boolean =>
     equipment.buildingId === buildingId && equipment.floor === floor;
-  const cachedList = list.data ? undefined : findCachedAlarms(queryClient, isOnFloor);
+  const cachedList = list.data ? undefined : findCachedOpenAlarms(queryClient, isOnFloor);
   const actions = useUnreflectedActions(cachedList?.dataUpdatedAt ?? 0);
   if (!cachedList) return list;
-  return { ...list, data: cachedList.alarms.map((alarm) => applyAlarmActions(alarm, actions)) };
+  return { ...list, data: applyAlarmActions(cachedList.data, actions) };
 }
 
 export function useFaultLocation(equipment: EquipmentReference): FaultLocation {

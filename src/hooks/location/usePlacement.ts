@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSavePosition } from './usePlanActions';
+import { useSavePosition } from './useSavePosition';
 import { showErrorToast } from '../../stores/toastStore';
 import type { EquipmentRead } from '../../types/api';
 import type { PlanPosition } from '../../utils/floorPlanGeometry';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { pickImage, type ImageLimits } from '../../services/images/imagePicker';
 import { addImage } from '../../services/images/imageStore';
-import type { BuildingRead, EquipmentRead } from '../../types/api';
-import type { PlanPosition } from '../../utils/floorPlanGeometry';
+import type { BuildingRead } from '../../types/api';
 import { formatFloorName } from '../../utils/floorPlans';
 import { useWrites } from '../queue/useQueue';
 
@@ -52,23 +51,5 @@ export function usePlanActions(building: BuildingRead, floor: number): PlanActio
         t('location.plans.removed'),
       );
     },
-  };
-}
-
-type SavePosition = (
-  equipment: Pick<EquipmentRead, 'id' | 'name' | 'version'>,
-  position: PlanPosition | undefined,
-  successMessage?: string,
-) => Promise<void>;
-
-/** Returns a function that saves a position, or removes it if `position` is undefined. */
-export function useSavePosition(): SavePosition {
-  const { submitAction } = useWrites();
-  return async ({ id, name, version }, position, successMessage) => {
-    const body = { version, planX: position?.x ?? null, planY: position?.y ?? null };
-    await submitAction(
-      { kind: 'setPlanPosition', payload: { path: { id }, body }, subject: name, recordIds: [id] },
-      successMessage,
-    );
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSavePosition } from './usePlanActions';
+import { useSavePosition } from './useSavePosition';
 import type { EquipmentRead } from '../../types/api';
 import { getErrorText } from '../../utils/errors';
 import type { PlanPosition } from '../../utils/floorPlanGeometry';

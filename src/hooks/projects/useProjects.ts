@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getDashboardOptions } from '../../services/api';
 import { allBuildingsOptions, allProjectsOptions } from '../../services/projects';
 import { useProjectFilterStore } from '../../stores/projectFilterStore';
-import type { BuildingRead, Dashboard, ProjectSummary } from '../../types/api';
+import type { BuildingRead, ProjectSummary } from '../../types/api';
 import type { QueryState } from '../../types/queries';
 import { DEFAULT_TIME_ZONE } from '../../utils/time';
 
@@ -40,10 +39,6 @@ export function useBuildings(projectId?: string): QueryState<BuildingRead[]> {
     [data, projectId],
   );
   return { data: buildings, error, refetch };
-}
-
-export function useDashboard(projectId: string): QueryState<Dashboard> {
-  return useQuery(getDashboardOptions({ path: { id: projectId } }));
 }
 
 /** Returns a lookup of project names for rows, which finds none while a list shows one project. */

@@ -45,6 +45,8 @@ export const alarms = {
   group: {
     title: 'Likely common cause',
     summary: '{{count, number}} alarms in {{building}} within {{duration}}',
+    recoveredCount: '{{count, number}} back to normal',
+    allRecovered: 'All back to normal',
     showAll: 'Show all {{count, number}}',
     likelySource: 'Likely source',
     simultaneous:
@@ -61,6 +63,10 @@ export const alarms = {
     placeholder: 'What was the cause, and what was done?',
     noteRequired: 'Write a note to resolve',
     stillFaulty: 'The fault is still present. If it continues, a new alarm will be raised.',
+    someStillFaulty_one:
+      'One of these faults is still present. If it continues, a new alarm will be raised.',
+    someStillFaulty_other:
+      '{{count, number}} of these faults are still present. If they continue, new alarms will be raised.',
     mayBeFaulty: 'Any fault that is still present will raise a new alarm.',
     presets: {
       repaired: 'Repaired on site',

@@ -17,8 +17,8 @@ export const location = {
   },
   plans: {
     title: 'Floor plans',
-    summary_one: '{{planCount}} of {{count}} floor with a plan',
-    summary_other: '{{planCount}} of {{count}} floors with a plan',
+    summary_one: 'Plans for {{planCount}} of {{count}} floor',
+    summary_other: 'Plans for {{planCount}} of {{count}} floors',
     withPlan: 'Plan added',
     withoutPlan: 'No plan yet',
     emptyTitle: 'No plan for {{floor}} yet',

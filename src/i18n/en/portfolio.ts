@@ -25,8 +25,8 @@ export const portfolio = {
   noEquipment: 'No equipment yet',
   online: 'online',
   statusCount: {
-    warning: '{{count, number}} warning',
-    alarm: '{{count, number}} alarm',
+    warning: '{{count, number}} in warning',
+    alarm: '{{count, number}} in alarm',
     offline: '{{count, number}} offline',
   },
   dashboard: {

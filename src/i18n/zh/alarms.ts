@@ -45,6 +45,8 @@ export const alarms: Translation<typeof en.alarms> = {
   group: {
     title: '疑似同一原因',
     summary: '{{building}} {{duration}}内发生 {{count, number}} 条告警',
+    recoveredCount: '{{count, number}} 条已恢复正常',
+    allRecovered: '已全部恢复正常',
     showAll: '展开全部 {{count, number}} 条',
     likelySource: '疑似源头',
     simultaneous: '这些告警同时发生，请检查设备共用的供电或网络。',
@@ -59,6 +61,8 @@ export const alarms: Translation<typeof en.alarms> = {
     placeholder: '原因是什么？做了哪些处理？',
     noteRequired: '请填写处理说明',
     stillFaulty: '故障仍未消除。如持续存在，将再次产生告警。',
+    someStillFaulty_other:
+      '其中 {{count, number}} 条告警的故障仍未消除。如持续存在，将再次产生告警。',
     mayBeFaulty: '仍未消除的故障将再次产生告警。',
     presets: {
       repaired: '已现场修复',

@@ -20,7 +20,7 @@ export function AlarmDetailScreen({ route }: RouteProps<'AlarmDetail'>): ReactNo
       title={t('alarms.alarm')}
       footer={
         alarm &&
-        hasAlarmButtons(alarm) && (
+        hasAlarmButtons(query) && (
           <AlarmButtons alarm={alarm} onResolve={() => setIsResolving(true)} />
         )
       }

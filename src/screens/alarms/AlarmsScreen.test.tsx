@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildAlarm, buildAlarmGroup } from '../../../test/factories/core';
+import {
+  buildAlarm,
+  buildAlarmGroup,
+  buildPage,
+  buildPoint,
+  getPastTime,
+} from '../../../test/factories/core';
 import {
   openDestination,
   pressButton,
@@ -17,6 +23,17 @@ async function openAlarms(size: 'phone' | 'tablet' = 'phone') {
   await renderApp({ size });
   await openDestination('Alarms');
   await screen.findByRole('button', { name: 'Temperature high' });
+}
+
+/** Lists the first two of a group of three alarms, as if the third were on a later page. */
+function setGroup(recoveredCount = 0) {
+  const group = buildAlarmGroup(['alarm-1', 'alarm-2', 'alarm-3']);
+  group.alarms.slice(0, recoveredCount).forEach((alarm) => (alarm.recoveredAt = getPastTime(0)));
+  serverData.alarms = [buildAlarm(), buildFlowAlarm(), buildAlarm({ id: 'alarm-3' })];
+  server.handle(api.listAlarms, () => ({
+    ...buildPage(serverData.alarms.slice(0, 2)),
+    groups: [group],
+  }));
 }
 
 beforeEach(() => {
@@ -85,19 +102,81 @@ test('a selection is resolved with one preset note', async () => {
   ]);
 });
 
-test('a group is acknowledged at once', async () => {
-  const group = buildAlarmGroup(['alarm-1', 'alarm-2']);
-  serverData.alarms = [buildAlarm({ group }), buildFlowAlarm({ group })];
+test('a checked alarm that someone else resolves leaves the selection', async () => {
+  serverData.alarms.push(buildFlowAlarm());
   await openAlarms();
-  await pressButton('Acknowledge all');
-  await waitFor(() =>
-    expect(serverData.alarms.map(({ state }) => state)).toEqual(['acknowledged', 'acknowledged']),
-  );
+  await pressButton('Select');
+  await pressControl('checkbox', 'Temperature high');
+  await pressControl('checkbox', 'Flow low');
+  serverData.alarms[0].state = 'resolved';
+  server.emitEvent('alarm:update');
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+});
+
+test('the value of an alarm is labelled when it is stale', async () => {
+  serverData.equipment[0].points = [buildPoint({ lastAt: getPastTime(125) })];
+  await openAlarms('tablet');
+  expect(await screen.findByText('Stale · 2 min')).toBeOnTheScreen();
+});
+
+test('an alarm that is no longer permitted offers no action', async () => {
+  await openAlarms();
+  await pressButton('Temperature high');
+  serverData.alarms = [];
+  server.emitEvent('access:update');
+  await screen.findByText('No longer available');
+  expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
+});
+
+describe('a common-cause group', () => {
+  test('is acknowledged at once', async () => {
+    setGroup();
+    await openAlarms();
+    await pressButton('Acknowledge all');
+    await screen.findByText('3 alarms acknowledged');
+    expect(serverData.alarms.map(({ state }) => state)).toEqual(Array(3).fill('acknowledged'));
+  });
+
+  test.each([
+    [2, '2 back to normal'],
+    [3, 'All back to normal'],
+  ])('with %i recovered alarms says "%s"', async (recoveredCount, expectedText) => {
+    setGroup(recoveredCount);
+    await openAlarms();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('that is back to normal needs no acknowledgement before it is resolved', async () => {
+    setGroup(3);
+    await openAlarms();
+    expect(screen.getByRole('button', { name: 'Resolve all' })).toBeOnTheScreen();
+  });
+
+  test('counts its remaining faults before it is resolved', async () => {
+    setGroup(1);
+    await openAlarms();
+    setOnline(false);
+    await pressButton('Acknowledge all');
+    await pressButton('Resolve all');
+    expect(await screen.findByText(/^2 of these faults are still present/)).toBeOnTheScreen();
+  });
+
+  test('that is resolved offline leaves the counts at once', async () => {
+    setGroup(3);
+    await openAlarms();
+    await screen.findByText('3 open, most severe first');
+    setOnline(false);
+    await pressButton('Resolve all');
+    await pressButton('False alarm');
+    await submitDialog('Resolve');
+    expect(await screen.findByText('0 open, most severe first')).toBeOnTheScreen();
+  });
 });
 
 describe('an acknowledgement made offline', () => {
   beforeEach(async () => {
     await openAlarms();
+    await screen.findByRole('tab', { name: 'Alarms, 1 not acknowledged' });
     setOnline(false);
     await pressButton('Temperature high');
     await pressButton('Acknowledge');
@@ -106,6 +185,11 @@ describe('an acknowledgement made offline', () => {
 
   test('shows at once', () => {
     expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
+  });
+
+  test('clears the badge of the tab', async () => {
+    await pressButton('Back');
+    expect(await screen.findByRole('tab', { name: /^Alarms/ })).toHaveAccessibleName('Alarms');
   });
 
   test('is sent on reconnect', async () => {

@@ -1,19 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlarmList } from '../../components/alarms/AlarmList';
 import { AlarmPane } from '../../components/alarms/AlarmPane';
+import { AlarmSelectionButtons } from '../../components/alarms/AlarmSelectionButtons';
 import { ResolveAlarmDialog } from '../../components/alarms/ResolveAlarmDialog';
 import { EarlyWarningPane } from '../../components/earlyWarnings/EarlyWarningPane';
 import { EarlyWarningSection } from '../../components/earlyWarnings/EarlyWarningSection';
 import { PushPermissionHint } from '../../components/notifications/PushPermissionHint';
 import { ProjectFilter } from '../../components/projects/ProjectFilter';
 import { HeaderButton, ListDetailLayout, Screen } from '../../components/shell';
-import { Button, ChipGroup, FilterBar, SegmentedControl } from '../../components/ui';
-import { useAlarmActions, type AlarmTarget } from '../../hooks/alarms/useAlarmActions';
+import { ChipGroup, FilterBar, SegmentedControl } from '../../components/ui';
+import type { AlarmTarget } from '../../hooks/alarms/useAlarmActions';
+import { useAlarmFilters } from '../../hooks/alarms/useAlarmFilters';
 import { useAlarmCounts, useAlarmList } from '../../hooks/alarms/useAlarms';
-import { useBackButton } from '../../hooks/common/useBackButton';
+import { useAlarmSelection } from '../../hooks/alarms/useAlarmSelection';
 import { useListSelection } from '../../hooks/common/useListSelection';
 import { useEarlyWarningList } from '../../hooks/earlyWarnings/useEarlyWarnings';
 import { useFilteredProject } from '../../hooks/projects/useProjects';
@@ -21,18 +22,16 @@ import type { RouteProps } from '../../navigation/types';
 import { Severity } from '../../types/api';
 import { appendCount } from '../../utils/text';
 
-export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
+export function AlarmsScreen({ navigation, route }: RouteProps<'Alarms'>): ReactNode {
   const { t } = useTranslation();
-  const [isHistory, setIsHistory] = useState(false);
-  const [severity, setSeverity] = useState<Severity>();
-  const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
+  const { isHistory, severity, setIsHistory, setSeverity } = useAlarmFilters(route.params);
   // Held here, so that a typed note survives its alarm leaving the list.
   const [resolveTarget, setResolveTarget] = useState<AlarmTarget | null>(null);
 
   const projectId = useFilteredProject()?.id;
   const counts = useAlarmCounts(projectId);
   const list = useAlarmList({ projectId, severity, state: isHistory ? 'resolved' : undefined });
-  const { acknowledgeAlarms } = useAlarmActions();
+  const selection = useAlarmSelection(list);
   const warningList = useEarlyWarningList({ projectId });
   const warnings = isHistory || severity || !list.data ? [] : (warningList.data ?? []);
   const isWarningId = (id: string): boolean => warnings.some((warning) => warning.id === id);
@@ -52,11 +51,10 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
     { value: false, label: t('alarms.open') },
     { value: true, label: t('alarms.state.resolved') },
   ];
-  const endSelection = (): void => setCheckedIds(null);
-  useBackButton(useIsFocused() && checkedIds !== null, endSelection);
 
   function getSubtitle(): string | undefined {
-    if (checkedIds) return t('alarms.selection.count', { count: checkedIds.length });
+    if (selection.isActive)
+      return t('alarms.selection.count', { count: selection.checkedAlarms.length });
     if (isHistory) return t('alarms.resolvedSummary');
     return counts && t('alarms.openSummary', { count: counts.total });
   }
@@ -66,7 +64,7 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
       title={t('common.destinations.Alarms')}
       subtitle={getSubtitle()}
       toolbar={
-        !checkedIds && (
+        !selection.isActive && (
           <>
             <SegmentedControl
               label={t('alarms.view')}
@@ -79,42 +77,27 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
         )
       }
       actions={
-        checkedIds ? (
-          <HeaderButton icon="close" label={t('common.cancel')} onPress={endSelection} />
+        selection.isActive ? (
+          <HeaderButton icon="close" label={t('common.cancel')} onPress={selection.endSelection} />
         ) : (
           <HeaderButton
             icon="checkbox-outline"
             label={t('alarms.selection.start')}
             isDisabled={isHistory || !list.data?.length}
-            onPress={() => setCheckedIds([])}
+            onPress={() => selection.checkAlarms([])}
           />
         )
       }
       footer={
-        checkedIds && (
-          <>
-            <Button
-              variant="secondary"
-              icon="checkmark"
-              label={t('alarms.acknowledge')}
-              isDisabled={checkedIds.length === 0}
-              onPress={() => acknowledgeAlarms(checkedIds).then(endSelection)}
-              grow
-            />
-            <Button
-              label={t('alarms.resolve')}
-              isDisabled={checkedIds.length === 0}
-              onPress={() => setResolveTarget(checkedIds)}
-              grow
-            />
-          </>
+        selection.isActive && (
+          <AlarmSelectionButtons selection={selection} onResolve={setResolveTarget} />
         )
       }
     >
       <ListDetailLayout
         detail={
           selectedId &&
-          !checkedIds &&
+          !selection.isActive &&
           (isWarningId(selectedId) ? (
             <EarlyWarningPane key={selectedId} warningId={selectedId} />
           ) : (
@@ -134,7 +117,7 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
         <AlarmList
           list={{ ...list, refetch: () => Promise.all([list.refetch(), warningList.refetch()]) }}
           footer={
-            warnings.length > 0 && !checkedIds ? (
+            warnings.length > 0 && !selection.isActive ? (
               <EarlyWarningSection
                 list={warningList}
                 selectedId={selectedId}
@@ -142,24 +125,10 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
               />
             ) : undefined
           }
-          empty={
-            isHistory
-              ? {
-                  icon: 'archive',
-                  title: t('alarms.emptyHistoryTitle'),
-                  message: t('alarms.emptyHistoryMessage'),
-                }
-              : {
-                  icon: 'checkmark-circle',
-                  tone: 'normal',
-                  title: t('alarms.emptyTitle'),
-                  message: t('alarms.emptyMessage'),
-                }
-          }
+          isHistory={isHistory}
           selectedId={selectedId}
-          checkedIds={checkedIds}
+          selection={selection}
           onOpenAlarm={selectItem}
-          onCheckAlarms={isHistory ? undefined : setCheckedIds}
           onResolveAlarms={setResolveTarget}
           onClearFilters={severity && (() => setSeverity(undefined))}
         />
@@ -167,7 +136,7 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactNode {
       {resolveTarget && (
         <ResolveAlarmDialog
           target={resolveTarget}
-          onResolved={endSelection}
+          onResolved={selection.endSelection}
           onClose={() => setResolveTarget(null)}
         />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EquipmentFilterBar } from '../../components/equipment/EquipmentFilterBar';
@@ -9,9 +9,9 @@ import { EquipmentScanButton } from '../../components/scan/EquipmentScanButton';
 import { HeaderButton, ListDetailLayout, Screen } from '../../components/shell';
 import { PagedList, SearchField } from '../../components/ui';
 import { useListSelection } from '../../hooks/common/useListSelection';
-import { useEquipmentList, type EquipmentFilters } from '../../hooks/equipment/useEquipment';
+import { useEquipmentList } from '../../hooks/equipment/useEquipment';
+import { useEquipmentFilters } from '../../hooks/equipment/useEquipmentFilters';
 import {
-  useBuildings,
   useFilteredProject,
   useProjectNameLookup,
   useProjects,
@@ -26,14 +26,9 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
   const project = useFilteredProject();
   const canAdd = useProfile().isAdmin && projects.length > 0;
   const getProjectName = useProjectNameLookup();
-  const [search, setSearch] = useState('');
-
-  // A building filter lapses when the project filter moves away from its project.
-  const building = useBuildings().data?.find(({ id }) => id === route.params?.filters?.buildingId);
-  const filters: EquipmentFilters = {
-    ...route.params?.filters,
-    buildingId: building?.projectId === project?.id ? building?.id : undefined,
-  };
+  const { search, filters, setSearch, setFilters, clearFilters } = useEquipmentFilters(
+    route.params,
+  );
   const list = useEquipmentList(project?.id, search, filters);
   const { selectedId, selectItem } = useListSelection(
     list.data?.map(({ id }) => id),
@@ -41,13 +36,7 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
   );
 
   const totalCount = sumBy(project ? [project] : projects, ({ equipmentCount }) => equipmentCount);
-  const isFiltered = search !== '' || Object.values(filters).some((value) => value !== undefined);
   const addEquipment = (): void => navigation.navigate('EquipmentForm', { projectId: project?.id });
-
-  function clearFilters(): void {
-    setSearch('');
-    navigation.setParams({ filters: {} });
-  }
 
   return (
     <Screen
@@ -76,11 +65,7 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
           onChange={setSearch}
           accessory={<EquipmentScanButton variant="link" />}
         />
-        <EquipmentFilterBar
-          projectId={project?.id}
-          filters={filters}
-          onChange={(nextFilters) => navigation.setParams({ filters: nextFilters })}
-        />
+        <EquipmentFilterBar projectId={project?.id} filters={filters} onChange={setFilters} />
         <PagedList
           list={list}
           getKey={({ id }) => id}
@@ -100,7 +85,7 @@ export function EquipmentScreen({ navigation, route }: RouteProps<'Equipment'>):
               ? { icon: 'add', label: t('equipment.addEquipment'), onPress: addEquipment }
               : undefined,
           }}
-          onClearFilters={isFiltered ? clearFilters : undefined}
+          onClearFilters={clearFilters}
         />
       </ListDetailLayout>
     </Screen>

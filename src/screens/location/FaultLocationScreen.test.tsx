@@ -99,9 +99,13 @@ function waitForPosition(equipment, planX, planY) {
 }
 
 describe('fault location', () => {
-  test('it names the room and what supplies the equipment', async () => {
+  test('it names the room', async () => {
     await openLocation('technician');
     expect(screen.getByText('Chiller room')).toBeOnTheScreen();
+  });
+
+  test('it leads to the location of the upstream equipment', async () => {
+    await openLocation('technician');
     await pressButton('Tower A › B2 › Pump room');
     expect(await screen.findByText('Pump room')).toBeOnTheScreen();
   });
@@ -196,7 +200,7 @@ describe('floor plans', () => {
   test('going back from a floor on a phone shows the floors', async () => {
     await openFloor();
     await pressButton('Back');
-    expect(await screen.findByText('Tower A · 1 of 5 floors with a plan')).toBeOnTheScreen();
+    expect(await screen.findByText('Tower A · Plans for 1 of 5 floors')).toBeOnTheScreen();
   });
 
   test('each tap places the next equipment', async () => {

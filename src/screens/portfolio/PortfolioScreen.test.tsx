@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAlarm, buildProject } from '../../../test/factories/core';
 import { Refusal } from '../../../test/FakeServer';
-import { pressButton, typeText } from '../../../test/interactions';
+import { openDestination, pressButton, pressControl, typeText } from '../../../test/interactions';
 import { renderApp, restartApp, server, serverData, setOnline } from '../../../test/renderApp';
 import * as api from '../../services/api';
 
@@ -48,15 +48,59 @@ test('an offline start shows the cached projects under the banner', async () => 
   expect(screen.getByText('Offline — showing last known data')).toBeOnTheScreen();
 });
 
-test('a project opens its dashboard with the latest alarms', async () => {
-  server.handle(api.getDashboard, () => ({
-    statusCounts: buildProject().statusCounts,
-    buildings: [],
-    latestAlarms: [buildAlarm()],
-  }));
-  await renderApp();
-  await pressButton('Riverside Tower');
-  expect(await screen.findByText('Temperature high')).toBeOnTheScreen();
+describe('the dashboard', () => {
+  beforeEach(async () => {
+    const alarmCounts = { alarm: 1, offline: 0, warning: 0, unacknowledged: 1, total: 1 };
+    serverData.projects = [buildProject({ alarmCounts, openAlarmCount: 1 })];
+    serverData.alarms = [buildAlarm()];
+    server.handle(api.getDashboard, () => ({
+      statusCounts: buildProject().statusCounts,
+      buildings: [],
+      latestAlarms: serverData.alarms,
+    }));
+    await renderApp({ size: 'tablet' });
+  });
+
+  async function acknowledgeOffline() {
+    await pressButton('Riverside Tower');
+    await screen.findByText('Temperature high');
+    setOnline(false);
+    await pressButton('Temperature high');
+    await pressButton('Acknowledge');
+    await screen.findByText('To send');
+    await pressButton('Back');
+  }
+
+  test('marks an alarm that was acknowledged offline', async () => {
+    await acknowledgeOffline();
+    expect(await screen.findByRole('button', { name: 'Temperature high' })).toHaveTextContent(
+      /To send/,
+    );
+  });
+
+  test('takes an alarm that was acknowledged offline off the totals', async () => {
+    await acknowledgeOffline();
+    await openDestination('Portfolio');
+    expect(await screen.findByText('0 not acknowledged')).toBeOnTheScreen();
+  });
+
+  test('leads to the open alarms, although their tab was left on the resolved ones', async () => {
+    await openDestination('Alarms');
+    await pressControl('radio', 'Resolved');
+    await openDestination('Portfolio');
+    await pressButton('Riverside Tower');
+    await pressButton('See all 1');
+    expect(await screen.findByRole('radio', { name: 'Open' })).toBeChecked();
+  });
+
+  test('leads to the equipment without an earlier search', async () => {
+    await openDestination('Equipment');
+    await typeText('Name, code or room', 'boiler');
+    await openDestination('Portfolio');
+    await pressButton('Riverside Tower');
+    await pressButton('All equipment');
+    expect(await screen.findByLabelText('Name, code or room')).toHaveDisplayValue('');
+  });
 });
 
 test.each([

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProjectMap } from '../../components/location/ProjectMap';
 import { PortfolioTotals } from '../../components/portfolio/PortfolioTotals';
 import { ProjectCard } from '../../components/portfolio/ProjectCard';
+import { ProjectMap } from '../../components/portfolio/ProjectMap';
 import { HeaderButton, Screen, ScreenScroll } from '../../components/shell';
 import {
   Column,
@@ -19,7 +19,8 @@ import { MyWorkCard } from '../../components/workOrders/MyWorkCard';
 import { useLayout } from '../../hooks/common/useLayout';
 import { useNow } from '../../hooks/common/useNow';
 import { useOpenTab } from '../../hooks/navigation/useOpenTab';
-import { useProjects, useTimeZone } from '../../hooks/projects/useProjects';
+import { usePortfolio } from '../../hooks/projects/usePortfolio';
+import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { RouteProps } from '../../navigation/types';
 import { matchesSearch } from '../../utils/text';
@@ -32,7 +33,7 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
   const { isTablet, isWide, gutter } = useLayout();
   const { isAdmin, canManage } = useProfile();
   const openTab = useOpenTab();
-  const query = useProjects();
+  const query = usePortfolio();
   const greeting = formatGreeting(useNow(MINUTE_MS), useTimeZone());
   const [search, setSearch] = useState('');
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');

@@ -1,27 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlarmRow } from '../../components/alarms/AlarmRow';
 import { EnergyTodayCard } from '../../components/energy/EnergyTodayCard';
 import { RoundsTodayCard } from '../../components/inspections/RoundsTodayCard';
 import { BuildingTree } from '../../components/portfolio/BuildingTree';
+import { LatestAlarmsCard } from '../../components/portfolio/LatestAlarmsCard';
 import { StatusTiles } from '../../components/portfolio/StatusTiles';
 import { SetupGuide } from '../../components/setup/SetupGuide';
 import { HeaderButton, Screen, ScreenScroll } from '../../components/shell';
-import {
-  IconTile,
-  ListCard,
-  ListRow,
-  QueryView,
-  ResponsiveColumns,
-  Row,
-  TONE_ICONS,
-} from '../../components/ui';
+import { QueryView, ResponsiveColumns, Row } from '../../components/ui';
 import { WorkOrdersCard } from '../../components/workOrders/WorkOrdersCard';
 import { useLayout } from '../../hooks/common/useLayout';
 import { useNow } from '../../hooks/common/useNow';
 import { useOpenProjectTab } from '../../hooks/navigation/useOpenTab';
-import { useDashboard, useProject } from '../../hooks/projects/useProjects';
+import { useDashboard, usePortfolio } from '../../hooks/projects/usePortfolio';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { RouteProps } from '../../navigation/types';
 import { formatMeasurement } from '../../utils/numbers';
@@ -38,11 +30,10 @@ export function ProjectDashboardScreen({
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const { isAdmin, canManage } = useProfile();
-  const project = useProject(projectId);
+  const project = usePortfolio().data?.find(({ id }) => id === projectId);
   const query = useDashboard(projectId);
   const openTab = useOpenProjectTab(projectId);
   const now = useNow(CLOCK_INTERVAL_MS);
-  const openAlarmCount = project?.openAlarmCount ?? 0;
 
   return (
     <Screen
@@ -95,32 +86,11 @@ export function ProjectDashboardScreen({
                 }
                 second={
                   <>
-                    <ListCard
-                      title={t('portfolio.dashboard.latestAlarms')}
-                      action={{
-                        label:
-                          openAlarmCount > 0
-                            ? t('portfolio.dashboard.seeAllCount', { count: openAlarmCount })
-                            : t('common.seeAll'),
-                        onPress: () => openTab('Alarms'),
-                      }}
-                    >
-                      {latestAlarms.map((alarm) => (
-                        <AlarmRow
-                          key={alarm.id}
-                          alarm={alarm}
-                          showsSeverityBadge={isTablet}
-                          onPress={() => navigation.navigate('AlarmDetail', { alarmId: alarm.id })}
-                        />
-                      ))}
-                      {latestAlarms.length === 0 && (
-                        <ListRow
-                          leading={<IconTile icon={TONE_ICONS.normal} tone="normal" />}
-                          title={t('alarms.emptyTitle')}
-                          subtitle={t('alarms.emptyMessage')}
-                        />
-                      )}
-                    </ListCard>
+                    <LatestAlarmsCard
+                      alarms={latestAlarms}
+                      openAlarmCount={project?.openAlarmCount ?? 0}
+                      onSeeAll={() => openTab('Alarms', { view: 'open' })}
+                    />
                     <Row gap={isTablet ? 'lg' : 'md'} align="stretch" wrap>
                       <RoundsTodayCard projectId={projectId} />
                       <WorkOrdersCard projectId={projectId} />

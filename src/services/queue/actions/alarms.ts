@@ -1,8 +1,18 @@
+import type { CountReductions } from '../../../utils/alarmActions';
 import { acknowledgeAlarms, resolveAlarm, resolveAlarms } from '../../api';
-import { defineAction } from '../actionDefinition';
+import { defineAction, type ActionDefinition } from '../actionDefinition';
+
+/** Adds what the counts need while the action is queued to its payload. It is not sent. */
+function addCountReductions<Payload, Result>(
+  definition: ActionDefinition<Payload, Result>,
+): ActionDefinition<Payload & { countReductions: CountReductions }, Result> {
+  return definition;
+}
 
 export const alarmActions = {
-  acknowledgeAlarms: defineAction(acknowledgeAlarms, 'alarms.actions.acknowledge'),
-  resolveAlarm: defineAction(resolveAlarm, 'alarms.actions.resolve'),
-  resolveAlarms: defineAction(resolveAlarms, 'alarms.actions.resolve'),
+  acknowledgeAlarms: addCountReductions(
+    defineAction(acknowledgeAlarms, 'alarms.actions.acknowledge'),
+  ),
+  resolveAlarm: addCountReductions(defineAction(resolveAlarm, 'alarms.actions.resolve')),
+  resolveAlarms: addCountReductions(defineAction(resolveAlarms, 'alarms.actions.resolve')),
 };

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { DrawingCard } from './DrawingCard';
 import { MapLand } from './MapLand';
 import { MapPinButton } from './MapPinButton';
+import { ProjectBadge } from './ProjectBadge';
 import { MAX_FONT_SCALE, textVariants } from '../../theme';
 import { mapColors } from '../../theme/map';
 import type { ProjectSummary } from '../../types/api';
 import type { Size } from '../../utils/floorPlanGeometry';
 import { buildMapPins, formatPinLabel, placeLabels, type MapPin } from '../../utils/mapPins';
 import { fitMapViewport } from '../../utils/mapProjection';
-import { ProjectBadge } from '../portfolio/ProjectCard';
+import { DrawingCard } from '../location/DrawingCard';
 import { Dialog, ListCard, ListRow, Text } from '../ui';
 
 interface Props {
@@ -20,12 +20,12 @@ interface Props {
 
 /** A map that is fitted to `projects` and fills its parent. A shared pin opens their list. */
 export function ProjectMap({ projects, onOpenProject }: Props): ReactNode {
-  const [openPin, setOpenPin] = useState<MapPin>();
+  const [selectedPin, setSelectedPin] = useState<MapPin>();
 
   function handlePinPress(pin: MapPin): void {
     const [project, ...otherProjects] = pin.projects;
     if (project && otherProjects.length === 0) onOpenProject(project.id);
-    else setOpenPin(pin);
+    else setSelectedPin(pin);
   }
 
   return (
@@ -33,11 +33,11 @@ export function ProjectMap({ projects, onOpenProject }: Props): ReactNode {
       <DrawingCard style={styles.sea}>
         {(size) => <MapContent projects={projects} size={size} onPressPin={handlePinPress} />}
       </DrawingCard>
-      {openPin && (
-        <Dialog title={formatPinLabel(openPin)} onClose={() => setOpenPin(undefined)}>
+      {selectedPin && (
+        <Dialog title={formatPinLabel(selectedPin)} onClose={() => setSelectedPin(undefined)}>
           <ListCard>
             {projects
-              .filter((project) => openPin.projects.some(({ id }) => id === project.id))
+              .filter((project) => selectedPin.projects.some(({ id }) => id === project.id))
               .map((project) => (
                 <ListRow
                   key={project.id}
@@ -45,7 +45,7 @@ export function ProjectMap({ projects, onOpenProject }: Props): ReactNode {
                   subtitle={project.city}
                   trailing={<ProjectBadge project={project} />}
                   onPress={() => {
-                    setOpenPin(undefined);
+                    setSelectedPin(undefined);
                     onOpenProject(project.id);
                   }}
                 />
@@ -78,7 +78,8 @@ function MapContent({ projects, size, onPressPin }: MapContentProps): ReactNode 
           variant="detailStrong"
           align="center"
           numberOfLines={1}
-          style={[styles.label, { left: x, top: y, width }]}
+          // `width` is an estimate, so the text gets twice as much, about the same centre.
+          style={[styles.label, { left: x - width / 2, top: y, width: 2 * width }]}
         >
           {formatPinLabel(pin)}
         </Text>
