@@ -12,7 +12,7 @@ import {
   formatQuantity,
 } from './energyFormats';
 import { formatPeriod, getLastFinishedDay, getPeriod, shiftPeriod } from './energyPeriods';
-import { formatWeekdays, isCurrentRate } from './energySettings';
+import { consumptionRule, formatWeekdays, isCurrentRate } from './energySettings';
 import { formatMedianDuration } from './reportFormats';
 import {
   buildBucket,
@@ -153,6 +153,14 @@ describe('chart columns', () => {
       { flag: 'filtered', period: { from: '2025-03-01' } },
     ]);
   });
+});
+
+test.each([
+  ['1,645', 1645],
+  ['1,645.19', 1645.19],
+  ['0,125', 0.125],
+])('the typed consumption %p is %p', (text, expectedConsumption) => {
+  expect(consumptionRule.validateSync(text)).toBe(expectedConsumption);
 });
 
 test('a future rate is not the current one', () => {

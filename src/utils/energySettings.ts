@@ -2,15 +2,17 @@ import type { LocalRate } from './energyActions';
 import { ENERGY_UNITS } from './energyFormats';
 import { WEEKDAYS } from './energyPeriods';
 import { formatNumber } from './numbers';
+import { quantityRule } from './quantityRule';
 import { numberRule } from './validation';
 import { i18n } from '../i18n';
 import type { EnergyRateCreate, OpeningHoursRead } from '../types/api';
 
 const RATE_DECIMAL_PLACES = 6;
 const MIN_RANGE_DAY_COUNT = 3;
+const MAX_AMOUNT = 1e12;
 
-/** A price, an emission factor or a corrected consumption. */
-export const amountRule = numberRule.min(0).max(1e12).required();
+export const rateRule = numberRule.min(0).max(MAX_AMOUNT).required();
+export const consumptionRule = quantityRule.min(0).max(MAX_AMOUNT).required();
 
 /** Minute 1440 is "24:00". */
 export function formatMinuteOfDay(minute: number): string {

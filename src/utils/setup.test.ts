@@ -40,6 +40,13 @@ describe('forms', () => {
     expect(projectSchema.validateSyncAt('floorArea', { floorArea })).toBe(expectedArea);
   });
 
+  test.each([
+    [' europe/london', 'Europe/London'],
+    ['Asia/Kolkata', 'Asia/Kolkata'],
+  ])('the typed time zone %p is %p', (timeZone, expectedZone) => {
+    expect(projectSchema.validateSyncAt('timeZone', { timeZone })).toBe(expectedZone);
+  });
+
   test('an unknown time zone is refused', () => {
     expect(() => projectSchema.validateSyncAt('timeZone', { timeZone: 'Beijing' })).toThrow(
       'Enter a time zone such as Asia/Shanghai',

@@ -1,7 +1,8 @@
 // The rules of the set-up forms, which mirror the server's, and the values that they start with.
 import BigNumber from 'bignumber.js';
 
-import { formatDecimalInput, parseDecimal } from './numbers';
+import { formatDecimalInput } from './numbers';
+import { quantityRule } from './quantityRule';
 import { nameRule, numberRule, shortTextRule, yup } from './validation';
 import { i18n } from '../i18n';
 import { ENERGY_UNITS } from './energyFormats';
@@ -21,7 +22,6 @@ const DEFAULT_ESCALATION_TIMEOUT_SEC = 900;
 const DEFAULT_OFFLINE_TIMEOUT_SEC = 600;
 // One second, as `formatMinutesInput` rounds it.
 const MIN_OFFLINE_TIMEOUT_MINUTES = 0.02;
-const GROUPED_NUMBER_PATTERN = /^\d{1,3}([,，]\d{3})+(\.\d+)?$/;
 
 /** Two decimal places are enough for `convertMinutesToSeconds` to restore any whole `seconds`. */
 export function formatMinutesInput(seconds: number): string {
@@ -36,29 +36,32 @@ export function convertMinutesToSeconds(minutes: number): number {
   return Math.round(minutes * SECONDS_PER_MINUTE);
 }
 
-function isTimeZone(timeZone: string): boolean {
+/** Returns `name` in the letter case that the server needs, or undefined for an unknown zone. */
+function resolveTimeZone(name: string): string | undefined {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
+    // Intl also replaces a name by its alias, such as Asia/Kolkata by Asia/Calcutta.
+    return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
   } catch {
-    return false;
+    return undefined;
   }
 }
 
-/** The app shows an area as "86,000", which `numberRule` alone would read as 86. */
-const floorAreaRule = numberRule.transform((value: number, text: unknown) =>
-  typeof text === 'string' && GROUPED_NUMBER_PATTERN.test(text.trim())
-    ? parseDecimal(text.replace(/[,，]/g, ''))
-    : value,
-);
+const timeZoneRule = nameRule
+  .transform((name: string) => resolveTimeZone(name) ?? name)
+  .test(
+    'timeZone',
+    () => i18n.t('setup.project.timeZoneError'),
+    (name) => resolveTimeZone(name) !== undefined,
+  );
 
 export const projectSchema = yup.object({
   name: nameRule,
-  floorArea: floorAreaRule.required().min(1).max(1e9),
+  floorArea: quantityRule.required().min(1).max(1e9),
   city: nameRule,
   lat: numberRule.required().min(-90).max(90),
   lng: numberRule.required().min(-180).max(180),
-  timeZone: nameRule.test('timeZone', () => i18n.t('setup.project.timeZoneError'), isTimeZone),
+  timeZone: timeZoneRule,
   escalationTimeoutMinutes: numberRule.required().min(1).max(MINUTES_PER_DAY),
 });
 

@@ -6,7 +6,7 @@ import { useEnergyReport } from '../../hooks/energy/useEnergy';
 import type { EnergySelection, MeterReference } from '../../hooks/energy/useEnergySelection';
 import { ENERGY_UNITS, formatExactConsumption } from '../../utils/energyFormats';
 import { getPeriod } from '../../utils/energyPeriods';
-import { amountRule } from '../../utils/energySettings';
+import { consumptionRule } from '../../utils/energySettings';
 import { longTextRule, yup } from '../../utils/validation';
 import { DateField, FormDialog, NoteField, NumberField, SelectField } from '../forms';
 
@@ -35,7 +35,7 @@ export function CorrectionDialog({ selection, meters, target, onClose }: Props):
       .string()
       .required()
       .test('finished', t('errors.day_not_finished'), (day) => day < today),
-    consumption: amountRule,
+    consumption: consumptionRule,
     reason: longTextRule.required(t('energy.corrections.reasonRequired')),
   });
 

@@ -6,7 +6,7 @@ import { useProjectClock } from '../../hooks/energy/useProjectClock';
 import { EnergyType, type RateKind } from '../../types/api';
 import type { LocalRate } from '../../utils/energyActions';
 import { ENERGY_UNITS, listEnergyTypeOptions } from '../../utils/energyFormats';
-import { amountRule } from '../../utils/energySettings';
+import { rateRule } from '../../utils/energySettings';
 import { yup } from '../../utils/validation';
 import { DateField, FormDialog, NumberField, SegmentedField, TextField } from '../forms';
 import { Row } from '../ui';
@@ -28,7 +28,7 @@ export function RateDialog({ projectId, kind, rates, onClose }: Props): ReactNod
   const isPrice = kind === 'price';
   const schema = yup.object({
     type: yup.string().oneOf(Object.values(EnergyType)).required(),
-    value: amountRule,
+    value: rateRule,
     currency: yup
       .string()
       .trim()
