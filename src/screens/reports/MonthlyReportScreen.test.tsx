@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject } from '../../../test/factories/core';
 import { buildEnergyReport } from '../../../test/factories/energy';
 import { buildMonthlyReport } from '../../../test/factories/reports';
+import { Refusal } from '../../../test/FakeServer';
 import { pressButton } from '../../../test/interactions';
 import { renderApp, server } from '../../../test/renderApp';
 import * as api from '../../services/api';
@@ -41,6 +42,14 @@ test('the share on time leaves out work that is not due yet', () => {
 test('energy has a change only where the previous month is complete', () => {
   expect(screen.getByText(/^[+−][\d.]+%$/)).toHaveTextContent('+20%');
   expect(screen.getByText('Same span: Partial data')).toBeOnTheScreen();
+});
+
+test('the report of a project that is deleted meanwhile is withdrawn', async () => {
+  server.handle(api.getMonthlyReport, () => {
+    throw new Refusal(404, 'not_found');
+  });
+  server.emitEvent('setup:update', { projectId: 'project-1' });
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
 test('the month in view is the one that is mailed', async () => {

@@ -124,6 +124,14 @@ test('a reduced scope is saved only after a confirmation', async () => {
   expect(staff.projectIds).toEqual([]);
 });
 
+test('a project that another admin deletes leaves the person’s scope', async () => {
+  await openDirectory();
+  await screen.findByText('Shanghai');
+  staff.projectIds = [];
+  server.emitEvent('setup:update', { projectId: 'project-1' });
+  expect(await screen.findByText(/^Without a project/)).toBeOnTheScreen();
+});
+
 test('an edit does not overwrite a change made while the form was open', async () => {
   await openDirectory();
   await pressButton('Edit');
