@@ -14,7 +14,7 @@ import { BUCKET_INTERVALS } from '../../utils/energyBuckets';
 import type { Period } from '../../utils/energyPeriods';
 import { SECOND_MS } from '../../utils/time';
 
-const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
+const REFETCH_INTERVAL_MS = 10 * SECOND_MS;
 
 export interface EnergyScope {
   projectId: string;
