@@ -116,6 +116,12 @@ describe('chart columns', () => {
     expect(columns.map(({ isMissing }) => isMissing)).toEqual([false, true, false, false]);
   });
 
+  test('the bucket of today has not ended', () => {
+    const buckets = [buildBucket('2025-03-02', 5), buildBucket('2025-03-03', 1)];
+    const columns = buildChartColumns({ buckets, previousBuckets: [] }, MARCH, CLOCK);
+    expect(columns.map(({ hasEnded }) => hasEnded)).toEqual([true, false]);
+  });
+
   test('hours are paired by clock time across a daylight-saving change', () => {
     const buckets = [
       buildBucket('2025-03-30T00:00:00Z', 5),

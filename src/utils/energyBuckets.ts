@@ -31,6 +31,7 @@ export interface ChartColumn {
   /** `period` has started, and has finer buckets than the chart. */
   canOpen: boolean;
   consumption: number | null;
+  hasEnded: boolean;
   /** The bucket has ended without any data. */
   isMissing: boolean;
   /** `flagged` if the bucket has a flag that no correction answers. */
@@ -103,6 +104,7 @@ export function buildChartColumns(
       period: getBucketPeriod(bucket, unit),
       canOpen: unit !== 'day' && getBucketDate(bucket) <= today,
       consumption: bucket.consumption,
+      hasEnded,
       isMissing: hasEnded && bucket.consumption === null,
       status: getBucketStatus(bucket, unit),
       flagSources: bucket.flagSources,

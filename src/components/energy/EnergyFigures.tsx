@@ -15,7 +15,7 @@ import {
   INTENSITY_UNIT,
 } from '../../utils/energyFormats';
 import { formatPeriodName, shiftPeriod } from '../../utils/energyPeriods';
-import { formatTimeRange } from '../../utils/energySettings';
+import { formatTimeRange, formatWeekdays } from '../../utils/energySettings';
 import { formatMeasurement, formatNumber } from '../../utils/numbers';
 import { StatisticCard, StatisticTiles, type StatisticProps } from '../ui';
 
@@ -88,7 +88,7 @@ function useEfficiencyFigures({
     label: t('energy.tiles.outsideHours'),
     value: formatNumber(report.outsideHoursPercent, 1),
     unit: '%',
-    detail: hours && t('energy.tiles.openingHours', { hours: formatTimeRange(hours) }),
+    detail: hours && `${formatWeekdays(hours.weekdays)} ${formatTimeRange(hours)}`,
   };
   return type === 'electricity' ? [intensity, outsideHours] : [outsideHours];
 }

@@ -36,6 +36,7 @@ type PlotRow = {
   position: number;
   current: number | null;
   previous: number | null;
+  unfinished?: number | null;
   color?: string;
 };
 
@@ -102,10 +103,14 @@ export function BarPlot({ columns, width, height }: PlotProps): ReactNode {
 }
 
 export function LinePlot({ columns, width, height }: PlotProps): ReactNode {
+  const columnRows = buildRows(columns);
   // The empty rows stretch the axis by half a column at each end.
   const rows: PlotRow[] = [
     { position: 0, current: null, previous: null },
-    ...buildRows(columns),
+    // An unfinished bucket is a separate dot, because a line to its partial value reads as a fall.
+    ...columnRows.map((row, index) =>
+      columns[index]?.hasEnded ? row : { ...row, current: null, unfinished: row.current },
+    ),
     { position: columns.length, current: null, previous: null },
   ];
 
@@ -117,10 +122,10 @@ export function LinePlot({ columns, width, height }: PlotProps): ReactNode {
     x,
     y,
   }: LineChartDotRenderProps<PlotRow>): ReactNode {
-    const key = seriesKey === 'current' ? 'current' : 'previous';
-    const fill = key === 'current' ? rows[dataIndex]?.color : color;
+    const key = seriesKey as keyof PlotRow;
+    const fill = key === 'previous' ? color : rows[dataIndex]?.color;
     // A value between two gaps has no line to be part of.
-    const isIsolated = rows[dataIndex - 1]?.[key] === null && rows[dataIndex + 1]?.[key] === null;
+    const isIsolated = rows[dataIndex - 1]?.[key] == null && rows[dataIndex + 1]?.[key] == null;
     if (value == null || (fill === color && !isIsolated)) return null;
     return <Circle cx={x} cy={y} r={5} fill={fill} stroke={colors.surface} strokeWidth={2} />;
   }
@@ -132,10 +137,11 @@ export function LinePlot({ columns, width, height }: PlotProps): ReactNode {
       series={[
         { yKey: 'previous', color: energyColors.previous, strokeWidth: 2 },
         { yKey: 'current', color: energyColors.normal, strokeWidth: 2.5, area: true },
+        { yKey: 'unfinished', color: energyColors.normal },
       ]}
       width={width + LINE_CHART_INSETS.right - PLOT_INSETS.right}
       height={height + LINE_CHART_INSETS.bottom - PLOT_INSETS.bottom}
-      yDomain={getValueDomain(rows)}
+      yDomain={getValueDomain(columnRows)}
       decimation={false}
       renderDot={renderDot}
     />

@@ -32,7 +32,6 @@ export const energy = {
     intensity: 'Energy intensity',
     floorArea: 'Over {{area}}',
     outsideHours: 'Outside opening hours',
-    openingHours: 'Open {{hours}}',
   },
   chart: {
     style: 'Chart style',

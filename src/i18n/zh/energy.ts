@@ -43,7 +43,6 @@ export const energy: Translation<typeof en.energy> = {
     intensity: '单位面积电耗',
     floorArea: '面积 {{area}}',
     outsideHours: '非营业时间用量占比',
-    openingHours: '营业 {{hours}}',
   },
   chart: {
     style: '图表样式',

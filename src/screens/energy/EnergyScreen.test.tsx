@@ -54,6 +54,12 @@ test.each([
   expect(await screen.findByLabelText(labelPattern)).toBeOnTheScreen();
 });
 
+test('the share outside opening hours names the open days', async () => {
+  await openEnergy();
+  const label = 'Outside opening hours 31 % Mon–Fri 08:00–18:00';
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
 test('a day without data differs from a day of 0', async () => {
   await openEnergy();
   expect(await screen.findByLabelText('Sat 1 Mar · 0 kWh')).toBeOnTheScreen();
