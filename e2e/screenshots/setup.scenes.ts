@@ -128,6 +128,12 @@ defineScene('setup-gateway-key', 'admin', async (app, user) => {
   await app.getText(/^curl /).waitFor();
 });
 
+defineScene('setup-gateway-revoked', 'admin', async (app, user) => {
+  const gateway = await stubGateway(app, user, { revokedAt: getPastTime(600) });
+  await openProjectSetup(app);
+  await app.getRow(gateway.name).click();
+});
+
 defineScene('setup-gateway', 'admin', async (app, user) => {
   const chiller = { equipmentCode: 'CH-01', equipmentId: 'equipment-1' };
   const gateway = await stubGateway(app, user, {

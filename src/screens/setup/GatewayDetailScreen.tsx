@@ -5,6 +5,7 @@ import { CodeCard } from '../../components/setup/CodeCard';
 import { GatewayConnectionCards } from '../../components/setup/GatewayConnectionCards';
 import { GatewayStatusCard } from '../../components/setup/GatewayStatusCard';
 import { RejectionsCard } from '../../components/setup/RejectionsCard';
+import { RevokedGatewayState } from '../../components/setup/RevokedGatewayState';
 import { UnsentChangesCard } from '../../components/setup/UnsentChangesCard';
 import { Screen, ScreenScroll } from '../../components/shell';
 import { DestructiveButton, QueryView, ResponsiveColumns } from '../../components/ui';
@@ -16,6 +17,11 @@ import { getMqttTopic } from '../../utils/gateways';
 
 export function GatewayDetailScreen({ route }: RouteProps<'GatewayDetail'>): ReactNode {
   const { gatewayId } = route.params;
+  // A replacement for a revoked gateway opens in the same route, and must read its own key.
+  return <GatewayView key={gatewayId} gatewayId={gatewayId} />;
+}
+
+function GatewayView({ gatewayId }: { gatewayId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useGateway(gatewayId);
   const apiKey = useIssuedKey(gatewayId);
@@ -26,16 +32,13 @@ export function GatewayDetailScreen({ route }: RouteProps<'GatewayDetail'>): Rea
       <ScreenScroll onRefresh={query.refetch}>
         <UnsentChangesCard />
         <QueryView query={query}>
-          {(gateway) => (
-            <>
-              <GatewayStatusCard gateway={gateway} isNew={apiKey !== undefined} />
-              {gateway.revokedAt ? (
-                <RejectionsCard gateway={gateway} />
-              ) : (
-                <ActiveGateway gateway={gateway} apiKey={apiKey} />
-              )}
-            </>
-          )}
+          {(gateway) =>
+            gateway.revokedAt ? (
+              <RevokedGatewayState gateway={gateway} />
+            ) : (
+              <ActiveGateway gateway={gateway} apiKey={apiKey} />
+            )
+          }
         </QueryView>
       </ScreenScroll>
     </Screen>
@@ -51,31 +54,34 @@ function ActiveGateway({
 }): ReactNode {
   const { t } = useTranslation();
   const { revokeGateway } = useGatewayActions();
-  const connection = <GatewayConnectionCards gateway={gateway} apiKey={apiKey} />;
   const rejections = <RejectionsCard gateway={gateway} />;
   const isBeingConnected = apiKey !== undefined || gateway.lastContactAt === null;
 
   return (
-    <ResponsiveColumns
-      first={isBeingConnected ? connection : rejections}
-      second={
-        <>
-          {isBeingConnected ? rejections : connection}
-          <CodeCard
-            title={t('setup.gateway.mqttTopic')}
-            description={t('setup.gateway.mqttHint')}
-            code={getMqttTopic(gateway.id)}
-          />
-          <DestructiveButton
-            icon="ban-outline"
-            label={t('setup.gateway.revoke')}
-            title={t('setup.gateway.revokeTitle', { name: gateway.name })}
-            message={t('setup.gateway.revokeMessage')}
-            confirmLabel={t('setup.gateway.revoke')}
-            onConfirm={() => revokeGateway(gateway)}
-          />
-        </>
-      }
-    />
+    <>
+      <GatewayStatusCard gateway={gateway} isNew={apiKey !== undefined} />
+      {!isBeingConnected && rejections}
+      <ResponsiveColumns
+        first={<GatewayConnectionCards gateway={gateway} apiKey={apiKey} />}
+        second={
+          <>
+            {isBeingConnected && rejections}
+            <CodeCard
+              title={t('setup.gateway.mqttTopic')}
+              description={t('setup.gateway.mqttHint')}
+              code={getMqttTopic(gateway.id)}
+            />
+            <DestructiveButton
+              icon="ban-outline"
+              label={t('setup.gateway.revoke')}
+              title={t('setup.gateway.revokeTitle', { name: gateway.name })}
+              message={t('setup.gateway.revokeMessage')}
+              confirmLabel={t('setup.gateway.revoke')}
+              onConfirm={() => revokeGateway(gateway)}
+            />
+          </>
+        }
+      />
+    </>
   );
 }

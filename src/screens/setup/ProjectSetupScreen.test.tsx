@@ -28,7 +28,7 @@ beforeEach(() => {
   server.handle(api.getGateway, ({ path }) => findRecord(gateways, path.id));
   server.handle(api.createGateway, ({ body }) => {
     gateways.push(buildGateway(body));
-    return { ...gateways[0], apiKey: 'prg_secret' };
+    return { ...gateways.at(-1), apiKey: 'prg_secret' };
   });
 });
 
@@ -209,6 +209,15 @@ test('a key is revoked after a confirmation', async () => {
   await pressButton('Revoke key');
   await submitDialog('Revoke key');
   expect(await screen.findByText('Revoked: 2 Jan 2020 09:30')).toBeOnTheScreen();
+});
+
+test('a revoked gateway is replaced from its own screen', async () => {
+  gateways = [buildGateway({ id: 'gateway-0', revokedAt: '2027-01-01T00:00:00Z' })];
+  await openSetup();
+  await pressButton('Basement gateway');
+  await screen.findByText(/Add a new gateway to replace it/);
+  await createGateway();
+  expect(await screen.findByText('prg_secret')).toBeOnTheScreen();
 });
 
 test.each([
