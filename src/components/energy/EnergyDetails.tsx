@@ -53,7 +53,6 @@ export function EnergyDetails({ selection, report, onOpenSettings }: Props): Rea
             {!isTablet && <EfficiencyCard selection={selection} report={report} />}
             {!isWide && costCard}
             <MeterBreakdownCard selection={selection} meters={report.meters} />
-            {hasRanking && correctionsCard}
           </>
         }
         second={
@@ -63,6 +62,7 @@ export function EnergyDetails({ selection, report, onOpenSettings }: Props): Rea
           </>
         }
       />
+      {hasRanking && correctionsCard}
       {correctionTarget && (
         <CorrectionDialog
           selection={selection}

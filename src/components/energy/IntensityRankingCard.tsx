@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCollapsedList } from '../../hooks/energy/useCollapsedList';
 import { useIntensityRanking } from '../../hooks/energy/useEnergy';
@@ -16,7 +16,7 @@ export function IntensityRankingCard({ selection }: { selection: EnergySelection
   const { visibleItems, toggle } = useCollapsedList(query.data?.projects ?? []);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SectionHeader title={t('energy.ranking')} />
       <QueryView query={query} skeleton={<Skeleton rowCount={3} />}>
         {(ranking) => (
@@ -51,3 +51,7 @@ export function IntensityRankingCard({ selection }: { selection: EnergySelection
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCollapsedList } from '../../hooks/energy/useCollapsedList';
 import type { EnergySelection } from '../../hooks/energy/useEnergySelection';
@@ -20,7 +20,7 @@ export function MeterBreakdownCard({ selection, meters }: Props): ReactNode {
   const maxConsumption = Math.max(...meters.map(({ consumption }) => consumption ?? 0));
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SectionHeader title={t('energy.byMeter')} />
       <View>
         {visibleItems.map(({ pointId, name, depth, consumption, isDeleted }) => {
@@ -52,3 +52,7 @@ export function MeterBreakdownCard({ selection, meters }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

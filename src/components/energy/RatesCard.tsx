@@ -16,16 +16,17 @@ import { Badge, Button, ConfirmDialog, IconTile, ListCard, ListRow } from '../ui
 interface Props {
   projectId: string;
   kind: RateKind;
-  /** Those of `kind`, latest start first. */
-  rates: readonly LocalRate[];
+  /** Latest start first. */
+  projectRates: readonly LocalRate[];
 }
 
-export function RatesCard({ projectId, kind, rates }: Props): ReactNode {
+export function RatesCard({ projectId, kind, projectRates }: Props): ReactNode {
   const { t } = useTranslation();
   const { today } = useProjectClock(projectId);
   const { deleteRate } = useEnergySettingsActions(projectId);
   const [isAdding, setIsAdding] = useState(false);
   const [rateToDelete, setRateToDelete] = useState<LocalRate>();
+  const rates = projectRates.filter((rate) => rate.kind === kind);
   const ratesByType = Object.values(EnergyType).flatMap((type) =>
     rates.filter((rate) => rate.type === type),
   );

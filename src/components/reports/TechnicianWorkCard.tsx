@@ -24,7 +24,7 @@ export function TechnicianWorkCard({ technicians }: Pick<MonthlyReport, 'technic
               }),
             t('reports.roundCount', { count: roundCount }),
           )}
-          trailing={
+          tags={
             lateCount > 0 && (
               <Badge
                 tone="warning"

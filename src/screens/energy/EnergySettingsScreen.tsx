@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { OpeningHoursCard } from '../../components/energy/OpeningHoursCard';
 import { RatesCard } from '../../components/energy/RatesCard';
 import { Screen, ScreenScroll } from '../../components/shell';
-import { QueryView } from '../../components/ui';
+import { QueryView, ResponsiveColumns } from '../../components/ui';
 import { useRefreshEnergy } from '../../hooks/energy/useEnergy';
 import { useOpeningHours, useRates } from '../../hooks/energy/useEnergySettings';
 import { useProject } from '../../hooks/projects/useProjects';
 import type { RouteProps } from '../../navigation/types';
-import { RateKind } from '../../types/api';
 
 export function EnergySettingsScreen({ route }: RouteProps<'EnergySettings'>): ReactNode {
   const { projectId } = route.params;
@@ -25,19 +24,23 @@ export function EnergySettingsScreen({ route }: RouteProps<'EnergySettings'>): R
 
   return (
     <Screen title={t('energy.settings')} subtitle={project?.name}>
-      <ScreenScroll layout="form" onRefresh={query.refetch}>
+      <ScreenScroll onRefresh={query.refetch}>
         <QueryView query={query}>
           {(settings) => (
             <>
               <OpeningHoursCard projectId={projectId} hours={settings.hours} />
-              {Object.values(RateKind).map((kind) => (
-                <RatesCard
-                  key={kind}
-                  projectId={projectId}
-                  kind={kind}
-                  rates={settings.rates.filter((rate) => rate.kind === kind)}
-                />
-              ))}
+              <ResponsiveColumns
+                first={
+                  <RatesCard projectId={projectId} kind="price" projectRates={settings.rates} />
+                }
+                second={
+                  <RatesCard
+                    projectId={projectId}
+                    kind="emission_factor"
+                    projectRates={settings.rates}
+                  />
+                }
+              />
             </>
           )}
         </QueryView>

@@ -22,7 +22,7 @@ import { formatRecentTime } from '../../utils/time';
 export function MonthlyReportScreen({ route }: RouteProps<'MonthlyReport'>): ReactNode {
   const { projectId } = route.params;
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const project = useProject(projectId);
   const { today, timeZone } = useProjectClock(projectId);
   const [month, setMonth] = useState(() => getPeriod('month', today));
@@ -36,7 +36,7 @@ export function MonthlyReportScreen({ route }: RouteProps<'MonthlyReport'>): Rea
     <Screen
       title={t('reports.title')}
       subtitle={project?.name}
-      toolbar={<PeriodStepper period={month} today={today} onChange={setMonth} grow={!isTablet} />}
+      toolbar={<PeriodStepper period={month} today={today} onChange={setMonth} grow={!isWide} />}
       actions={isTablet && emailButton}
       footer={!isTablet && emailButton}
     >

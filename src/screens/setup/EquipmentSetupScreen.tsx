@@ -51,12 +51,11 @@ export function EquipmentSetupScreen({
               ) : (
                 <UnsentChangesCard />
               )}
+              <EquipmentPointsCard equipment={equipment} />
               <ResponsiveColumns
-                secondWeight={0.7}
-                first={<EquipmentPointsCard equipment={equipment} />}
+                first={<EquipmentDetailsCard equipment={equipment} />}
                 second={
                   <>
-                    <EquipmentDetailsCard equipment={equipment} />
                     <EquipmentActionsCard equipment={equipment} />
                     <DestructiveButton
                       label={t('setup.equipment.delete')}

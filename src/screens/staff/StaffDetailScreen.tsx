@@ -17,7 +17,7 @@ export function StaffDetailScreen({ route }: RouteProps<'StaffDetail'>): ReactNo
       title={t('staff.detailTitle')}
       footer={query.data && <StaffButtons staff={query.data} />}
     >
-      <ScreenScroll onRefresh={query.refetch}>
+      <ScreenScroll layout="form" onRefresh={query.refetch}>
         <QueryView query={query}>
           {(staff) => (
             <Card>

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ProjectFilter } from '../../components/projects/ProjectFilter';
 import { HeaderButton, Screen } from '../../components/shell';
 import { StaffDirectory } from '../../components/staff/StaffDirectory';
 import { WorkloadList } from '../../components/staff/WorkloadList';
-import { SegmentedControl } from '../../components/ui';
+import { Row, SegmentedControl } from '../../components/ui';
 import { useLayout } from '../../hooks/common/useLayout';
 import { useProjects } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
@@ -15,7 +16,7 @@ const VIEWS = ['directory', 'workload'] as const;
 
 export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isTablet, isWide } = useLayout();
   const { isAdmin } = useProfile();
   const projects = useProjects().data ?? [];
   const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('directory');
@@ -26,13 +27,15 @@ export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactNode {
   const adminToolbar = (
     <>
       {isWide && projectFilter}
-      <SegmentedControl
-        label={t('staff.view')}
-        options={VIEWS.map((value) => ({ value, label: t(`staff.${value}.title`) }))}
-        value={view}
-        onChange={setSelectedView}
-        grow={!isWide}
-      />
+      <Row style={!isWide && (isTablet ? styles.grow : styles.fullWidth)}>
+        <SegmentedControl
+          label={t('staff.view')}
+          options={VIEWS.map((value) => ({ value, label: t(`staff.${value}.title`) }))}
+          value={view}
+          onChange={setSelectedView}
+          grow={!isWide}
+        />
+      </Row>
       {!isWide && projectFilter}
     </>
   );
@@ -57,3 +60,8 @@ export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  fullWidth: { width: '100%' },
+});
