@@ -37,7 +37,7 @@ export function MeterFields({ projectId, pointId }: Props): ReactNode {
     <FormSection title={t('setup.point.kinds.meter')}>
       <SegmentedField
         name="energyType"
-        label={t('setup.point.energyType')}
+        label={t('energy.type')}
         options={listEnergyTypeOptions()}
         onChange={selectEnergyType}
       />

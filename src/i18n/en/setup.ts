@@ -152,9 +152,8 @@ export const setup = {
     },
     unit: 'Unit',
     commonUnits: 'Common units',
-    energyType: 'Measures',
     multiplier: 'Multiplier',
-    multiplierHint: 'The counter times this gives {{unit}}. It applies to past readings too.',
+    multiplierHint: 'Converts the counter to {{unit}}. It applies to past readings too.',
     parent: 'Parent meter',
     noParent: 'None: this is a main meter',
     parentHint: 'Only main meters count toward the project’s total.',
@@ -173,7 +172,7 @@ export const setup = {
     notSet: 'Not set',
     delayHint: 'How long the value must stay past a limit.',
     binaryDelayHint: 'We suggest 0, so that a change of state alarms at once.',
-    hysteresisHint: 'How far back inside a limit the value must be to clear.',
+    hysteresisHint: 'Margin inside a limit needed to clear.',
     binaryRules: {
       none: 'No alarm',
       on: 'Alarm when on',
@@ -224,7 +223,7 @@ export const setup = {
     mqttHint:
       'If your server is connected to a broker, the gateway can publish the same JSON here.',
     rejections: 'Rejected readings',
-    noRejections: 'Nothing was rejected. Unknown codes and keys appear here, ready to add.',
+    noRejections: 'No rejected readings. Unknown codes and keys appear here, ready to add.',
     rejectionCount_one: 'once',
     rejectionCount_other: '{{count, number}} times',
     wholeMessage: 'Whole message',

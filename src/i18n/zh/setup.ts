@@ -149,7 +149,6 @@ export const setup: Translation<typeof en.setup> = {
     },
     unit: '单位',
     commonUnits: '常用单位',
-    energyType: '能源类型',
     multiplier: '倍率',
     multiplierHint: '表计读数乘以倍率即为用量（{{unit}}），对历史读数同样生效。',
     parent: '上级表计',

@@ -105,7 +105,7 @@ test('"Add a meter" starts a meter of the selected energy type', async () => {
   await pressControl('radio', 'Water');
   await pressButton('Add a meter');
   await pressButton(/Chiller 1/);
-  expect(await screen.findByText(/^The counter times this gives m³/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Converts the counter to m³/)).toBeOnTheScreen();
 });
 
 test('a flagged day is corrected only with a reason', async () => {
