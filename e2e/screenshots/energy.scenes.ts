@@ -1,4 +1,5 @@
 import { defineScene } from './defineScene';
+import { editResponses } from './editResponses';
 import type { AppPage } from '../support/AppPage';
 
 const PROJECT_NAME = /Riverside Tower|滨江大厦/;
@@ -77,10 +78,7 @@ defineScene(
 );
 
 defineScene('energy-no-meters', 'admin', async (app) => {
-  await app.page.route(/\/energy\?/, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), meters: [] } });
-  });
+  await editResponses(app, /\/energy\?/, (report) => ({ ...report, meters: [] }));
   await app.openDestination('Energy');
 });
 
