@@ -15,8 +15,8 @@ import {
   parseAnswer,
   type RoundEntries,
 } from '../../utils/roundAnswers';
-import { formatAnswer, formatRange } from '../../utils/roundText';
-import { formatLocation, joinDetails } from '../../utils/text';
+import { formatItemHint } from '../../utils/roundText';
+import { formatLocation } from '../../utils/text';
 import { SYSTEM_ICONS } from '../equipment/systemIcons';
 import { Badge, Button, Card, Column, IconTile, Notice, Row, Text } from '../ui';
 
@@ -110,12 +110,7 @@ function CheckItemCard({ item, ...props }: Props & { item: CheckItem }): ReactNo
   const previous = round.previousValues.find(
     ({ equipmentId, itemId }) => equipmentId === equipment.id && itemId === item.id,
   );
-  const hint = joinDetails(
-    item.type === 'number' && formatRange(item),
-    previous &&
-      item.type !== 'photo' &&
-      t('inspections.runner.previousValue', { value: formatAnswer(previous.value) }),
-  );
+  const hint = formatItemHint(item, previous?.value);
 
   return (
     <Card style={hasFlag && styles.flaggedCard}>
@@ -123,7 +118,7 @@ function CheckItemCard({ item, ...props }: Props & { item: CheckItem }): ReactNo
         <Text variant="bodyStrong">
           {item.required ? item.label : t('common.optionalLabel', { label: item.label })}
         </Text>
-        {hint !== '' && (
+        {hint !== undefined && (
           <Text variant="detail" numberOfLines={2}>
             {hint}
           </Text>

@@ -76,7 +76,8 @@ export const inspections = {
     scanned: 'Scanned',
     complete: 'Done',
     flagged: 'Flagged',
-    previousValue: 'last time {{value}}',
+    previousValue: 'Last time: {{value}}',
+    rangeAndPreviousValue: '{{range}} · last time {{value}}',
     deletedEquipment: 'This equipment was deleted. You can skip this stop.',
   },
   flags: {

@@ -61,7 +61,8 @@ export const inspections: Translation<typeof en.inspections> = {
     scanned: '已扫码',
     complete: '已完成',
     flagged: '有异常',
-    previousValue: '上次 {{value}}',
+    previousValue: '上次：{{value}}',
+    rangeAndPreviousValue: '{{range}} · 上次 {{value}}',
     deletedEquipment: '此设备已删除，可以跳过本站。',
   },
   flags: {
