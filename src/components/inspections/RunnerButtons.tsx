@@ -23,7 +23,7 @@ export function RunnerButtons({ round, entries, progress }: Props): ReactNode {
   const { submitRound } = useRoundActions(round);
   const [isScanning, setIsScanning] = useState(false);
   const { stopIndex } = entries;
-  const nextName = round.stops[stopIndex + 1]?.equipment.name;
+  const nextStop = progress.find(({ index, isComplete }) => index > stopIndex && !isComplete);
 
   return (
     <Row gap={isTablet ? 'md' : 'sm'}>
@@ -45,11 +45,11 @@ export function RunnerButtons({ round, entries, progress }: Props): ReactNode {
       {stopIndex < round.stops.length ? (
         <Button
           label={
-            nextName
-              ? t('inspections.runner.next', { name: nextName })
+            nextStop
+              ? t('inspections.runner.next', { name: nextStop.stop.equipment.name })
               : t('inspections.runner.review')
           }
-          onPress={() => openStop(stopIndex + 1)}
+          onPress={() => openStop(nextStop?.index ?? round.stops.length)}
           grow
         />
       ) : (

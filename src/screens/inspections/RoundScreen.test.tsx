@@ -127,6 +127,18 @@ test('the review blocks an incomplete round and jumps to the missing answer', as
   expect(await screen.findByText('Stop 1 of 1')).toBeOnTheScreen();
 });
 
+test('the main button skips stops that are already answered', async () => {
+  round = buildRound({ stops: [buildStop(), buildStop(PUMP)] });
+  await startRound();
+  await pressButton('Next: Pump 2');
+  await screen.findByText('Stop 2 of 2');
+  await typeText('Vibration', '2');
+  await pressButton('Previous stop');
+  await screen.findByText('Stop 1 of 2');
+  await submitAnswer('1');
+  expect((await waitForSubmission()).results).toMatchObject([{ value: 1 }, { value: 2 }]);
+});
+
 test('an unreachable stop is submitted with its reason', async () => {
   await startRound();
   await pressButton('Cannot reach this equipment');
