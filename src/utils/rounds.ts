@@ -51,6 +51,11 @@ export function selectRoundActions(
     .filter(({ payload }) => payload.path.id === roundId);
 }
 
+/** Returns whether `round` was submitted elsewhere while this device has answers to it. */
+export function hasDraftConflict({ state, completeStopCount, isPending }: LocalRound): boolean {
+  return state === 'submitted' && completeStopCount !== null && !isPending;
+}
+
 function isRoundDetail(round: RoundRead): round is RoundDetail {
   return 'stops' in round;
 }

@@ -41,6 +41,10 @@ export function findConflicts(actions: readonly PendingAction[]): WorkOrderConfl
   return [...conflicts.values()];
 }
 
+export function listRejectedActionIds(conflicts: readonly WorkOrderConflict[]): string[] {
+  return conflicts.flatMap(({ rejectedActions }) => rejectedActions.map(({ id }) => id));
+}
+
 function buildConflict(
   refusedAction: ChangeAction,
   failure: Failure,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalRound } from '../../utils/rounds';
+import { hasDraftConflict, type LocalRound } from '../../utils/rounds';
 import { PendingBadge } from '../queue/PendingBadge';
 import { Badge } from '../ui';
 import { OverdueBadge } from '../workOrders/WorkOrderBadges';
@@ -16,7 +16,7 @@ interface Props {
 export function RoundBadge({ round, fallback }: Props): ReactNode {
   const { t } = useTranslation();
   if (round.isPending) return <PendingBadge />;
-  if (round.failure || (round.state === 'submitted' && round.completeStopCount !== null)) {
+  if (round.failure || hasDraftConflict(round)) {
     return <Badge tone="alarm" icon="alert-circle" label={t('queue.failed')} />;
   }
   switch (round.state) {

@@ -7,7 +7,7 @@ import { StopMarker } from './StopMarker';
 import { StopResults } from './StopResults';
 import { UnsentAnswers } from './UnsentAnswers';
 import type { RoundDetail } from '../../types/api';
-import type { LocalRound } from '../../utils/rounds';
+import { hasDraftConflict, type LocalRound } from '../../utils/rounds';
 import { formatLocation, joinDetails } from '../../utils/text';
 import { formatDateTime, formatLocalDate } from '../../utils/time';
 import { Badge, Card, LabelledValue, ListCard, ListRow, Notice, ProgressBar, Row } from '../ui';
@@ -22,7 +22,7 @@ export function RoundDetails({ round }: Props): ReactNode {
   if (round.state === 'submitted') {
     return (
       <>
-        {round.completeStopCount !== null && !round.isPending && <UnsentAnswers round={round} />}
+        {hasDraftConflict(round) && <UnsentAnswers round={round} />}
         <RoundFacts round={round} />
         <FlagList round={round} />
         <StopResults round={round} title={t('inspections.answers')} />

@@ -6,7 +6,7 @@ import { RoundBadge } from './RoundBadge';
 import type { Tone } from '../../theme';
 import type { RoundState } from '../../types/api';
 import { formatDueDate } from '../../utils/dueDates';
-import type { LocalRound } from '../../utils/rounds';
+import { hasDraftConflict, type LocalRound } from '../../utils/rounds';
 import { joinDetails } from '../../utils/text';
 import { formatDateTime } from '../../utils/time';
 import { Chevron, IconTile, ListRow } from '../ui';
@@ -48,10 +48,13 @@ export function RoundRow({
     : joinDetails(stops, formatDueDate(round));
   const assigneeName =
     showsAssignee && ((round.submitter ?? round.assignee)?.name ?? t('common.unassigned'));
+  const needsAttention = round.flagCount > 0 || hasDraftConflict(round);
 
   return (
     <ListRow
-      leading={<IconTile icon="clipboard" tone={STATE_TONES[round.state]} />}
+      leading={
+        <IconTile icon="clipboard" tone={needsAttention ? 'warning' : STATE_TONES[round.state]} />
+      }
       title={round.name}
       subtitle={assigneeName ? timing : joinDetails(timing, projectName)}
       footnote={assigneeName ? joinDetails(assigneeName, projectName) : undefined}

@@ -6,7 +6,7 @@ import { StopResults } from './StopResults';
 import { useRoundDrafts } from '../../hooks/inspections/useRoundDrafts';
 import type { RoundDetail } from '../../types/api';
 import { previewResults } from '../../utils/roundAnswers';
-import { Dialog, Notice } from '../ui';
+import { Column, Dialog, Notice } from '../ui';
 
 /** The user's own answers to a round that someone else has submitted. */
 export function UnsentAnswers({ round }: { round: RoundDetail }): ReactNode {
@@ -25,7 +25,11 @@ export function UnsentAnswers({ round }: { round: RoundDetail }): ReactNode {
       {isOpen && (
         <Dialog
           title={t('inspections.draft.title')}
-          footer={<DiscardDraftButton round={round} />}
+          footer={
+            <Column grow>
+              <DiscardDraftButton round={round} />
+            </Column>
+          }
           onClose={() => setIsOpen(false)}
         >
           <StopResults round={previewResults(round, entries)} />

@@ -11,10 +11,12 @@ import { useProjects, useTimeZone } from '../../hooks/projects/useProjects';
 import { useQueuedActions } from '../../hooks/queue/useQueue';
 import { useProfile } from '../../hooks/session/useProfile';
 import type { MyAgenda } from '../../hooks/workOrders/useMyAgenda';
+import { useWorkOrderConflicts } from '../../hooks/workOrders/useWorkOrderConflicts';
 import { colors, sizes, spacing } from '../../theme';
 import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { formatGreeting, MINUTE_MS } from '../../utils/time';
+import { listRejectedActionIds } from '../../utils/workOrderConflicts';
 import { EquipmentScanButton } from '../scan/EquipmentScanButton';
 import { Column, Figure, Gradient, Row, Text } from '../ui';
 
@@ -26,7 +28,10 @@ export function MyWorkHeader({ agenda }: { agenda: MyAgenda | undefined }): Reac
   const { name } = useProfile();
   const projects = useProjects().data ?? [];
   const greeting = formatGreeting(useNow(MINUTE_MS), useTimeZone());
-  const pendingCount = useQueuedActions().filter(({ status }) => status === 'pending').length;
+  const rejectedIds = listRejectedActionIds(useWorkOrderConflicts());
+  const pendingCount = useQueuedActions().filter(
+    ({ id, status }) => status === 'pending' && !rejectedIds.includes(id),
+  ).length;
 
   return (
     <Gradient style={[styles.header, { padding: gutter, paddingTop: insets.top + gutter }]}>
@@ -52,9 +57,10 @@ export function MyWorkHeader({ agenda }: { agenda: MyAgenda | undefined }): Reac
 }
 
 function HeaderCount({ label, count }: { label: string; count: number | undefined }): ReactNode {
+  const value = formatNumber(count);
   return (
-    <Column accessible gap="none" grow>
-      <Figure value={formatNumber(count)} color={colors.textInverse} />
+    <Column accessible role="group" aria-label={`${label} ${value}`} gap="none" grow>
+      <Figure value={value} color={colors.textInverse} />
       <Text variant="detail" color={colors.textInverse}>
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { useMyWork } from './useMyWork';
 import { useWorkOrderConflicts } from './useWorkOrderConflicts';
 import type { WorkOrderRead } from '../../types/api';
 import { applyWorkOrderActions, isDeliverable } from '../../utils/workOrderActions';
+import { listRejectedActionIds } from '../../utils/workOrderConflicts';
 import { convertToDetail, type LocalWorkOrder } from '../../utils/workOrders';
 import { useQueuedActions, useUnreflectedActions } from '../queue/useQueue';
 import { useProfile } from '../session/useProfile';
@@ -19,9 +20,7 @@ export function useLocalWorkOrders(
   const conflicts = useWorkOrderConflicts();
 
   return useMemo(() => {
-    const rejectedIds = conflicts.flatMap(({ rejectedActions }) =>
-      rejectedActions.map(({ id }) => id),
-    );
+    const rejectedIds = listRejectedActionIds(conflicts);
     const applicableActions = actions
       .filter((action) => isDeliverable(action) || unreflectedActions.includes(action))
       .filter(({ id }) => !rejectedIds.includes(id));

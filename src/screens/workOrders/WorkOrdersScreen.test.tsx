@@ -18,6 +18,7 @@ import {
 } from '../../../test/interactions';
 import { renderApp, restartApp, server, serverData, setOnline } from '../../../test/renderApp';
 import * as api from '../../services/api';
+import { useToastStore } from '../../stores/toastStore';
 import type { WorkOrderDetail } from '../../types/api';
 
 const COUNTS = { openCount: 2, inProgressCount: 0, overdueCount: 1, unassignedCount: 0 };
@@ -206,6 +207,16 @@ test('the completion offers to resolve the alarm', async () => {
   expect(await waitForBody(api.completeWorkOrder)).toMatchObject({ resolveAlarm: true });
 });
 
+test('a refused completion is not confirmed beside its notice', async () => {
+  await openOrder();
+  await pressButton('Complete');
+  await typeText('Note', 'Cleaned');
+  finishOrder('order-1', { state: 'cancelled' });
+  await submitDialog('Complete');
+  await screen.findByText('This order was cancelled');
+  expect(useToastStore.getState().toast).toBeNull();
+});
+
 test('a typed completion note survives a restart offline', async () => {
   await openOrder();
   setOnline(false);
@@ -253,6 +264,14 @@ describe('a completion that waits behind a refused start', () => {
     await openDestination('My work');
     await screen.findByText('Site manager already completed this order');
     expect(screen.getByText('Cleaned and refitted')).toBeOnTheScreen();
+  });
+
+  test('does not count as waiting to send', async () => {
+    finishOrder('order-1', { completer: MANAGER });
+    setOnline(true);
+    await screen.findByText('Your note');
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Waiting to send 0')).toBeOnTheScreen();
   });
 
   test('is never sent once its notice is dismissed', async () => {

@@ -8,6 +8,7 @@ import { useLiveValueStore } from '../../stores/liveValueStore';
 import { setProjectFilter } from '../../stores/projectFilterStore';
 import { endSession, getAccountSession } from '../../stores/sessionStore';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { hideToast } from '../../stores/toastStore';
 import type { DeviceServices } from '../../types/deviceServices';
 import { ignoreAppError } from '../../utils/errors';
 import { restoreClockOffset } from '../../utils/serverClock';
@@ -42,6 +43,8 @@ export async function openAccount(key: string, services: DeviceServices): Promis
     ...createActionSender(key, { images, services }),
     isOffline: () => selectIsOffline(useConnectionStore.getState()),
     onSettled: () => void queryClient.invalidateQueries(),
+    // A write is confirmed once it is stored, and that toast must not stay beside its refusal.
+    onFailed: hideToast,
   });
 
   const refreshProfile = (): void => void synchronizeProfile(key).catch(ignoreAppError);

@@ -26,6 +26,8 @@ export interface QueueOptions {
   isOffline: () => boolean;
   /** Called when the queue stops, if the server has answered an action since the last call. */
   onSettled: () => void;
+  /** Called when an action is stored as failed. */
+  onFailed?: () => void;
 }
 
 /** A caller of `submit` that waits for the first attempt of its action. */
@@ -205,6 +207,7 @@ export class ActionQueue {
       waiter.reject(error);
     } else {
       await this.updateAction(action.id, () => nextAction);
+      if (nextAction.status === 'failed') this.options.onFailed?.();
     }
     return nextAction.status === 'failed';
   }
