@@ -32,6 +32,22 @@ export function WorkOrderFilterBar({ filters, listedOrders, onChange }: Props): 
 
   return (
     <FilterBar>
+      <FilterSelect<WorkOrderFilters['state']>
+        label={t('workOrders.list.status')}
+        allLabel={t('workOrders.list.allStatuses')}
+        options={Object.values(WorkOrderState)
+          .filter((state) => getStateGroup(state) === stateGroup)
+          .map((state) => ({ value: state, label: t(`workOrders.state.${state}`) }))}
+        value={filters.state === stateGroup ? undefined : filters.state}
+        onChange={(state) => onChange({ state: state ?? stateGroup })}
+      />
+      <FilterSelect
+        label={t('workOrders.assignee')}
+        allLabel={t('workOrders.list.allAssignees')}
+        options={[...namesByUserId].map(([value, label]) => ({ value, label }))}
+        value={filters.assigneeId}
+        onChange={(assigneeId) => onChange({ assigneeId, isUnassigned: undefined })}
+      />
       {stateGroup === 'unfinished' && (
         <>
           <Chip
@@ -50,22 +66,6 @@ export function WorkOrderFilterBar({ filters, listedOrders, onChange }: Props): 
           />
         </>
       )}
-      <FilterSelect
-        label={t('workOrders.assignee')}
-        allLabel={t('workOrders.list.allAssignees')}
-        options={[...namesByUserId].map(([value, label]) => ({ value, label }))}
-        value={filters.assigneeId}
-        onChange={(assigneeId) => onChange({ assigneeId, isUnassigned: undefined })}
-      />
-      <FilterSelect<WorkOrderFilters['state']>
-        label={t('workOrders.list.status')}
-        allLabel={t('workOrders.list.allStatuses')}
-        options={Object.values(WorkOrderState)
-          .filter((state) => getStateGroup(state) === stateGroup)
-          .map((state) => ({ value: state, label: t(`workOrders.state.${state}`) }))}
-        value={filters.state === stateGroup ? undefined : filters.state}
-        onChange={(state) => onChange({ state: state ?? stateGroup })}
-      />
     </FilterBar>
   );
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OverdueBadge, PriorityBadge, STATE_APPEARANCES, StateBadge } from './WorkOrderBadges';
+import { useLayout } from '../../hooks/common/useLayout';
 import { useNow } from '../../hooks/common/useNow';
 import type { WorkOrderRead } from '../../types/api';
 import { formatShortDueTime } from '../../utils/dueDates';
@@ -10,7 +12,7 @@ import { joinDetails } from '../../utils/text';
 import { formatDate, MINUTE_MS } from '../../utils/time';
 import { isOverdue, type LocalWorkOrder } from '../../utils/workOrders';
 import { PendingBadge } from '../queue/PendingBadge';
-import { IconTile, ListRow } from '../ui';
+import { Chevron, IconTile, ListRow, Row } from '../ui';
 
 interface Props {
   workOrder: LocalWorkOrder<WorkOrderRead>;
@@ -32,6 +34,7 @@ export function WorkOrderRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isTablet, isWide } = useLayout();
   const now = useNow(MINUTE_MS);
   const { id: workOrderId, number, state, priority, createdAt, finishedAt, timeZone } = workOrder;
   const { icon, tone } = STATE_APPEARANCES[state];
@@ -39,28 +42,45 @@ export function WorkOrderRow({
   const isLate = isOverdue(workOrder, now);
   const showsPriority = !finishedAt && (priority === 'urgent' || priority === 'high');
 
-  const identity = joinDetails(number, projectName ?? workOrder.equipment.name);
+  // A phone has room for only one of the two names.
+  const location = joinDetails((isTablet || !projectName) && workOrder.equipment.name, projectName);
   const stateLabel = t(`workOrders.state.${state}`);
   const person = workOrder.completer ?? workOrder.assignee;
   const time = finishedAt ? formatDate(finishedAt, timeZone) : formatShortDueTime(workOrder, now);
-  const badges = [
-    workOrder.isPending && <PendingBadge key="pending" />,
-    isLate && <OverdueBadge key="overdue" />,
-    showsPriority && <PriorityBadge key="priority" priority={priority} />,
-  ].filter(Boolean);
+  const pendingBadge = workOrder.isPending && <PendingBadge />;
+  const overdueBadge = isLate && <OverdueBadge />;
+  const priorityBadge = showsPriority && <PriorityBadge priority={priority} />;
+  const firstBadge = pendingBadge || overdueBadge || priorityBadge;
+  const badges = firstBadge && (
+    <Row gap="sm" rowGap="xs" wrap style={styles.badges}>
+      {pendingBadge}
+      {overdueBadge}
+      {priorityBadge}
+    </Row>
+  );
+  // A tablet's list spans the window when no detail is beside it.
+  const hasTrailingBadges = isTablet && !isWide;
 
   const layouts = {
     list: {
-      subtitle: identity,
+      subtitle: joinDetails(number, location),
       footnote: joinDetails(stateLabel, time, person?.name),
-      tags: badges,
-      trailing: false,
+      tags: !hasTrailingBadges && badges,
+      trailing: hasTrailingBadges && (
+        <>
+          {badges}
+          <Chevron />
+        </>
+      ),
     },
-    agenda: { subtitle: identity, footnote: isUnstarted ? time : stateLabel, trailing: badges[0] },
+    agenda: {
+      subtitle: location,
+      footnote: joinDetails(number, isUnstarted ? time : stateLabel),
+      trailing: firstBadge || <Chevron />,
+    },
     history: {
       subtitle: joinDetails(number, formatDate(createdAt, timeZone), person?.name),
-      tags: badges,
-      trailing: <StateBadge state={state} />,
+      trailing: pendingBadge || overdueBadge || <StateBadge state={state} />,
     },
   };
   const stateTone = isUnstarted ? 'info' : tone;
@@ -76,3 +96,7 @@ export function WorkOrderRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexShrink: 1 },
+});

@@ -36,11 +36,10 @@ export function TemplatesScreen({ navigation }: RouteProps<'Templates'>): ReactN
               leading={<IconTile icon="list" />}
               title={template.name}
               subtitle={joinDetails(
-                findProjectName(template.projectId),
                 t('inspections.stopCount', { count: template.equipmentIds.length }),
                 t('inspections.templates.itemCount', { count: template.items.length }),
-                template.assignee?.name,
               )}
+              footnote={joinDetails(template.assignee?.name, findProjectName(template.projectId))}
               trailing={
                 template.isPending ? (
                   <PendingBadge />

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { ProjectFilter } from '../../components/projects/ProjectFilter';
 import { HeaderButton, ListDetailLayout, Screen } from '../../components/shell';
-import { Column, PagedList, SearchField, SegmentedControl } from '../../components/ui';
+import { Column, PagedList, Row, SearchField, SegmentedControl } from '../../components/ui';
 import { ConflictNotices } from '../../components/workOrders/ConflictNotices';
 import { WorkOrderDialog, type DialogTarget } from '../../components/workOrders/WorkOrderDialog';
 import { WorkOrderFilterBar } from '../../components/workOrders/WorkOrderFilterBar';
 import { WorkOrderPane } from '../../components/workOrders/WorkOrderPane';
 import { WorkOrderRow } from '../../components/workOrders/WorkOrderRow';
+import { useLayout } from '../../hooks/common/useLayout';
 import { useListSelection } from '../../hooks/common/useListSelection';
 import { useProjectNameLookup } from '../../hooks/projects/useProjects';
 import { useWorkOrderConflicts } from '../../hooks/workOrders/useWorkOrderConflicts';
@@ -17,17 +18,18 @@ import { useWorkOrderFilters } from '../../hooks/workOrders/useWorkOrderFilters'
 import { useWorkOrderList } from '../../hooks/workOrders/useWorkOrderList';
 import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
 import type { RouteProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getStateGroup } from '../../utils/workOrderFilters';
 
 const STATE_GROUPS = ['unfinished', 'finished'] as const;
 
 export function WorkOrdersScreen({ navigation, route }: RouteProps<'WorkOrders'>): ReactNode {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const getProjectName = useProjectNameLookup();
   const { filters, isFiltered, changeFilters, clearFilters } = useWorkOrderFilters(route.params);
   const list = useWorkOrderList(filters);
-  const summary = useWorkSummary(filters.projectId).data;
+  const openCount = useWorkSummary(filters.projectId).data?.workOrders.openCount;
   const hasConflicts = useWorkOrderConflicts().length > 0;
   // Held here, so that a typed note survives its order leaving the list.
   const [dialog, setDialog] = useState<DialogTarget | null>(null);
@@ -38,21 +40,29 @@ export function WorkOrdersScreen({ navigation, route }: RouteProps<'WorkOrders'>
 
   const stateGroup = getStateGroup(filters.state);
   const isHistory = stateGroup === 'finished';
+  const openSummary = openCount
+    ? t('workOrders.list.unfinishedSummary', { count: openCount })
+    : undefined;
   const newOrderButton = {
     icon: 'add',
     label: t('workOrders.form.newTitle'),
     onPress: () => navigation.navigate('WorkOrderForm', { projectId: filters.projectId }),
   } as const;
+  const searchField = (
+    <SearchField
+      label={t('workOrders.list.search')}
+      value={filters.search ?? ''}
+      onChange={(search) => changeFilters({ search })}
+    />
+  );
+  const filterBar = (
+    <WorkOrderFilterBar filters={filters} listedOrders={list.data ?? []} onChange={changeFilters} />
+  );
 
   return (
     <Screen
       title={t('common.destinations.WorkOrders')}
-      subtitle={
-        isHistory
-          ? t('workOrders.list.finishedSummary')
-          : summary &&
-            t('workOrders.list.unfinishedSummary', { count: summary.workOrders.openCount })
-      }
+      subtitle={isHistory ? t('workOrders.list.finishedSummary') : openSummary}
       toolbar={
         <>
           <SegmentedControl
@@ -68,6 +78,12 @@ export function WorkOrdersScreen({ navigation, route }: RouteProps<'WorkOrders'>
       }
       actions={<HeaderButton variant="primary" {...newOrderButton} />}
     >
+      {isWide && (
+        <Row gap="lg" style={styles.wideFilters}>
+          <Column style={styles.wideSearch}>{searchField}</Column>
+          <Column grow>{filterBar}</Column>
+        </Row>
+      )}
       <ListDetailLayout
         detail={
           selectedId && (
@@ -79,16 +95,8 @@ export function WorkOrdersScreen({ navigation, route }: RouteProps<'WorkOrders'>
           )
         }
       >
-        <SearchField
-          label={t('workOrders.list.search')}
-          value={filters.search ?? ''}
-          onChange={(search) => changeFilters({ search })}
-        />
-        <WorkOrderFilterBar
-          filters={filters}
-          listedOrders={list.data ?? []}
-          onChange={changeFilters}
-        />
+        {!isWide && searchField}
+        {!isWide && filterBar}
         <PagedList
           list={list}
           getKey={({ id }) => id}
@@ -130,5 +138,7 @@ export function WorkOrdersScreen({ navigation, route }: RouteProps<'WorkOrders'>
 }
 
 const styles = StyleSheet.create({
+  wideFilters: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  wideSearch: { width: sizes.listPane },
   conflicts: { paddingBottom: spacing.md },
 });
