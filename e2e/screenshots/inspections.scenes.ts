@@ -15,6 +15,7 @@ async function startRound(app: AppPage, user: ApiClient) {
   await app.pressButton(app.texts.inspections.actions.start);
   await app.page.getByRole('radio', { name: app.texts.inspections.yes }).first().click();
   await app.fillField(item.label, String(item.max + 2));
+  return round;
 }
 
 async function openTemplates(app: AppPage) {
@@ -42,6 +43,17 @@ defineScene('round-review', 'technician', async (app, user) => {
   await startRound(app, user);
   if (app.isPhone) await app.pressButton(app.texts.inspections.route);
   await app.pressButton(app.texts.inspections.review.title);
+});
+
+defineScene('round-conflict', 'technician', async (app, user) => {
+  const { id, templateId } = await startRound(app, user);
+  const [submitted] = await user.listItems(`/rounds?state=submitted&templateId=${templateId}`);
+  const json = { ...(await user.get(`/rounds/${submitted.id}`)), id };
+  await app.page.route(`**/rounds/${id}`, (route) => route.fulfill({ json }));
+  await app.page.reload();
+  await app.openDestination('Inspections');
+  await app.getRow(submitted.name).click();
+  await app.getButton(app.texts.inspections.draft.view).waitFor();
 });
 
 defineScene('round-result', 'manager', async (app) => {

@@ -1,4 +1,5 @@
 import { defineScene } from './defineScene';
+import { editResponses } from './editResponses';
 import type { AppPage } from '../support/AppPage';
 
 async function openMyWork(app: AppPage) {
@@ -55,19 +56,28 @@ defineScene('work-order-complete', 'technician', async (app) => {
 });
 
 defineScene('work-order-conflict', 'technician', async (app) => {
-  const { buttons, conflict } = app.texts.workOrders;
+  const { buttons, state } = app.texts.workOrders;
   await openRunningOrder(app);
   await fillCompletion(app);
-  await app.page.route('**/work-orders/*/complete', async (route) => {
-    await app.page.route('**/work-orders/*', async (detailRoute) => {
-      const order = await (await detailRoute.fetch()).json();
-      const finishedAt = new Date().toISOString();
-      await detailRoute.fulfill({
-        json: { ...order, state: 'cancelled', runningSince: null, finishedAt },
-      });
-    });
-    await route.fulfill({ status: 409, json: { code: 'work_order_already_cancelled' } });
-  });
+  await editResponses(app, /\/me\/work$/, (work) => ({ ...work, workOrders: [] }));
+  await editResponses(app, /\/work-orders\/[^/]+$/, (order) => ({
+    ...order,
+    state: 'cancelled',
+    runningSince: null,
+    finishedAt: new Date().toISOString(),
+  }));
+  await app.page.route('**/work-orders/*/complete', (route) =>
+    route.fulfill({ status: 409, json: { code: 'work_order_already_cancelled' } }),
+  );
   await app.pressButton(buttons.complete);
-  await app.getText(conflict.cancelled).waitFor();
+  await app.getText(state.cancelled).waitFor();
+});
+
+defineScene('queue-failed', 'technician', async (app) => {
+  await app.page.route('**/images?*', (route) =>
+    route.fulfill({ status: 413, json: { code: 'image_too_large' } }),
+  );
+  await openRunningOrder(app);
+  await app.addPhoto();
+  await app.getRow(app.texts.queue.review).click();
 });
