@@ -6,9 +6,11 @@ import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
+import { addPreviewStyles } from './browser/previewStyles';
 
 const DevelopmentApp = lazy(async () => {
   const isBrowser = Platform.OS === 'web';
+  if (isBrowser) addPreviewStyles();
   // The API runs on the machine that serves this bundle.
   const host = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
   const services = {
