@@ -12,17 +12,20 @@ export const SIGNED_NUMBER_KEYBOARD: KeyboardTypeOptions =
 
 type TextFieldProps = FieldProps & InputProps;
 
+/** `children` are shown between the label and the input. */
 export function TextField({
   name,
   label,
   hint,
   isOptional,
   grow,
+  children,
   ...input
 }: TextFieldProps): ReactNode {
   const { value, error, setValue, markTouched } = useFormField<string>(name);
   return (
     <Field name={name} label={label} hint={hint} isOptional={isOptional} grow={grow}>
+      {children}
       <Input
         label={label}
         value={value}
@@ -96,7 +99,7 @@ export function NoteField({
   const { value, setValue } = useFormField<string>(props.name);
   const typedText = presets.includes(value) ? '' : value.trim();
   return (
-    <>
+    <TextField multiline maxLength={MAX_NOTE_LENGTH} {...props}>
       {presets.length > 0 && (
         <Row gap="sm" rowGap="none" wrap>
           {presets.map((preset) => (
@@ -109,7 +112,6 @@ export function NoteField({
           ))}
         </Row>
       )}
-      <TextField multiline maxLength={MAX_NOTE_LENGTH} {...props} />
-    </>
+    </TextField>
   );
 }

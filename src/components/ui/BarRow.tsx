@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.surfaceSelected },
   track: { flex: 1.25 },
   bar: { minWidth: spacing.sm },
-  value: { width: 108 },
+  value: { minWidth: 108 },
 });
