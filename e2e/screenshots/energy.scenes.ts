@@ -77,6 +77,12 @@ defineScene(
   { isLoading: true },
 );
 
+defineScene('energy-no-data', 'manager', async (app) => {
+  await app.openDestination('Energy');
+  await app.chooseRadio(app.texts.energy.periodUnits.year);
+  await app.getButton(app.texts.energy.previous.year).click({ clickCount: 4 });
+});
+
 defineScene('energy-no-meters', 'admin', async (app) => {
   await editResponses(app, /\/energy\?/, (report) => ({ ...report, meters: [] }));
   await app.openDestination('Energy');

@@ -97,6 +97,13 @@ defineScene('setup-thresholds', 'admin', (app) =>
   openFromChiller(app, app.texts.equipment.thresholds),
 );
 
+defineScene('setup-threshold-binary', 'admin', async (app) => {
+  await app.openDestination('Equipment');
+  await app.getRow('BP-01').click();
+  await app.chooseRadio(/Fault|故障/);
+  await app.pressButton(app.texts.equipment.thresholds);
+});
+
 defineScene('setup-threshold-errors', 'admin', async (app) => {
   const { fields } = app.texts.setup.thresholds;
   await openFromChiller(app, app.texts.equipment.thresholds);
