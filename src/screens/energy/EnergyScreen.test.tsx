@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/factories/core';
 import {
@@ -58,6 +58,16 @@ test('the share outside opening hours names the open days', async () => {
   await openEnergy();
   const label = 'Outside opening hours 31 % Mon–Fri 08:00–18:00';
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
+test('an open screen fetches its total again within 10 seconds', async () => {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  await openEnergy();
+  await screen.findByLabelText(/^Consumption 120 kWh/);
+  server.handle(api.getEnergy, () => buildEnergyReport({ totalConsumption: 125 }));
+  act(() => jest.advanceTimersByTime(10_000));
+  jest.useRealTimers();
+  expect(await screen.findByLabelText(/^Consumption 125 kWh/)).toBeOnTheScreen();
 });
 
 test('a day without data differs from a day of 0', async () => {
