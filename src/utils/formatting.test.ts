@@ -11,6 +11,8 @@ test.each([
   ['', null],
   ['1,234.5', null],
   ['0x10', null],
+  ['1,200', null],
+  ['0,125', 0.125],
 ])('parseDecimal(%j) is %s', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
 });

@@ -5,6 +5,8 @@ export const NO_VALUE = '—';
 const NO_BREAK_SPACE = '\u00a0';
 const NUMBER_FORMAT = { decimalSeparator: '.', groupSeparator: ',', groupSize: 3 };
 const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
+// The comma of 1,200 can be a decimal comma or a group separator.
+const AMBIGUOUS_PATTERN = /^[-+]?[1-9]\d{0,2},\d{3}$/;
 
 /** Formats `value` with group separators, rounded half up to at most `maxDecimalPlaces`. */
 export function formatNumber(
@@ -34,9 +36,11 @@ export function formatShare(part: number, total: number): string {
 
 /** Parses typed text, which may have a decimal comma or full-width characters. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.normalize('NFKC').trim().replace(/[,。]/, '.').replace('−', '-');
-  const value = Number(normalizedText);
-  return DECIMAL_PATTERN.test(normalizedText) && Number.isFinite(value) ? value : null;
+  const normalizedText = text.normalize('NFKC').trim().replace('−', '-');
+  if (AMBIGUOUS_PATTERN.test(normalizedText)) return null;
+  const decimalText = normalizedText.replace(/[,。]/, '.');
+  const value = Number(decimalText);
+  return DECIMAL_PATTERN.test(decimalText) && Number.isFinite(value) ? value : null;
 }
 
 /** Returns the text with which a number field starts. It is the inverse of `parseDecimal`. */

@@ -60,7 +60,7 @@ export const common = {
   },
   form: {
     required: 'This is required',
-    number: 'Enter a number',
+    number: 'Enter a number, like 1200 or 1.2',
     integer: 'Enter a whole number',
     min: 'Enter {{min}} or more',
     moreThan: 'Enter more than {{more}}',

@@ -62,7 +62,7 @@ export const common: Translation<typeof en.common> = {
   },
   form: {
     required: '此项必填',
-    number: '请输入数字',
+    number: '请输入数字，如 1200 或 1.2',
     integer: '请输入整数',
     min: '不能小于 {{min}}',
     moreThan: '必须大于 {{more}}',
