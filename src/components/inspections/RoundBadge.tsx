@@ -16,9 +16,9 @@ interface Props {
 export function RoundBadge({ round, fallback }: Props): ReactNode {
   const { t } = useTranslation();
   if (round.isPending) return <PendingBadge />;
-  if (round.failure || hasDraftConflict(round)) {
-    return <Badge tone="alarm" icon="alert-circle" label={t('queue.failed')} />;
-  }
+  if (hasDraftConflict(round))
+    return <Badge tone="warning" icon="warning" label={t('queue.conflict')} />;
+  if (round.failure) return <Badge tone="alarm" icon="alert-circle" label={t('queue.failed')} />;
   switch (round.state) {
     case 'scheduled':
       return fallback;

@@ -42,8 +42,7 @@ export function WorkOrderRow({
   const isLate = isOverdue(workOrder, now);
   const showsPriority = !finishedAt && (priority === 'urgent' || priority === 'high');
 
-  // A phone has room for only one of the two names.
-  const location = joinDetails((isTablet || !projectName) && workOrder.equipment.name, projectName);
+  const location = joinDetails(workOrder.equipment.name, projectName);
   const stateLabel = t(`workOrders.state.${state}`);
   const person = workOrder.completer ?? workOrder.assignee;
   const time = finishedAt ? formatDate(finishedAt, timeZone) : formatShortDueTime(workOrder, now);
@@ -63,7 +62,8 @@ export function WorkOrderRow({
 
   const layouts = {
     list: {
-      subtitle: joinDetails(number, location),
+      // Beside the number, a phone has room for only one name.
+      subtitle: joinDetails(number, isTablet ? location : (projectName ?? location)),
       footnote: joinDetails(stateLabel, time, person?.name),
       tags: !hasTrailingBadges && badges,
       trailing: hasTrailingBadges && (

@@ -30,7 +30,7 @@ export const workOrders: Translation<typeof en.workOrders> = {
     unfinished: '未完工',
     finished: '已结束',
     unfinishedSummary: '{{count, number}} 张未完工，按紧急程度排序',
-    finishedSummary: '最近结束的在前',
+    finishedSummary: '按结束时间排序',
     search: '搜索标题、单号或设备',
     status: '状态',
     allStatuses: '全部状态',
