@@ -2,6 +2,7 @@ import { applyLocalChanges } from './rounds';
 import { buildRound } from '../../test/factories/inspections';
 
 const USER = { userId: 'user-1', name: 'Technician' };
+const NO_CHANGES = { user: USER, actions: [], completeStopCounts: {}, now: 0 };
 const SUBMISSION = { results: [{ equipmentId: 'equipment-1', itemId: 'vibration', value: 12 }] };
 
 function buildAction(kind, payload = {}, fields = {}) {
@@ -11,12 +12,18 @@ function buildAction(kind, payload = {}, fields = {}) {
 function applyActions(roundFields, ...actions) {
   return applyLocalChanges(
     { round: buildRound(roundFields), fetchedAt: 0 },
-    { user: USER, actions, completeStopCounts: {} },
+    { ...NO_CHANGES, actions },
   );
 }
 
-test('a cached round is overdue after its due date', () => {
-  expect(applyActions({ dueDate: '2020-01-01' }).state).toBe('overdue');
+test.each([
+  ['2027-01-09T15:59:59Z', 'scheduled'],
+  ['2027-01-09T16:00:00Z', 'overdue'],
+])('at %s, a cached round that is due on 9 January in Shanghai is %s', (time, expected) => {
+  const snapshot = { round: buildRound({ dueDate: '2027-01-09' }), fetchedAt: 0 };
+  expect(applyLocalChanges(snapshot, { ...NO_CHANGES, now: Date.parse(time) }).state).toBe(
+    expected,
+  );
 });
 
 test('a queued start claims an unassigned round', () => {

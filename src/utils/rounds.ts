@@ -2,7 +2,6 @@
 import type { Failure } from './errors';
 import { selectUnreflectedActions } from './queueRules';
 import { evaluateSubmission, type RoundEntries } from './roundAnswers';
-import { getServerTime } from './serverClock';
 import { getLocalDate } from './time';
 import type { RoundDetail, RoundRead, StaffReference } from '../types/api';
 import type { PendingAction } from '../types/queue';
@@ -33,6 +32,8 @@ export interface LocalChanges {
   actions: readonly PendingAction[];
   /** The progress of each draft, by round id. */
   completeStopCounts: Record<string, number>;
+  /** In Unix milliseconds. */
+  now: number;
 }
 
 type RoundAction = PendingAction<'assignRound' | 'startRound' | 'submitRound'>;
@@ -93,7 +94,7 @@ function applyRoundAction<Round extends RoundRead>(
 
 export function applyLocalChanges<Round extends RoundRead>(
   snapshot: RoundSnapshot<Round>,
-  { user, actions, completeStopCounts }: LocalChanges,
+  { user, actions, completeStopCounts, now }: LocalChanges,
 ): LocalRound<Round> {
   const { id, dueDate, timeZone } = snapshot.round;
   const unreflectedActions = selectRoundActions(
@@ -105,8 +106,7 @@ export function applyLocalChanges<Round extends RoundRead>(
     snapshot.round,
   );
   // Cached data can predate the end of the due date.
-  const isOverdue =
-    round.state !== 'submitted' && dueDate < getLocalDate(getServerTime(), timeZone);
+  const isOverdue = round.state !== 'submitted' && dueDate < getLocalDate(now, timeZone);
   return {
     ...round,
     state: isOverdue ? 'overdue' : round.state,

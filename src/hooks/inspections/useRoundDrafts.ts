@@ -7,6 +7,8 @@ import { getRoundDraftStore } from '../../services/rounds';
 import type { RoundDraftState } from '../../stores/roundDraftStore';
 import { countCompleteStops, listStopProgress } from '../../utils/roundAnswers';
 import type { LocalChanges, RoundDraft } from '../../utils/rounds';
+import { MINUTE_MS } from '../../utils/time';
+import { useNow } from '../common/useNow';
 import { useQueuedActions } from '../queue/useQueue';
 import { useProfile } from '../session/useProfile';
 
@@ -21,9 +23,10 @@ export function useLocalChanges(): LocalChanges {
   const { userId, name } = useProfile();
   const actions = useQueuedActions();
   const completeStopCounts = useRoundDrafts(selectCompleteStopCounts);
+  const now = useNow(MINUTE_MS);
   return useMemo(
-    () => ({ user: { userId, name }, actions, completeStopCounts }),
-    [userId, name, actions, completeStopCounts],
+    () => ({ user: { userId, name }, actions, completeStopCounts, now }),
+    [userId, name, actions, completeStopCounts, now],
   );
 }
 
