@@ -36,6 +36,6 @@ test('an unacknowledged alarm is emailed to the manager', async ({
   await app.open(manager);
   await app.openDestination('Alarms');
   await app.getRow('Temperature high').click();
-  await expect(app.getText('Not acknowledged in time; emailed to')).toBeVisible();
+  await expect(app.getText('Not acknowledged in time; email sent')).toBeVisible();
   await expect(app.getText(manager.profile.name)).toBeVisible();
 });

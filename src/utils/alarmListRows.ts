@@ -1,4 +1,5 @@
 import type { LocalAlarm } from './alarmActions';
+import { isLikelySource, isRecovered } from './alarms';
 import type { AlarmGroup, Severity } from '../types/api';
 
 const COLLAPSED_ALARM_COUNT = 4;
@@ -10,7 +11,7 @@ export type AlarmListRow =
   | { type: 'alarm'; key: string; alarm: LocalAlarm; group?: ListedGroup }
   | { type: 'groupHeader' | 'groupExpander'; key: string; group: ListedGroup };
 
-/** Gathers each group at the position of its first alarm, with the likely source on top. */
+/** Gathers each group at the position of its first alarm. */
 export function buildAlarmListRows(
   alarms: readonly LocalAlarm[],
   groups: readonly AlarmGroup[],
@@ -24,8 +25,7 @@ export function buildAlarmListRows(
     const group = groupsByAlarmId.get(alarm.id);
     const key = group?.id ?? alarm.id;
     const entry = entries.get(key) ?? { first: alarm, members: [] };
-    if (alarm.id === group?.sourceAlarmId) entry.members.unshift(alarm);
-    else entry.members.push(alarm);
+    entry.members.push(alarm);
     entries.set(key, entry);
   }
 
@@ -34,10 +34,30 @@ export function buildAlarmListRows(
     if (!group) return [{ type: 'alarm', key: first.id, alarm: first }];
     return buildGroupRows(
       { ...group, severity: first.severity },
-      members,
+      sortMembers(members, group),
       expandedGroupIds.includes(group.id),
     );
   });
+}
+
+/** Returns the ids of `alarms` in the order of their rows. */
+export function listAlarmIdsByRow(
+  alarms: readonly LocalAlarm[],
+  groups: readonly AlarmGroup[],
+): string[] {
+  const groupIds = groups.map(({ id }) => id);
+  return buildAlarmListRows(alarms, groups, groupIds).flatMap((row) =>
+    row.type === 'alarm' ? row.alarm.id : [],
+  );
+}
+
+/** Puts the likely source first, and then the faults that remain, which a collapsed group shows. */
+function sortMembers(members: readonly LocalAlarm[], group: AlarmGroup): LocalAlarm[] {
+  function getRank(alarm: LocalAlarm): number {
+    if (isLikelySource(alarm.id, group)) return 0;
+    return isRecovered(alarm) ? 2 : 1;
+  }
+  return [...members].sort((first, second) => getRank(first) - getRank(second));
 }
 
 function buildGroupRows(

@@ -1,5 +1,5 @@
 import { applyAlarmActions, applyCountActions, computeCountReductions } from './alarmActions';
-import { explainLikelySource } from './alarms';
+import { explainLikelySource, formatAlarmPeriod } from './alarms';
 import { buildAlarm, buildAlarmGroup } from '../../test/factories/core';
 import { buildAction } from '../../test/factories/workOrders';
 
@@ -57,4 +57,12 @@ test.each([
   [30, /^Pump 2 is the likely source/],
 ])('unlinked alarms that span %i s are explained as %s', (spanSec, expectedPattern) => {
   expect(explainLikelySource(buildAlarmGroup(['a', 'b'], { spanSec }))).toMatch(expectedPattern);
+});
+
+test.each([
+  [null, 'Since 1 Mar 2020 09:00'],
+  ['2020-03-01T10:30:00Z', '1 Mar 2020 09:00 – 1 Mar 2020 10:30'],
+])('the period of an alarm resolved at %s is "%s"', (resolvedAt, expectedText) => {
+  const alarm = buildAlarm({ lastBreachStartedAt: '2020-03-01T09:00:00Z', resolvedAt });
+  expect(formatAlarmPeriod(alarm, 'UTC')).toBe(expectedText);
 });

@@ -1,3 +1,4 @@
+import { formatRecentTime } from './time';
 import { i18n } from '../i18n';
 import { Severity, type AlarmGroup, type AlarmRead, type AlarmSummary } from '../types/api';
 
@@ -6,6 +7,16 @@ export function formatAlarmMessage({
   pointName,
 }: Pick<AlarmRead, 'code' | 'pointName'>): string {
   return i18n.t(`alarms.message.${code}`, { pointName });
+}
+
+/** Returns when the latest breach started and, for a resolved alarm, when it ended. */
+export function formatAlarmPeriod(
+  { lastBreachStartedAt, recoveredAt, resolvedAt }: AlarmRead,
+  timeZone: string,
+): string {
+  const start = formatRecentTime(lastBreachStartedAt, timeZone);
+  if (resolvedAt === null) return i18n.t('alarms.sinceTime', { time: start });
+  return `${start} – ${formatRecentTime(recoveredAt ?? resolvedAt, timeZone)}`;
 }
 
 export function isRecovered({ recoveredAt }: AlarmSummary): boolean {
@@ -17,8 +28,12 @@ export function findWorstSeverity(counts: Record<Severity, number>): Severity | 
 }
 
 /** Without a supply link, the source is the first to fail, which a tie leaves unknown. */
-export function hasLikelySource({ suppliedEquipmentCount, spanSec }: AlarmGroup): boolean {
+function hasLikelySource({ suppliedEquipmentCount, spanSec }: AlarmGroup): boolean {
   return suppliedEquipmentCount > 0 || spanSec > 0;
+}
+
+export function isLikelySource(alarmId: string, group: AlarmGroup | undefined): boolean {
+  return alarmId === group?.sourceAlarmId && hasLikelySource(group);
 }
 
 export function explainLikelySource(group: AlarmGroup): string {

@@ -34,12 +34,16 @@ test.each([
   [90, ['1 Apr', '1 May']],
   [365, ['1 Apr', '1 Jul', '1 Oct']],
 ])('%i days have ticks at round local times', (dayCount, expectedLabels) => {
-  const ticks = listTimeTicks(buildSpan(0, dayCount * 24), 'Asia/Shanghai');
+  const ticks = listTimeTicks(buildSpan(0, dayCount * 24), 'Asia/Shanghai', 320);
   expect(ticks.map(({ label }) => label)).toEqual(expectedLabels);
 });
 
+test('a narrow plot omits the tick beside the label of its end', () => {
+  expect(listTimeTicks(buildSpan(0, 24), 'UTC', 200).at(-1).label).toBe('12:00');
+});
+
 test('ticks follow a change to daylight saving time', () => {
-  expect(listTimeTicks(buildSpan(0, 24), 'America/New_York')).toEqual([
+  expect(listTimeTicks(buildSpan(0, 24), 'America/New_York', 320)).toEqual([
     { label: '00:00', position: 5 / 24 },
     { label: '06:00', position: 10 / 24 },
     { label: '12:00', position: 16 / 24 },

@@ -8,7 +8,7 @@ import {
   TIME_FORMAT,
 } from './time';
 import { i18n } from '../i18n';
-import type { ReadingRead, Trend, TrendRange } from '../types/api';
+import { TrendRange, type ReadingRead, type Trend } from '../types/api';
 
 export type TrendRow = {
   time: Date;
@@ -52,11 +52,15 @@ const TICK_STEPS = [
   { maxSpanMs: 120 * DAY_MS, origin: 'month', count: 1, unit: 'month' },
 ] as const;
 const LONGEST_TICK_STEP = { origin: 'year', count: 3, unit: 'month' } as const;
-// Ticks outside these positions would be cut off, or collide with the label of the end.
-const MIN_TICK_POSITION = 0.02;
-const MAX_TICK_POSITION = 0.8;
-// A wide plot also has ticks beyond that position, up to this many points from its end.
+// A tick within this many points of the end would collide with the label there.
 const END_LABEL_CLEARANCE = 64;
+
+/** Returns the shortest range that reaches `ageMs` back, or else the longest. */
+export function findCoveringRange(ageMs: number): TrendRange {
+  return (
+    Object.values(TrendRange).find((range) => ageMs < RANGE_DAY_COUNTS[range] * DAY_MS) ?? '1y'
+  );
+}
 
 /** Returns chart rows from the start of `trend` to its end. A row of nulls breaks the line. */
 export function buildTrendRows(trend: Trend, latestReading: ReadingRead | undefined): TrendRow[] {
@@ -102,8 +106,8 @@ function getTimePosition(instant: string, { startMs, endMs }: TimeSpan): number 
 }
 
 /** Returns labels at round local times: hours for a day, dates for a longer trend. */
-export function listTimeTicks(span: TimeSpan, timeZone: string, plotWidth = 0): TimeTick[] {
-  const maxPosition = Math.max(MAX_TICK_POSITION, 1 - END_LABEL_CLEARANCE / plotWidth);
+export function listTimeTicks(span: TimeSpan, timeZone: string, plotWidth: number): TimeTick[] {
+  const maxPosition = 1 - END_LABEL_CLEARANCE / plotWidth;
   const { origin, count, unit } =
     TICK_STEPS.find(({ maxSpanMs }) => span.endMs - span.startMs <= maxSpanMs) ?? LONGEST_TICK_STEP;
   const format = unit === 'hour' ? TIME_FORMAT : i18n.t('common.time.dayFormat');
@@ -119,7 +123,7 @@ export function listTimeTicks(span: TimeSpan, timeZone: string, plotWidth = 0): 
     );
     const position = getTimePosition(instant, span);
     if (position > maxPosition) return ticks;
-    if (position >= MIN_TICK_POSITION) ticks.push({ position, label: localTime.format(format) });
+    if (position >= 0) ticks.push({ position, label: localTime.format(format) });
   }
 }
 

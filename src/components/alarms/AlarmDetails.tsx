@@ -7,15 +7,17 @@ import { AlarmTags } from './AlarmTags';
 import { AlarmTimeline } from './AlarmTimeline';
 import { AlarmValue } from './AlarmValue';
 import { useLayout } from '../../hooks/common/useLayout';
+import { useNow } from '../../hooks/common/useNow';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useEquipmentWatch } from '../../hooks/equipment/useEquipmentWatch';
 import { useProject, useTimeZone } from '../../hooks/projects/useProjects';
 import { colors } from '../../theme';
 import type { AlarmDetail, AlarmState } from '../../types/api';
 import type { LocalAlarm } from '../../utils/alarmActions';
-import { explainLikelySource, formatAlarmMessage } from '../../utils/alarms';
+import { explainLikelySource, formatAlarmMessage, formatAlarmPeriod } from '../../utils/alarms';
 import { joinDetails } from '../../utils/text';
-import { formatRecentTime } from '../../utils/time';
+import { MINUTE_MS } from '../../utils/time';
+import { findCoveringRange } from '../../utils/trend';
 import { EquipmentSummary } from '../equipment/EquipmentSummary';
 import { StatusBadge } from '../equipment/StatusBadge';
 import { TrendChart } from '../equipment/TrendChart';
@@ -35,7 +37,10 @@ export function AlarmDetails({ alarm }: { alarm: LocalAlarm<AlarmDetail> }): Rea
   const project = useProject(alarm.projectId);
   const timeZone = useTimeZone(alarm.projectId);
   const { equipment, equipmentId } = alarm;
-  const point = useEquipment(equipmentId).data?.points.find(({ id }) => id === alarm.pointId);
+  const isDeleted = equipment.deletedAt !== null;
+  const points = useEquipment(equipmentId).data?.points;
+  const point = isDeleted ? undefined : points?.find(({ id }) => id === alarm.pointId);
+  const range = findCoveringRange(useNow(MINUTE_MS) - Date.parse(alarm.lastBreachStartedAt));
   const openEquipment = (): void =>
     navigation.navigate('EquipmentDetail', { equipmentId, pointId: point?.id });
   useEquipmentWatch(equipmentId);
@@ -53,25 +58,17 @@ export function AlarmDetails({ alarm }: { alarm: LocalAlarm<AlarmDetail> }): Rea
             <Text variant="heading" role="heading">
               {formatAlarmMessage(alarm)}
             </Text>
-            <Text color={colors.textSecondary}>
-              {joinDetails(
-                project?.name,
-                t('alarms.sinceTime', {
-                  time: formatRecentTime(alarm.lastBreachStartedAt, timeZone),
-                }),
-              )}
+            <Text variant={isTablet ? 'body' : 'detail'} color={colors.textSecondary}>
+              {joinDetails(project?.name, formatAlarmPeriod(alarm, timeZone))}
             </Text>
           </Column>
           {point && <AlarmValue alarm={alarm} point={point} />}
         </Row>
       </Column>
-      <EquipmentSummary
-        equipment={equipment}
-        onPress={equipment.deletedAt === null ? openEquipment : undefined}
-      />
+      <EquipmentSummary equipment={equipment} onPress={isDeleted ? undefined : openEquipment} />
       {alarm.group && <Notice icon="locate" message={explainLikelySource(alarm.group)} />}
-      {point && <TrendChart point={point} height={isTablet && !isWide ? 260 : 130} />}
-      {equipment.deletedAt === null && <FaultLocationPreview equipment={equipment} />}
+      {point && <TrendChart point={point} range={range} height={isTablet && !isWide ? 320 : 130} />}
+      {!isDeleted && <FaultLocationPreview equipment={equipment} />}
       <AlarmTimeline alarm={alarm} />
     </Column>
   );

@@ -9,7 +9,7 @@ import type { AlarmSelection } from '../../hooks/alarms/useAlarmSelection';
 import { useProjectNameLookup } from '../../hooks/projects/useProjects';
 import type { AlarmGroup, AlarmSummary } from '../../types/api';
 import { buildAlarmListRows, type AlarmListRow } from '../../utils/alarmListRows';
-import { hasLikelySource, isRecovered } from '../../utils/alarms';
+import { isLikelySource, isRecovered } from '../../utils/alarms';
 import { Button, PagedList, type ButtonProps, type EmptyStateProps } from '../ui';
 
 interface Props {
@@ -86,7 +86,7 @@ export function AlarmList({
           <AlarmRow
             alarm={row.alarm}
             projectName={getProjectName(projectId)}
-            isLikelySource={id === row.group?.sourceAlarmId && hasLikelySource(row.group)}
+            isLikelySource={isLikelySource(id, row.group)}
             isSelected={!selection.isActive && id === selectedId}
             isChecked={selection.isActive ? selection.isChecked(id) : undefined}
             onPress={() => (selection.isActive ? selection.toggleAlarm(id) : onOpenAlarm(id))}

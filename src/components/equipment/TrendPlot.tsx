@@ -73,6 +73,7 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
       ),
     );
   const plotInsets = { ...PLOT_INSETS, left: axisWidth + PLOT_INSETS.left };
+  const plotWidth = Math.max(width - plotInsets.left - plotInsets.right, 1);
   const timeSpan = getTimeSpan(rows);
   const shadedRanges = listShadedRanges(warningPeriods, timeSpan);
   const formatBucketTime = trend.bucketSec * SECOND_MS < DAY_MS ? formatDateTime : formatDate;
@@ -161,7 +162,7 @@ export function TrendPlot({ point, trend, height, warningPeriods }: Props): Reac
         )}
       </View>
       <View style={[styles.timeAxis, { marginLeft: plotInsets.left }]}>
-        {listTimeTicks(timeSpan, timeZone, width - axisWidth).map(({ position, label }) => (
+        {listTimeTicks(timeSpan, timeZone, plotWidth).map(({ position, label }) => (
           <Text
             key={position}
             variant="detail"

@@ -67,9 +67,9 @@ export const alarms: Translation<typeof en.alarms> = {
     presets: {
       repaired: '已现场修复',
       restarted: '已复位，运行正常',
+      falseAlarm: '误报',
       recovered: '已自行恢复',
       powerRestored: '供电或网络已恢复',
-      falseAlarm: '误报',
     },
   },
   systemNote: '设备或点位已删除，系统自动关闭此告警。',

@@ -20,6 +20,7 @@ import { useEarlyWarningList } from '../../hooks/earlyWarnings/useEarlyWarnings'
 import { useFilteredProject } from '../../hooks/projects/useProjects';
 import type { RouteProps } from '../../navigation/types';
 import { Severity } from '../../types/api';
+import { listAlarmIdsByRow } from '../../utils/alarmListRows';
 import { appendCount } from '../../utils/text';
 
 export function AlarmsScreen({ navigation, route }: RouteProps<'Alarms'>): ReactNode {
@@ -36,7 +37,7 @@ export function AlarmsScreen({ navigation, route }: RouteProps<'Alarms'>): React
   const warnings = isHistory || severity || !list.data ? [] : (warningList.data ?? []);
   const isWarningId = (id: string): boolean => warnings.some((warning) => warning.id === id);
   const { selectedId, selectItem } = useListSelection(
-    list.data && [...list.data, ...warnings].map(({ id }) => id),
+    list.data && [...listAlarmIdsByRow(list.data, list.groups), ...warnings.map(({ id }) => id)],
     (id) =>
       isWarningId(id)
         ? navigation.navigate('EarlyWarningDetail', { earlyWarningId: id })
@@ -56,7 +57,7 @@ export function AlarmsScreen({ navigation, route }: RouteProps<'Alarms'>): React
     if (selection.isActive)
       return t('alarms.selection.count', { count: selection.checkedAlarms.length });
     if (isHistory) return t('alarms.resolvedSummary');
-    return counts && t('alarms.openSummary', { count: counts.total });
+    return counts?.total ? t('alarms.openSummary', { count: counts.total }) : undefined;
   }
 
   return (
