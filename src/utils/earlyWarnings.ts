@@ -55,7 +55,8 @@ export function formatWarningDetail({
 }
 
 export function formatWarningSentence(warning: EarlyWarningRead): string {
-  return i18n.t('earlyWarnings.sentence', {
+  const isUnusual = warning.kind === 'high' || warning.kind === 'low';
+  return i18n.t(isUnusual ? 'earlyWarnings.unusualSentence' : 'earlyWarnings.sentence', {
     title: formatWarningTitle(warning),
     detail: formatWarningDetail(warning),
   });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { EarlyWarningTags } from './EarlyWarningTags';
 import { WARNING_ICONS } from './warningIcons';
+import { useLayout } from '../../hooks/common/useLayout';
 import { useEquipment } from '../../hooks/equipment/useEquipment';
 import { useEquipmentWatch } from '../../hooks/equipment/useEquipmentWatch';
 import { useProject, useTimeZone } from '../../hooks/projects/useProjects';
@@ -24,6 +25,7 @@ import { Badge, Column, Notice, Row, Text } from '../ui';
 export function EarlyWarningDetails({ warning }: { warning: LocalEarlyWarning }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isTablet, isWide } = useLayout();
   const { projectId, pointId, equipment, kind } = warning;
   const project = useProject(projectId);
   const timeZone = useTimeZone(projectId);
@@ -71,7 +73,7 @@ export function EarlyWarningDetails({ warning }: { warning: LocalEarlyWarning })
         <TrendChart
           point={point}
           range="7d"
-          height={170}
+          height={isTablet && !isWide ? 480 : 170}
           warningPeriods={[getWarningPeriod(warning)]}
         />
       )}

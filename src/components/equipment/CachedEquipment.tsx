@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EquipmentSummary } from './EquipmentSummary';
 import { StatusBadge } from './StatusBadge';
@@ -32,7 +33,7 @@ export function CachedEquipment({ equipmentId, fallback }: Props): ReactNode {
           )
         }
       />
-      <Card>
+      <Card style={styles.card}>
         <EmptyState
           icon="cloud-offline"
           tone="offline"
@@ -49,3 +50,7 @@ export function CachedEquipment({ equipmentId, fallback }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BuildingSection } from './BuildingSection';
 import { DrawingCard } from './DrawingCard';
 import { PlanCanvas } from './PlanCanvas';
+import { useLayout } from '../../hooks/common/useLayout';
 import { useFaultLocation } from '../../hooks/location/useFaultLocation';
 import { usePositionedEquipment } from '../../hooks/location/useFloorData';
 import { colors, radius, spacing } from '../../theme';
@@ -15,6 +16,8 @@ import { formatFloor, formatLocation, joinDetails } from '../../utils/text';
 import { Chevron, Column, IconTile, Row, SectionHeader, Skeleton, Text, Touchable } from '../ui';
 
 const PLAN_HEIGHT = 200;
+// Beside the alarm list, this height fits above the buttons.
+const WIDE_PLAN_HEIGHT = 168;
 const SECTION_SIZE = { width: 88, height: 88 };
 
 export function FaultLocationPreview({
@@ -24,13 +27,14 @@ export function FaultLocationPreview({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const planHeight = useLayout().isWide ? WIDE_PLAN_HEIGHT : PLAN_HEIGHT;
   const equipment = usePositionedEquipment(reference.id).data ?? reference;
   const { building, plan, tone, pin, dots } = useFaultLocation(equipment);
   const { id: equipmentId, floor, room } = equipment;
 
   const content =
     plan && pin ? (
-      <View style={styles.plan}>
+      <View style={{ height: planHeight }}>
         <DrawingCard>
           {(view) => {
             const viewport = getPreviewViewport({ plan, view }, pin.position);
@@ -71,14 +75,13 @@ export function FaultLocationPreview({
           {content}
         </Touchable>
       ) : (
-        <Skeleton height={pin ? PLAN_HEIGHT : SECTION_SIZE.height} />
+        <Skeleton height={pin ? planHeight : SECTION_SIZE.height} />
       )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  plan: { height: PLAN_HEIGHT },
   expandIcon: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   summary: {
     overflow: 'hidden',

@@ -68,6 +68,7 @@ interface TreeRowProps {
 function TreeRow({ icon, label, counts, isExpanded, onPress }: TreeRowProps): ReactNode {
   const { t } = useTranslation();
   const isSystem = isExpanded === undefined;
+  const faultStatuses = listFaultStatuses(counts);
   const total = formatNumber(counts.total);
 
   return (
@@ -86,15 +87,18 @@ function TreeRow({ icon, label, counts, isExpanded, onPress }: TreeRowProps): Re
         <Text variant={isSystem ? 'body' : 'bodyStrong'} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
-        {!isExpanded &&
-          listFaultStatuses(counts).map((status) => (
-            <Badge
-              key={status}
-              tone={status}
-              icon={TONE_ICONS[status]}
-              label={formatNumber(counts[status])}
-            />
-          ))}
+        {!isExpanded && faultStatuses.length > 0 && (
+          <Row gap="sm" rowGap="xs" wrap style={styles.badges}>
+            {faultStatuses.map((status) => (
+              <Badge
+                key={status}
+                tone={status}
+                icon={TONE_ICONS[status]}
+                label={formatNumber(counts[status])}
+              />
+            ))}
+          </Row>
+        )}
       </Row>
       <Text variant="detail" align="right" isTabular style={styles.total}>
         {total}
@@ -114,5 +118,6 @@ const styles = StyleSheet.create({
   },
   systemRow: { paddingLeft: 42 },
   label: { flexGrow: 1 },
+  badges: { flexShrink: 1 },
   total: { minWidth: spacing.xl, flexShrink: 0 },
 });

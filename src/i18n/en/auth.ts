@@ -9,7 +9,7 @@ export const auth = {
   password: 'Password',
   requestCode: 'Email me a one-time code',
   codeTitle: 'Check your email',
-  codeSent: 'If {{email}} has an account, a 6-digit code is on its way. It works for 10 minutes.',
+  codeSent: 'If {{email}} has an account, a 6-digit code is on its way. It expires in 10 minutes.',
   code: 'One-time code',
   codeInvalid: 'Enter the 6 digits from the email',
   resendCode: 'Send a new code',

@@ -8,7 +8,7 @@ export const earlyWarnings = {
     low: '{{pointName}} is unusually low',
     rising: '{{pointName}} is rising',
     falling: '{{pointName}} is falling',
-    frozen: '{{pointName}} looks frozen',
+    frozen: '{{pointName}} looks stuck',
   },
   details: {
     unusual: 'has left its usual range for the time of day',
@@ -16,6 +16,7 @@ export const earlyWarnings = {
     frozen: 'has not changed for about {{duration}}',
   },
   sentence: '{{title}} and {{detail}}',
+  unusualSentence: '{{title}} for the time of day',
   hourCount_one: '{{count}} hour',
   hourCount_other: '{{count}} hours',
   dayCount_one: '{{count}} day',

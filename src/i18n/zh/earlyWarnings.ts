@@ -19,6 +19,7 @@ export const earlyWarnings: Translation<typeof en.earlyWarnings> = {
     frozen: '已约 {{duration}}没有变化',
   },
   sentence: '{{title}}，{{detail}}',
+  unusualSentence: '{{title}}，已超出同时段的常见范围',
   hourCount_other: '{{count}} 小时',
   dayCount_other: '{{count}} 天',
   asOfTime: '截至 {{time}}',

@@ -41,7 +41,7 @@ export const equipment: Translation<typeof en.equipment> = {
   lastSeen: '自 {{time}} 起无数据，以下为最后一次上报的数值。',
   noPoints: '该设备尚未添加点位。',
   notCachedTitle: '读数和记录需联网查看',
-  notCachedMessage: '恢复联网后会自动加载，现在仍可创建工单。',
+  notCachedMessage: '联网后自动加载，现在仍可创建工单。',
   addPoint: '添加点位',
   openAlarms: '未处理告警',
   point: {

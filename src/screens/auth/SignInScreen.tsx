@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   centered: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xl },
   sideBySide: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  brand: { padding: spacing.xl },
+  // The width keeps the form in place when the language changes.
+  brand: { minWidth: 300, padding: spacing.xl },
   panel: {
     padding: spacing.xl,
     borderTopLeftRadius: PANEL_RADIUS,

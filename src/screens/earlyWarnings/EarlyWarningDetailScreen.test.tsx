@@ -7,7 +7,7 @@ import { renderApp, server, serverData, setOnline } from '../../../test/renderAp
 import * as api from '../../services/api';
 
 const TITLE = 'Temperature is unusually high';
-const SENTENCE = `${TITLE} and has left its usual range for the time of day`;
+const SENTENCE = `${TITLE} for the time of day`;
 
 let warning = buildEarlyWarning();
 

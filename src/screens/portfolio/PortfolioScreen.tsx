@@ -99,6 +99,7 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
     ) : (
       <NoMatchState onClearFilters={() => setSearch('')} />
     );
+  const showsMap = (isTablet || view === 'map') && matches.length > 0;
   const map = <ProjectMap projects={matches} onOpenProject={openProject} />;
 
   return (
@@ -112,7 +113,7 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
       toolbar={isTablet && searchField}
       actions={isAdmin && <HeaderButton variant="primary" {...newProject} />}
     >
-      {isTablet ? (
+      {isTablet && projects.length > 1 ? (
         <Column gap="lg" grow style={{ paddingHorizontal: gutter }}>
           {summary}
           <Column gap="lg" grow style={isWide ? styles.mapBeside : styles.mapAbove}>
@@ -129,20 +130,19 @@ export function PortfolioScreen({ navigation }: RouteProps<'Portfolio'>): ReactN
       ) : (
         <ScreenScroll onRefresh={query.refetch}>
           {summary}
-          <Row gap="sm">
-            {searchField}
-            <SegmentedControl
-              label={t('portfolio.view')}
-              options={VIEWS.map((value) => ({ value, label: t(`portfolio.${value}`) }))}
-              value={view}
-              onChange={setView}
-            />
-          </Row>
-          {view === 'list' || matches.length === 0 ? (
-            cards
-          ) : (
-            <View style={styles.phoneMap}>{map}</View>
+          {!isTablet && (
+            <Row gap="sm">
+              {searchField}
+              <SegmentedControl
+                label={t('portfolio.view')}
+                options={VIEWS.map((value) => ({ value, label: t(`portfolio.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+            </Row>
           )}
+          {(isTablet || !showsMap) && cards}
+          {showsMap && <View style={styles.mapBelow}>{map}</View>}
         </ScreenScroll>
       )}
     </Screen>
@@ -156,5 +156,5 @@ const styles = StyleSheet.create({
   mapBeside: { flexDirection: 'row' },
   mapAbove: { flexDirection: 'column-reverse' },
   portraitMap: { flex: 0.8 },
-  phoneMap: { flexGrow: 1, minHeight: 380 },
+  mapBelow: { flexGrow: 1, minHeight: 300 },
 });

@@ -33,10 +33,6 @@ export function SettingsScreen(): ReactNode {
             <>
               <ProfileCard />
               <QueueCard />
-            </>
-          }
-          second={
-            <>
               <Card>
                 <SectionHeader title={t('settings.language')} />
                 <SegmentedControl
@@ -47,6 +43,10 @@ export function SettingsScreen(): ReactNode {
                   grow
                 />
               </Card>
+            </>
+          }
+          second={
+            <>
               <NotificationSettings />
               <PasswordSettings />
               <SignOutButton />
