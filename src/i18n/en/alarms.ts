@@ -26,7 +26,7 @@ export const alarms = {
   recovered: 'Back to normal',
   planned: 'Planned work',
   occurrences: '{{count, number}} times',
-  sinceTime: 'Since {{time}}',
+  sinceTime: 'Started: {{time}}',
   acknowledge: 'Acknowledge',
   acknowledgeAll: 'Acknowledge all',
   acknowledged_one: 'Alarm acknowledged',

@@ -21,7 +21,7 @@ export const earlyWarnings = {
   hourCount_other: '{{count}} hours',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
-  asOfTime: 'As of {{time}}',
+  asOfTime: 'Updated: {{time}}',
   figures: {
     average: 'Hourly average',
     usualRange: 'Usual at this time',

@@ -36,7 +36,7 @@ export const equipment = {
   locate: 'Locate',
   thresholds: 'Thresholds',
   neverSeen: 'No data has arrived from this equipment yet.',
-  lastSeen: 'No data since {{time}}. The values below are the last known.',
+  lastSeen: 'Last contact: {{time}}. The values below are the last known.',
   noPoints: 'This equipment has no points yet.',
   notCachedTitle: 'Values and history need a connection',
   notCachedMessage: 'They will load when you are back online. You can still report a fault.',

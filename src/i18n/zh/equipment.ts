@@ -38,7 +38,7 @@ export const equipment: Translation<typeof en.equipment> = {
   locate: '定位',
   thresholds: '阈值',
   neverSeen: '该设备尚未上报过数据。',
-  lastSeen: '自 {{time}} 起无数据，以下为最后一次上报的数值。',
+  lastSeen: '{{time}} 起无数据，以下为最后上报的数值。',
   noPoints: '该设备尚未添加点位。',
   notCachedTitle: '读数和记录需联网查看',
   notCachedMessage: '联网后自动加载，现在仍可创建工单。',
