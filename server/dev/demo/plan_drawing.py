@@ -30,7 +30,7 @@ CHINESE_FONT_FILES = ("NotoSansCJK-Regular.ttc", "Hiragino Sans GB.ttc", "msyh.t
 # Width, height and corner radius in cells.
 DEFAULT_FOOTPRINT = (5, 3, 0.4)
 FOOTPRINTS = {
-    catalog.CHILLER.code_prefix: (7.5, 10, 0.9),
+    catalog.CHILLER.code_prefix: (5.8, 10, 0.9),
     catalog.CHILLED_WATER_PUMP.code_prefix: (5, 5, 2.5),
     catalog.BOOSTER_PUMP.code_prefix: (4, 4, 2),
     catalog.TRANSFORMER.code_prefix: (6, 8, 0.6),

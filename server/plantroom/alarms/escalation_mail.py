@@ -83,6 +83,6 @@ def render_alarm(alarm: Alarm, language: Language) -> str:
         equipment=alarm.equipment.name,
         code=alarm.equipment.code,
         fault=format_fault(alarm, language),
-        location=format_location(alarm.equipment, language),
+        location=format_location(alarm.equipment),
         started_at=alarm.last_breach_started_at.astimezone(alarm.project.zone),
     )

@@ -38,7 +38,7 @@ def render_push_text(alarms: Sequence[Alarm], language: Language) -> PushText:
         fault += RECOVERY_SUFFIXES[language]
     return PushText(
         title=TITLES[language][alarm.severity].format(name=alarm.equipment.name),
-        body=f"{fault}\n{alarm.project.name} · {format_location(alarm.equipment, language)}",
+        body=f"{fault}\n{alarm.project.name} · {format_location(alarm.equipment)}",
     )
 
 

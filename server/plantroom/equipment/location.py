@@ -4,7 +4,6 @@ from uuid import UUID
 
 from plantroom.equipment.models import Equipment
 from plantroom.equipment.schemas import EquipmentCreate
-from plantroom.language import Language
 from plantroom.projects.floors import format_floor
 from plantroom.schemas import Schema
 
@@ -23,6 +22,6 @@ def clear_stale_position(equipment: Equipment | EquipmentCreate, previous: PlanP
         equipment.plan_x = equipment.plan_y = None
 
 
-def format_location(equipment: Equipment, language: Language) -> str:
-    parts = (equipment.building.name, format_floor(equipment.floor, language), equipment.room)
+def format_location(equipment: Equipment) -> str:
+    parts = (equipment.building.name, format_floor(equipment.floor), equipment.room)
     return " · ".join(part for part in parts if part)

@@ -33,7 +33,7 @@ async def email_labels(
             url=f"plantroom://equipment/{item.id}",
             code=item.code,
             name=item.name,
-            location=format_location(item, user.language),
+            location=format_location(item),
         )
         for item in equipment
     ]

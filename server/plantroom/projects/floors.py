@@ -1,6 +1,5 @@
 """Floor numbers, which are negative below ground."""
 
-from plantroom.language import Language
 from plantroom.projects.models import Building
 from plantroom.projects.schemas import BuildingCreate
 
@@ -14,7 +13,5 @@ def extend_floor_range(building: Building | BuildingCreate, floor: int) -> None:
     building.basement_floor_count = max(building.basement_floor_count, -floor)
 
 
-def format_floor(floor: int, language: Language) -> str:
-    if floor < 0:
-        return f"B{-floor}"
-    return f"{floor}层" if language is Language.ZH else f"{floor}F"
+def format_floor(floor: int) -> str:
+    return f"B{-floor}" if floor < 0 else f"{floor}F"

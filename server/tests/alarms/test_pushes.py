@@ -26,7 +26,7 @@ def sweep_after(clock, run_job, receive_pushes):
     ("language", "expected_title", "expected_body"),
     [
         ("en", "Alarm: Chiller 1", "temperature high · 32 °C\nRiverside · Tower A · 1F"),
-        ("zh", "告警：Chiller 1", "temperature过高 · 32 °C\nRiverside · Tower A · 1层"),
+        ("zh", "告警：Chiller 1", "temperature过高 · 32 °C\nRiverside · Tower A · 1F"),
     ],
 )
 async def test_push_is_in_the_recipients_language(
