@@ -42,7 +42,7 @@ export function CompletionDialog({ workOrder, onClose }: Props): ReactNode {
       submitLabel={t('workOrders.buttons.complete')}
       initialValues={{ note: '', resolveAlarm: false }}
       schema={schema}
-      onSubmit={completeWork}
+      onSubmit={(completion) => completeWork(completion, workOrder.alarm)}
       onClose={closeDialog}
     >
       <CompletionNoteField draft={draft} />

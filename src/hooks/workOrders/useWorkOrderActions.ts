@@ -1,8 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import type { StaffReference, WorkOrderCreate, WorkOrderRead } from '../../types/api';
+import type {
+  AlarmReference,
+  StaffReference,
+  WorkOrderCreate,
+  WorkOrderRead,
+} from '../../types/api';
 import type { ActionPayload } from '../../types/queue';
+import { computeCountReductions } from '../../utils/alarmActions';
 import { getServerInstant } from '../../utils/serverClock';
 import type { EditableFields } from '../../utils/workOrderForm';
 import { formatOrderName } from '../../utils/workOrderText';
@@ -21,7 +27,10 @@ interface WorkOrderActions {
   claimOrder: () => Promise<unknown>;
   startWork: () => Promise<unknown>;
   pauseWork: (reason: string) => Promise<unknown>;
-  completeWork: (completion: { note: string; resolveAlarm: boolean }) => Promise<unknown>;
+  completeWork: (
+    completion: { note: string; resolveAlarm: boolean },
+    alarm: AlarmReference | null,
+  ) => Promise<unknown>;
   cancelOrder: (reason: string) => Promise<unknown>;
   addPhoto: (imageId: string) => Promise<unknown>;
   removePhoto: (imageId: string) => Promise<unknown>;
@@ -98,16 +107,20 @@ export function useWorkOrderActions(order: WorkOrderRead): WorkOrderActions {
         kind: 'pauseWorkOrder',
         payload: { path, body: addPerformedAt({ reason }) },
       }),
-    completeWork: (completion) =>
-      enqueueAction(
-        {
-          ...target,
-          kind: 'completeWorkOrder',
-          payload: { path, body: addPerformedAt(completion), display: { alarmId: order.alarmId } },
-          imageIds: order.photos,
-        },
+    completeWork(completion, alarm) {
+      const resolvedAlarms =
+        completion.resolveAlarm && alarm ? [{ ...alarm, projectId: order.projectId }] : [];
+      const payload = {
+        path,
+        body: addPerformedAt(completion),
+        display: { alarmId: order.alarmId },
+        countReductions: computeCountReductions(resolvedAlarms, 'resolved'),
+      };
+      return enqueueAction(
+        { ...target, kind: 'completeWorkOrder', payload, imageIds: order.photos },
         t('workOrders.toasts.completed'),
-      ),
+      );
+    },
     cancelOrder: (reason) =>
       submitAction(
         { ...target, kind: 'cancelWorkOrder', payload: { path, body: addPerformedAt({ reason }) } },

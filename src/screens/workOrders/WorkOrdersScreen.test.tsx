@@ -16,7 +16,14 @@ import {
   submitDialog,
   typeText,
 } from '../../../test/interactions';
-import { renderApp, restartApp, server, serverData, setOnline } from '../../../test/renderApp';
+import {
+  renderApp,
+  resizeWindow,
+  restartApp,
+  server,
+  serverData,
+  setOnline,
+} from '../../../test/renderApp';
 import * as api from '../../services/api';
 import { useToastStore } from '../../stores/toastStore';
 import type { WorkOrderDetail } from '../../types/api';
@@ -205,6 +212,20 @@ test('the completion offers to resolve the alarm', async () => {
   await typeText('Note', 'Cleaned');
   await submitDialog('Complete');
   expect(await waitForBody(api.completeWorkOrder)).toMatchObject({ resolveAlarm: true });
+});
+
+test('a queued completion that resolves the alarm clears the badge of Alarms', async () => {
+  serverData.alarms = [buildAlarm()];
+  orders = [buildWorkOrder({ alarmId: 'alarm-1', alarm: buildAlarm() })];
+  await openOrder();
+  setOnline(false);
+  await pressButton('Complete');
+  fireEvent(await screen.findByLabelText('Also resolve the alarm'), 'valueChange', true);
+  await typeText('Note', 'Cleaned');
+  resizeWindow('tablet');
+  await screen.findByRole('tab', { name: 'Alarms, 1 not acknowledged' });
+  await submitDialog('Complete');
+  expect(await screen.findByRole('tab', { name: 'Alarms' })).toHaveAccessibleName('Alarms');
 });
 
 test('a refused completion is not confirmed beside its notice', async () => {

@@ -5,6 +5,7 @@ import type {
   WorkOrderCreate,
   WorkOrderDetail,
 } from '../../../types/api';
+import type { CountReductions } from '../../../utils/alarmActions';
 import * as api from '../../api';
 import { defineAction, type ActionDefinition } from '../actionDefinition';
 
@@ -29,6 +30,7 @@ interface CompletionPayload {
   body: WorkOrderCompletion;
   /** The alarm that `body.resolveAlarm` resolves. It is not sent. */
   display?: { alarmId: string | null };
+  countReductions: CountReductions;
 }
 
 const createWorkOrder: ActionDefinition<CreationPayload, WorkOrderDetail> = {
