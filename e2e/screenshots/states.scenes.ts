@@ -150,3 +150,11 @@ for (const [name, openScreen] of Object.entries({
     await openScreen(app);
   });
 }
+
+defineScene('round-long', 'technician', async (app) => {
+  await enlargeValues(app);
+  await app.openDestination('MyWork');
+  await app.getRow(/Chiller room daily|制冷机房日检/).click();
+  await app.setOnline(false);
+  await app.pressButton(app.texts.inspections.actions.start);
+});

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { EquipmentFilters } from '../../hooks/equipment/useEquipment';
 import { useBuildings } from '../../hooks/projects/useProjects';
-import { EquipmentStatus, SystemType } from '../../types/api';
+import { EquipmentStatus } from '../../types/api';
 import { listFloors } from '../../utils/buildings';
+import { listSystemOptions } from '../../utils/equipment';
 import { formatFloor } from '../../utils/text';
 import { FilterBar, FilterSelect } from '../ui';
 
@@ -26,10 +27,7 @@ export function EquipmentFilterBar({ projectId, filters, onChange }: Props): Rea
       <FilterSelect
         label={t('equipment.filters.system')}
         allLabel={t('equipment.filters.allSystems')}
-        options={Object.values(SystemType).map((value) => ({
-          value,
-          label: t(`equipment.systems.${value}`),
-        }))}
+        options={listSystemOptions()}
         value={filters.systemType}
         onChange={(systemType) => onChange({ ...filters, systemType })}
       />

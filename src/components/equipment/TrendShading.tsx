@@ -4,7 +4,7 @@ import { StyleSheet, View, type Insets } from 'react-native';
 
 import { spacing, tones } from '../../theme';
 import type { PositionRange } from '../../utils/trend';
-import { Row, Text } from '../ui';
+import { Legend, Row, Swatch } from '../ui';
 
 interface Props {
   ranges: readonly PositionRange[];
@@ -31,10 +31,10 @@ export function TrendShading({ ranges, insets }: Props): ReactNode {
 
 export function TrendShadingLegend(): ReactNode {
   const { t } = useTranslation();
+  const marker = <Swatch color={tones.info.background} borderColor={tones.info.border} />;
   return (
-    <Row gap="sm" justify="center" style={styles.legend}>
-      <View style={[styles.shade, styles.swatch]} />
-      <Text variant="detail">{t('earlyWarnings.period')}</Text>
+    <Row justify="center" style={styles.legend}>
+      <Legend items={[{ label: t('earlyWarnings.period'), marker }]} />
     </Row>
   );
 }
@@ -45,5 +45,4 @@ const styles = StyleSheet.create({
   // The borders keep a period of a few hours visible in a year.
   range: { position: 'absolute', height: '100%', borderLeftWidth: 1, borderRightWidth: 1 },
   legend: { marginTop: spacing.sm },
-  swatch: { width: spacing.md, height: spacing.md, borderWidth: 1, borderRadius: 3 },
 });

@@ -28,7 +28,7 @@ export function RoundsTodayCard({ projectId }: { projectId: string }): ReactNode
             <>
               <Figure
                 value={formatNumber(todaySubmittedCount)}
-                unit={t('inspections.today.ofTotal', { total: todayCount })}
+                unit={t('inspections.today.ofTotal', { total: formatNumber(todayCount) })}
               />
               <ProgressBar label={title} value={todaySubmittedCount} total={todayCount} />
             </>

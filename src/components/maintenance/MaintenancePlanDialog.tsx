@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useMaintenancePlanActions } from '../../hooks/maintenance/useMaintenancePlans';
 import { useTimeZone } from '../../hooks/projects/useProjects';
 import { useAssignees } from '../../hooks/staff/useAssignees';
-import { IntervalUnit, WorkOrderPriority, type EquipmentRead } from '../../types/api';
+import { IntervalUnit, type EquipmentRead } from '../../types/api';
 import { planSchema, type LocalPlan } from '../../utils/maintenancePlans';
 import { formatDecimalInput } from '../../utils/numbers';
 import { getServerTime } from '../../utils/serverClock';
 import { getLocalDate } from '../../utils/time';
 import { DateField, FormDialog, NumberField, SelectField } from '../forms';
 import { DestructiveButton, Row } from '../ui';
-import { DescriptionFields } from '../workOrders/WorkOrderFields';
+import { DescriptionFields, PriorityField } from '../workOrders/WorkOrderFields';
 
 interface Props {
   equipment: EquipmentRead;
@@ -112,14 +112,7 @@ function PlanFields({ equipment: { projectId }, plan }: Omit<Props, 'onClose'>):
           grow
         />
         <View style={styles.narrowField}>
-          <SelectField
-            name="priority"
-            label={t('workOrders.form.priority')}
-            options={Object.values(WorkOrderPriority).map((value) => ({
-              value,
-              label: t(`workOrders.priority.${value}`),
-            }))}
-          />
+          <PriorityField />
         </View>
       </Row>
     </>

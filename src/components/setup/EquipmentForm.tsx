@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { UpstreamField } from './UpstreamField';
 import { useProject } from '../../hooks/projects/useProjects';
 import { useEquipmentActions } from '../../hooks/setup/useEquipmentActions';
-import { SystemType, type BuildingRead, type EquipmentDetail } from '../../types/api';
+import { type BuildingRead, type EquipmentDetail } from '../../types/api';
 import { listFloors } from '../../utils/buildings';
+import { listSystemOptions } from '../../utils/equipment';
 import {
   convertMinutesToSeconds,
   equipmentSchema,
@@ -83,10 +84,7 @@ export function EquipmentForm({ projectId, buildings, equipment, code }: Props):
         <SelectField
           name="systemType"
           label={t('equipment.filters.system')}
-          options={Object.values(SystemType).map((value) => ({
-            value,
-            label: t(`equipment.systems.${value}`),
-          }))}
+          options={listSystemOptions()}
         />
       </FormSection>
       <FormSection title={t('setup.location')}>

@@ -25,19 +25,26 @@ export function DescriptionFields(): ReactNode {
   );
 }
 
+export function PriorityField(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SelectField
+      name="priority"
+      label={t('workOrders.form.priority')}
+      options={Object.values(WorkOrderPriority).map((value) => ({
+        value,
+        label: t(`workOrders.priority.${value}`),
+      }))}
+    />
+  );
+}
+
 export function SchedulingFields({ timeZone }: { timeZone: string }): ReactNode {
   const { t } = useTranslation();
   const hasDueDate = useFormField<string>('dueDate').value !== '';
   return (
     <>
-      <SelectField
-        name="priority"
-        label={t('workOrders.form.priority')}
-        options={Object.values(WorkOrderPriority).map((value) => ({
-          value,
-          label: t(`workOrders.priority.${value}`),
-        }))}
-      />
+      <PriorityField />
       <DateField
         name="dueDate"
         label={t('workOrders.form.dueDate')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ScreenParams } from '../../navigation/types';
 import type { Severity } from '../../types/api';
+import { useNewParams } from '../navigation/useNewParams';
 
 interface AlarmFilters {
   isHistory: boolean;
@@ -14,11 +15,9 @@ interface AlarmFilters {
 export function useAlarmFilters(params: ScreenParams['Alarms']): AlarmFilters {
   const [isHistory, setIsHistory] = useState(false);
   const [severity, setSeverity] = useState<Severity>();
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params && params !== appliedParams) {
-    setAppliedParams(params);
+  useNewParams(params, () => {
     setIsHistory(false);
     setSeverity(undefined);
-  }
+  });
   return { isHistory, severity, setIsHistory, setSeverity };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { EquipmentFilters } from './useEquipment';
 import type { ScreenParams } from '../../navigation/types';
+import { useNewParams } from '../navigation/useNewParams';
 import { useBuildings, useFilteredProject } from '../projects/useProjects';
 
 interface FilterState {
@@ -18,17 +19,13 @@ export function useEquipmentFilters(params: ScreenParams['Equipment']): FilterSt
   const projectId = useFilteredProject()?.id;
   const [search, setSearch] = useState('');
   const [chosenFilters, setFilters] = useState(params?.filters);
-  const [appliedParams, setAppliedParams] = useState(params);
 
   function resetFilters(nextFilters?: EquipmentFilters): void {
     setSearch('');
     setFilters(nextFilters);
   }
 
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    resetFilters(params?.filters);
-  }
+  useNewParams(params, (newParams) => resetFilters(newParams.filters));
 
   // A building filter lapses when the project filter moves away from its project.
   const building = useBuildings().data?.find(({ id }) => id === chosenFilters?.buildingId);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ScreenParams } from '../../navigation/types';
 import { getStateGroup, type WorkOrderFilters } from '../../utils/workOrderFilters';
+import { useNewParams } from '../navigation/useNewParams';
 import { useFilteredProject } from '../projects/useProjects';
 
 interface FilterState {
@@ -26,11 +27,7 @@ function parseParams({ filter, assigneeId }: ScreenParams['WorkOrders'] = {}): W
 export function useWorkOrderFilters(params: ScreenParams['WorkOrders']): FilterState {
   const projectId = useFilteredProject()?.id;
   const [filters, setFilters] = useState(parseParams(params));
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params && params !== appliedParams) {
-    setAppliedParams(params);
-    setFilters(parseParams(params));
-  }
+  useNewParams(params, (newParams) => setFilters(parseParams(newParams)));
 
   const { state, ...otherFilters } = filters;
   return {

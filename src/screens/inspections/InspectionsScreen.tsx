@@ -8,6 +8,7 @@ import { HeaderButton, Screen } from '../../components/shell';
 import { ChipGroup, FilterBar, type EmptyStateProps } from '../../components/ui';
 import { useLayout } from '../../hooks/common/useLayout';
 import type { RoundView } from '../../hooks/inspections/useRoundList';
+import { useNewParams } from '../../hooks/navigation/useNewParams';
 import { useFilteredProject } from '../../hooks/projects/useProjects';
 import { useProfile } from '../../hooks/session/useProfile';
 import { useWorkSummary } from '../../hooks/workOrders/useWorkSummary';
@@ -28,12 +29,7 @@ export function InspectionsScreen({
   const { isWide } = useLayout();
   const { isAdmin, canManage } = useProfile();
   const [view, setView] = useState<ListView>(params?.view ?? (canManage ? 'today' : 'mine'));
-  // The tab stays mounted, so a later link to a view must replace the chosen one.
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params && params !== appliedParams) {
-    setAppliedParams(params);
-    setView(params.view);
-  }
+  useNewParams(params, (newParams) => setView(newParams.view));
   const projectId = useFilteredProject()?.id;
   const totals = useWorkSummary(projectId).data?.rounds;
 

@@ -42,7 +42,7 @@ function PositionEditor({ equipment }: { equipment: LocalEquipment }): ReactNode
   const building = useBuildingPlans(buildingId);
   const plan = building.data?.floorPlans[floor];
   const floorEquipment = useFloorEquipment(buildingId, floor).data ?? [];
-  const draft = usePositionDraft(equipment, () => navigation.isFocused() && navigation.goBack());
+  const draft = usePositionDraft(equipment, () => navigation.goBack());
   const { position, errorText } = draft;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

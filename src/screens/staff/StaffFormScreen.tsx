@@ -23,11 +23,7 @@ interface Confirmation {
 
 export function StaffFormScreen({ navigation, route }: RouteProps<'StaffForm'>): ReactNode {
   const { userId, projectId } = route.params;
-
-  function closeForm(): void {
-    // An admin who gives up that role has already lost this screen.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const closeForm = (): void => navigation.goBack();
 
   return userId ? (
     <EditStaff userId={userId} onSaved={closeForm} />
