@@ -14,7 +14,7 @@ from plantroom.alarms.schemas import AlarmCounts, AlarmDetail, AlarmEventRead, A
 from plantroom.alarms.transitions import Severity
 from plantroom.auth.principal import Principal
 from plantroom.auth.scope import match_scope
-from plantroom.equipment.models import Equipment
+from plantroom.equipment.models import Equipment, Point
 from plantroom.errors import NotFoundError
 from plantroom.filters import match_values
 from plantroom.pagination import SortKey, fetch_page
@@ -34,7 +34,8 @@ def select_alarms() -> Select[tuple[Alarm]]:
         select(Alarm)
         .join(Alarm.equipment)
         .options(
-            contains_eager(Alarm.equipment).joinedload(Equipment.building), joinedload(Alarm.point)
+            contains_eager(Alarm.equipment).joinedload(Equipment.building),
+            joinedload(Alarm.point).load_only(Point.name, Point.unit, raiseload=True),
         )
     )
 

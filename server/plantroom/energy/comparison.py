@@ -11,7 +11,7 @@ from plantroom.energy.coverage import load_first_metered_days
 from plantroom.energy.intraday import load_partial_days
 from plantroom.energy.meters import Meter
 from plantroom.energy.periods import Period, get_comparison_cutoff, get_previous_period
-from plantroom.energy.queries import Portion, load_meter_sums
+from plantroom.energy.queries import Portion, load_portions
 from plantroom.energy.schemas import EnergyComparison
 from plantroom.local_time import DAY, get_day_start, get_local_day
 from plantroom.projects.models import Project
@@ -61,12 +61,14 @@ async def load_same_span_total(
     # A portion can be a whole month, so only those before the cutoff's month are of use.
     first_day = max(get_previous_period(period).first_day, cutoff.day.replace(day=1))
     starts_at = get_day_start(first_day, zone)
-    whole_days = await load_meter_sums(session, meters, Period(first_day, cutoff.day - DAY))
+    whole_days = await load_portions(
+        session, meters, Period(first_day, cutoff.day - DAY), zone, cut_days=()
+    )
     partial_days = await load_partial_days(session, meters, {project.id: cutoff})
     return sum_known(
         [
             *(item.consumption for item in previous_portions if item.starts_at < starts_at),
-            *(item.counted for item in whole_days.values()),
+            *(item.consumption for item in whole_days),
             *partial_days.values(),
         ]
     )

@@ -158,15 +158,17 @@ async def load_partial_days(
         if meter.counted_from and meter.counted_from <= cutoffs[meter.project_id].day
     ]
     rows = await session.execute(select_partial_days(meters, cutoffs))
-    multipliers = {meter.series_id: meter.multiplier for meter in meters}
+    meters_by_series = {meter.series_id: meter for meter in meters}
     consumption = {}
     for row in rows:
+        meter = meters_by_series[row.series_id]
         if row.corrected_consumption is None:
-            consumption[row.series_id] = row.part and row.part * multipliers[row.series_id]
+            consumption[row.series_id] = row.part and row.part * meter.multiplier
         elif row.whole:
             consumption[row.series_id] = row.corrected_consumption * (row.part or 0) / row.whole
         else:
-            elapsed_share = (row.cutoff_at - row.starts_at) / (row.ends_at - row.starts_at)
+            _, starts_at, cutoff_at, ends_at = cutoffs[meter.project_id]
+            elapsed_share = (cutoff_at - starts_at) / (ends_at - starts_at)
             consumption[row.series_id] = row.corrected_consumption * Decimal(str(elapsed_share))
     return consumption
 
@@ -200,6 +202,6 @@ def select_partial_days(
     correction = select(MeterDay.corrected_consumption).where(
         MeterDay.series_id == bounds.c.series_id, MeterDay.starts_on == bounds.c.day
     )
-    return select(bounds, sums, correction.label("corrected_consumption")).join_from(
+    return select(bounds.c.series_id, sums, correction.label("corrected_consumption")).join_from(
         bounds, sums, true()
     )

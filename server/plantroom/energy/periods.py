@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum
+from itertools import groupby
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -85,20 +86,24 @@ def list_bucket_starts(period: Period, interval: BucketInterval, zone: ZoneInfo)
     return [get_day_start(day, zone) for day in days]
 
 
-def split_period(period: Period, cut_days: Iterable[date]) -> tuple[list[date], list[date]]:
-    """Cover `period` with whole months and single days, so that each cut day starts one of them."""
-    cut_months = {day.replace(day=1) for day in cut_days if day.day != 1}
-    month_starts, days = [], []
-    for month in period.list_months():
-        if (
-            month.first_day in period
-            and month.last_day in period
-            and month.first_day not in cut_months
-        ):
-            month_starts.append(month.first_day)
-        else:
-            days += [day for day in month.list_days() if day in period]
-    return month_starts, days
+@dataclass(frozen=True)
+class Span(Period):
+    """A part of a period that is read from the monthly totals, or else from the daily ones."""
+
+    is_monthly: bool
+
+
+def split_period(period: Period, cut_days: Iterable[date]) -> list[Span]:
+    """A month is read by day if `period` has only a part of it, or one of `cut_days` divides it."""
+    boundaries = (*cut_days, period.first_day, period.last_day + DAY)
+    cut_months = {day.replace(day=1) for day in boundaries if day.day != 1}
+    spans = []
+    for is_cut, group in groupby(period.list_months(), lambda month: month.first_day in cut_months):
+        months = list(group)
+        first_day = max(months[0].first_day, period.first_day)
+        last_day = min(months[-1].last_day, period.last_day)
+        spans.append(Span(first_day, last_day, is_monthly=not is_cut))
+    return spans
 
 
 def get_period_length(period: Period) -> relativedelta:

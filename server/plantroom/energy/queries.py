@@ -13,6 +13,7 @@ from plantroom.energy.meters import Meter
 from plantroom.energy.periods import Period, split_period
 from plantroom.local_time import get_day_start
 
+# LATERAL makes each span of each meter one index range. A plain join scans the whole history.
 TOTALS_SQL = """
     SELECT series_id, starts_on, flag_bits,
         starts_on >= counted_from AS is_counted,
@@ -23,10 +24,17 @@ TOTALS_SQL = """
     FROM unnest(
         CAST(:series_ids AS bigint[]), CAST(:multipliers AS numeric[]), CAST(:first_days AS date[])
     ) AS meter (series_id, multiplier, counted_from)
-    JOIN (
-        SELECT * FROM meter_months WHERE series_id = ANY(:series_ids) AND starts_on = ANY(:months)
+    CROSS JOIN unnest(
+        CAST(:span_starts AS date[]), CAST(:span_ends AS date[]), CAST(:are_monthly AS boolean[])
+    ) AS span (first_day, last_day, is_monthly)
+    JOIN LATERAL (
+        SELECT * FROM meter_months
+        WHERE is_monthly
+            AND series_id = meter.series_id AND starts_on BETWEEN first_day AND last_day
         UNION ALL
-        SELECT * FROM meter_days WHERE series_id = ANY(:series_ids) AND starts_on = ANY(:days)
+        SELECT * FROM meter_days
+        WHERE NOT is_monthly
+            AND series_id = meter.series_id AND starts_on BETWEEN first_day AND last_day
     ) AS stored USING (series_id)
 """
 PORTIONS_STATEMENT = text(
@@ -96,11 +104,12 @@ def build_parameters(
     meters: Collection[Meter], period: Period, cut_days: Iterable[date]
 ) -> dict[str, object]:
     first_days = [meter.counted_from for meter in meters]
-    months, days = split_period(period, {*cut_days, *filter(None, first_days)})
+    spans = split_period(period, {*cut_days, *filter(None, first_days)})
     return {
         "series_ids": [meter.series_id for meter in meters],
         "multipliers": [meter.multiplier for meter in meters],
         "first_days": first_days,
-        "months": months,
-        "days": days,
+        "span_starts": [span.first_day for span in spans],
+        "span_ends": [span.last_day for span in spans],
+        "are_monthly": [span.is_monthly for span in spans],
     }
