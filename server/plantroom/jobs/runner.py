@@ -73,6 +73,9 @@ async def schedule_jobs(
     try:
         yield
     finally:
+        # APScheduler logs an error if the shutdown cancels a `start_job` call that is already due.
+        scheduler.pause()
+        await asyncio.sleep(0)
         scheduler.shutdown(wait=False)
         for task in tasks.values():
             task.cancel()
