@@ -60,7 +60,7 @@ test.each([
 });
 
 test.each([
-  [null, 'Started: 1 Mar 2020 09:00'],
+  [null, 'Started:\u00a01 Mar 2020 09:00'],
   ['2020-03-01T10:30:00Z', '1 Mar 2020 09:00 – 1 Mar 2020 10:30'],
 ])('the period of an alarm resolved at %s is "%s"', (resolvedAt, expectedText) => {
   const alarm = buildAlarm({ lastBreachStartedAt: '2020-03-01T09:00:00Z', resolvedAt });

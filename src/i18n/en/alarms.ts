@@ -26,7 +26,7 @@ export const alarms = {
   recovered: 'Back to normal',
   planned: 'Planned work',
   occurrences: '{{count, number}} times',
-  sinceTime: 'Started: {{time}}',
+  sinceTime: 'Started:\u00a0{{time}}',
   acknowledge: 'Acknowledge',
   acknowledgeAll: 'Acknowledge all',
   acknowledged_one: 'Alarm acknowledged',

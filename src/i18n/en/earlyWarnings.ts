@@ -21,7 +21,7 @@ export const earlyWarnings = {
   hourCount_other: '{{count}} hours',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
-  asOfTime: 'Updated: {{time}}',
+  asOfTime: 'Updated:\u00a0{{time}}',
   figures: {
     average: 'Hourly average',
     usualRange: 'Usual at this time',

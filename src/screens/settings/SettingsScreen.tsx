@@ -8,13 +8,7 @@ import { ProfileCard } from '../../components/settings/ProfileCard';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { Screen, ScreenScroll } from '../../components/shell';
 import { PasswordSettings } from '../../components/staff/PasswordSettings';
-import {
-  Card,
-  ResponsiveColumns,
-  SectionHeader,
-  SegmentedControl,
-  Text,
-} from '../../components/ui';
+import { Card, SectionHeader, SegmentedControl, Text } from '../../components/ui';
 import { useSession } from '../../context/AccountContext';
 import { LANGUAGE_OPTIONS } from '../../i18n/languages';
 import { setLanguage, useSettingsStore } from '../../stores/settingsStore';
@@ -27,38 +21,28 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('common.destinations.Settings')}>
-      <ScreenScroll>
-        <ResponsiveColumns
-          first={
-            <>
-              <ProfileCard />
-              <QueueCard />
-              <Card>
-                <SectionHeader title={t('settings.language')} />
-                <SegmentedControl
-                  label={t('settings.language')}
-                  options={LANGUAGE_OPTIONS}
-                  value={language}
-                  onChange={setLanguage}
-                  grow
-                />
-              </Card>
-            </>
-          }
-          second={
-            <>
-              <NotificationSettings />
-              <PasswordSettings />
-              <SignOutButton />
-              <Text variant="detail" align="center">
-                {joinDetails(
-                  t('settings.version', { version: Constants.expoConfig?.version }),
-                  serverUrl,
-                )}
-              </Text>
-            </>
-          }
-        />
+      <ScreenScroll layout="form">
+        <ProfileCard />
+        <QueueCard />
+        <Card>
+          <SectionHeader title={t('settings.language')} />
+          <SegmentedControl
+            label={t('settings.language')}
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={setLanguage}
+            grow
+          />
+        </Card>
+        <NotificationSettings />
+        <PasswordSettings />
+        <SignOutButton />
+        <Text variant="detail" align="center">
+          {joinDetails(
+            t('settings.version', { version: Constants.expoConfig?.version }),
+            serverUrl,
+          )}
+        </Text>
       </ScreenScroll>
     </Screen>
   );
