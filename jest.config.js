@@ -34,4 +34,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 60_000,
+  // A worker otherwise grows past 2 GB, and freeing that can outlast Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '600MB',
 };
